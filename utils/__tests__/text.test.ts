@@ -1,0 +1,18 @@
+import { characterCount } from '../characters';
+import { matcherFor } from '../searchText';
+
+test.each([
+  ['nkwo', 'Nkwọ meeting'],
+  ['  MOTHERS  d', 'Mother’s Day'],
+  ["cote d'iv", 'Côte d’Ivoire'],
+  ['bissau', 'Guinea-Bissau'],
+  ['tromso', 'Tromsø'],
+])('%j finds %j', (query, text) => expect(matcherFor(query)(text)).toBe(true));
+
+test('a query matches the start of words, not their middle', () => {
+  expect(matcherFor('eke')('Weekend')).toBe(false);
+});
+
+test('counts characters as a person does', () => {
+  expect(characterCount('🇳🇬👨‍👩‍👧o\u0323\u0300')).toBe(3);
+});
