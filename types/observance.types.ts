@@ -149,3 +149,13 @@ export interface Catalogue {
   /** By name, other name or country, ignoring case and accents. `limit` is for each list. */
   search(query: string, range: DateRange, viewer: Viewer, limit: number): SearchResults;
 }
+
+/** What tools need beyond the screens' `Catalogue`. */
+export interface WholeCatalogue extends Catalogue {
+  /** This decodes every row, so the app does not call it. */
+  all(): Observance[];
+  /** In order, the occurrences that begin in the range. */
+  between(id: string, range: DateRange, vantage: Vantage): Occurrence[];
+  /** Which countries announced dates of their own, and for which occurrences. */
+  announcements(id: string): { country: string; ruleDate: CivilDate }[];
+}

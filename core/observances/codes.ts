@@ -1,0 +1,85 @@
+import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
+import { KINDS, type Observance, RELIGIONS, TONES, TOPICS } from '@/types/observance.types';
+import { pad2 } from '@/utils/numbers';
+
+export const EVERYWHERE = '*';
+
+/** How far a user can move a day to match a sighting. */
+export const SIGHTING_DAYS = 2;
+
+/** A secular day whose first year is unknown may be recent, so it shows only from this one. */
+const MODERN_YEAR = 2020;
+
+const PAGES_A_MONTH = 31;
+export const FIXED_PAGES = 12 * PAGES_A_MONTH;
+export const fixedPage = (month: number, day: number) => (month - 1) * PAGES_A_MONTH + day - 1;
+export const fixedRule = (page: number) =>
+  `${pad2(Math.floor(page / PAGES_A_MONTH) + 1)}-${pad2((page % PAGES_A_MONTH) + 1)}`;
+
+export const HASH_LENGTH = 4;
+
+/** FNV-1a, shortened. It narrows the search for an id; two ids may share one. */
+export function idHash(id: string): string {
+  let hash = 0x811c9dc5;
+  for (let i = 0; i < id.length; i++) hash = Math.imul(hash ^ id.charCodeAt(i), 0x01000193);
+  return ((hash >>> 0) % 36 ** HASH_LENGTH).toString(36).padStart(HASH_LENGTH, '0');
+}
+
+type Traits = Pick<Observance, 'priority' | 'kind' | 'tone' | 'religion' | 'saint' | 'topics'>;
+
+const LETTERS = 'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const letterOf = <Value>(values: readonly Value[], value: Value) =>
+  LETTERS[values.indexOf(value)] ?? '-';
+const valueOf = <Value>(values: readonly Value[], letter: string) =>
+  values[LETTERS.indexOf(letter)] as Value;
+
+export function writeTraits({ priority, kind, tone, religion, saint, topics }: Traits): string {
+  return [
+    priority,
+    letterOf(KINDS, kind),
+    letterOf(TONES, tone),
+    letterOf(RELIGIONS, religion),
+    saint ? 's' : '-',
+    ...topics.map((topic) => letterOf(TOPICS, topic)),
+  ].join('');
+}
+
+export function readTraits(code: string): Traits {
+  return {
+    priority: +code.charAt(0),
+    kind: valueOf(KINDS, code.charAt(1)),
+    tone: valueOf(TONES, code.charAt(2)),
+    religion: code[3] === '-' ? null : valueOf(RELIGIONS, code.charAt(3)),
+    saint: code[4] === 's',
+    topics: code
+      .slice(5)
+      .split('')
+      .map((letter) => valueOf(TOPICS, letter)),
+  };
+}
+
+export type Places = Pick<Observance, 'worldwide' | 'countries'>;
+
+/** Reads the catalogue's `countries` column. */
+export function readPlaces(text: string): Places {
+  const codes = text.split(' ');
+  const worldwide = codes[0] === EVERYWHERE;
+  return { worldwide, countries: worldwide ? codes.slice(1) : codes };
+}
+
+export interface ShownYears {
+  shownFrom: number;
+  shownTo: number;
+}
+
+export type Years = ShownYears & Pick<Observance, 'firstYear' | 'lastYear'>;
+
+/** Reads the catalogue's `years` column. */
+export function readYears(text: string, religious: boolean): Years {
+  const [first = '', last = ''] = text.split('-');
+  const firstYear = Number(first) || null;
+  const lastYear = Number(last) || null;
+  const shownTo = Math.min(lastYear ?? LAST_YEAR, LAST_YEAR);
+  const assumed = religious || first === 'old' ? FIRST_YEAR : Math.min(MODERN_YEAR, shownTo);
+  return { firstYear, lastYear, shownFrom: Math.max(firstYear ?? assumed, FIRST_YEAR), shownTo };
+}

@@ -1,0 +1,63 @@
+/** By rule date, then by country (`*` is every viewer): how many days later it was announced for. */
+export type Announcements = Readonly<Record<string, Readonly<Record<string, number>>>>;
+
+/** What few rows have. */
+export interface RowExtras {
+  origin?: number;
+  region?: string;
+  announced?: Announcements;
+  /** The id of the day whose moves a span's end follows, as Ramadan's follows Eid al-Fitr. */
+  closer?: string;
+}
+
+/** `traits`, `places` and `years` are read by codes.ts. */
+export type CompiledRow = [
+  id: string,
+  name: string,
+  traits: string,
+  places: string,
+  years?: string,
+  extras?: RowExtras,
+];
+
+/**
+ * A movable rule. Whoever views it, no occurrence has a day outside `earliest` to `latest`, which
+ * count from 1 January of its year, or is moved by more than `slack` days. A `yearly` rule has a
+ * date in every covered year.
+ */
+export type Schedule = readonly [
+  rule: string,
+  earliest: number,
+  latest: number,
+  slack: number,
+  yearly: boolean,
+];
+
+/** `sources` are positions in `CompiledCatalogue.sources`. */
+export type CompiledNotes = [sources: number[], otherNames?: string[], about?: string];
+
+export interface Source {
+  title: string;
+  url: string | null;
+  licence: string;
+}
+
+/**
+ * Rows that share a rule make a page: first one for each fixed month and day, then one for each
+ * schedule. Long text stands behind functions, since Hermes copies a string into its heap only
+ * when the code that names it runs.
+ */
+export interface CompiledCatalogue {
+  /** Each is `CompiledRow`s as JSON, one to a line, with commas between. */
+  pages: readonly (() => string)[];
+  schedules: readonly Schedule[];
+  /** For each page, the `CompiledNotes` of its rows, written as the rows are. */
+  notes: () => readonly string[];
+  /** A line for each page, with the `idHash` of each of its rows. */
+  ids: () => string;
+  /** Read by searchIndex.ts. */
+  words: () => string;
+  sources: () => readonly Source[];
+  /** By retired id, the id that took its place. */
+  successors: () => Readonly<Record<string, string>>;
+}

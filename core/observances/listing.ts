@@ -1,0 +1,70 @@
+import type { CivilDate } from '@/types/date.types';
+import {
+  type Catalogue,
+  DAY_GROUPS,
+  type DayGroup,
+  type DayListing,
+  type Observance,
+  type Occurrence,
+  type Viewer,
+} from '@/types/observance.types';
+
+import type { Places } from './codes';
+import { isShown } from './interests';
+import { insertInOrder } from './order';
+
+/** The group by place alone, whatever the viewer's interests. */
+export function groupByPlace({ worldwide, countries }: Places, viewer: Viewer): DayGroup {
+  if (worldwide) return 'world';
+  let group: DayGroup = 'interests';
+  for (let i = 0; i < countries.length; i++) {
+    const country = countries[i]!;
+    if (country === viewer.home) return 'home';
+    if (viewer.followed.includes(country)) group = 'followed';
+  }
+  return group;
+}
+
+/** Null when the viewer's interests hide the observance. */
+export function groupOf(observance: Observance, viewer: Viewer): DayGroup | null {
+  return isShown(observance, viewer.interests) ? groupByPlace(observance, viewer) : null;
+}
+
+export function listDay(catalogue: Catalogue, date: CivilDate, viewer: Viewer): DayListing {
+  const groups: DayListing['groups'] = { world: [], home: [], followed: [], interests: [] };
+  const hidden: Occurrence[] = [];
+  const running: Occurrence[] = [];
+  const { home, interests } = viewer;
+  catalogue.on(date, viewer).forEach((occurrence) => {
+    const group = groupOf(occurrence.observance, viewer);
+    insertInOrder(group ? groups[group] : hidden, occurrence, home);
+  });
+  catalogue.running(date, viewer).forEach((occurrence) => {
+    if (isShown(occurrence.observance, interests)) insertInOrder(running, occurrence, home);
+  });
+  return { groups, running, hidden };
+}
+
+/** At equal priority the earlier wins, which keeps a place for a priority-5 day at home. */
+const CONTENDERS = ['home', 'world', 'followed'] as const;
+
+/**
+ * The most notable of a day, in group order. Countries that the viewer does not follow only fill
+ * places that are left over.
+ */
+export function topOf({ groups }: DayListing, count: number): Occurrence[] {
+  const taken: Record<DayGroup, number> = { world: 0, home: 0, followed: 0, interests: 0 };
+  for (let place = 0; place < count; place++) {
+    let best: DayGroup = 'interests';
+    let highest = 0;
+    CONTENDERS.forEach((group) => {
+      const priority = groups[group][taken[group]]?.observance.priority ?? 0;
+      if (priority <= highest) return;
+      best = group;
+      highest = priority;
+    });
+    if (taken[best] === groups[best].length) break;
+    taken[best]++;
+  }
+  return DAY_GROUPS.flatMap((group) => groups[group].slice(0, taken[group]));
+}

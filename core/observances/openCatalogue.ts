@@ -1,0 +1,49 @@
+import { toDayNumber } from '@/core/dates/civil';
+import type { DateRule } from '@/core/feasts/rule.types';
+import type { CivilDate } from '@/types/date.types';
+import type { WholeCatalogue } from '@/types/observance.types';
+
+import { EVERYWHERE } from './codes';
+import type { CompiledCatalogue } from './compiled.types';
+import { openDays } from './days';
+import { during, firstFrom } from './occurrences';
+import { openPages } from './pages';
+import { openSearch } from './search';
+import { stretchOf } from './stretch';
+
+/** Opening costs next to nothing: each part is decoded when it is first wanted. */
+export function openCatalogue(
+  compiled: CompiledCatalogue,
+  ruleFor: (text: string) => DateRule,
+  countryNames: () => [code: string, names: string][]
+): WholeCatalogue {
+  const pages = openPages(compiled, ruleFor);
+  const { on, running } = openDays(pages);
+  return {
+    on,
+    running,
+    search: openSearch(pages, compiled.words, countryNames),
+    get: (id) => pages.find(id)?.observance ?? null,
+    notes(id) {
+      const entry = pages.find(id);
+      return entry ? pages.notesOf(entry) : { about: null, otherNames: [], sources: [] };
+    },
+    next(id, from, vantage) {
+      const entry = pages.find(id);
+      return entry && firstFrom(pages, entry, from, vantage);
+    },
+    between(id, { from, to }, vantage) {
+      const entry = pages.find(id);
+      const stretch = stretchOf(toDayNumber(from), toDayNumber(to));
+      return entry ? during(pages, entry, stretch, vantage).filter(({ date }) => date >= from) : [];
+    },
+    all: () =>
+      compiled.pages.flatMap((_, page) => pages.entriesOf(page).map((entry) => entry.observance)),
+    announcements: (id) =>
+      Object.entries(pages.find(id)?.extras.announced ?? {}).flatMap(([ruleDate, byCountry]) =>
+        Object.keys(byCountry)
+          .filter((country) => country !== EVERYWHERE)
+          .map((country) => ({ country, ruleDate: ruleDate as CivilDate }))
+      ),
+  };
+}

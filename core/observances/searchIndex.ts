@@ -1,0 +1,96 @@
+import { plainWords } from '@/utils/searchText';
+
+import { type Places, readPlaces, type ShownYears } from './codes';
+
+/** What ranking needs to know of a row. Rows that are alike share one. */
+export interface Profile extends Places, ShownYears {
+  priority: number;
+  /** The lines that have it. */
+  lines: number[];
+}
+
+/** A line of `text` for each row. The arrays are by line; `starts` has one more, for the end. */
+export interface SearchIndex {
+  text: string;
+  starts: number[];
+  wordEnds: number[];
+  pages: number[];
+  /** By page, its first line. */
+  firstLines: number[];
+  profileOf: number[];
+  profiles: Profile[];
+}
+
+export const NAME_END = ';';
+
+/** Other scripts become ASCII, since one such letter would double the index's size on Hermes. */
+export const indexWords = (text: string) =>
+  plainWords(text).map((word) =>
+    word.replace(/[^a-z0-9]/g, (letter) => `%${letter.charCodeAt(0).toString(36)}%`)
+  );
+
+/** Every word stands between spaces, so that `indexOf` finds beginnings and whole words. */
+export const spaced = (words: readonly string[]) => ` ${words.join(' ')} `;
+
+const YEAR_BASE = 1900;
+const yearCode = (year: number) => (year - YEAR_BASE).toString(16).padStart(2, '0');
+
+/** An empty line follows the last row of each page. */
+export function writeIndexLine(
+  names: readonly string[],
+  priority: number,
+  { shownFrom, shownTo }: ShownYears,
+  places: string
+): string {
+  const words = new Set(names.map((name) => spaced(indexWords(name))));
+  const profile = `${priority}${yearCode(shownFrom)}${yearCode(shownTo)}${places}`;
+  return `${[...words].join(NAME_END)}|${profile}\n`;
+}
+
+function readProfile(code: string): Profile {
+  const { worldwide, countries } = readPlaces(code.slice(5));
+  return {
+    priority: +code.charAt(0),
+    shownFrom: YEAR_BASE + parseInt(code.slice(1, 3), 16),
+    shownTo: YEAR_BASE + parseInt(code.slice(3, 5), 16),
+    worldwide,
+    countries,
+    lines: [],
+  };
+}
+
+export function readIndex(text: string): SearchIndex {
+  const index: SearchIndex = {
+    text,
+    starts: [],
+    wordEnds: [],
+    pages: [],
+    firstLines: [0],
+    profileOf: [],
+    profiles: [],
+  };
+  const { starts, wordEnds, pages, firstLines, profileOf, profiles } = index;
+  const known = new Map<string, number>();
+  let line = 0;
+  for (let at = 0; at < text.length; at++) {
+    if (text[at] === '\n') {
+      firstLines.push(line);
+      continue;
+    }
+    const wordEnd = text.indexOf('|', at);
+    starts[line] = at;
+    wordEnds[line] = wordEnd;
+    pages[line] = firstLines.length - 1;
+    at = text.indexOf('\n', wordEnd);
+    const code = text.slice(wordEnd + 1, at);
+    let profile = known.get(code);
+    if (profile === undefined) {
+      profile = profiles.push(readProfile(code)) - 1;
+      known.set(code, profile);
+    }
+    profileOf[line] = profile;
+    profiles[profile]!.lines.push(line++);
+  }
+  starts[line] = text.length;
+  return index;
+}

@@ -1,0 +1,8 @@
+import { counts } from './generated/counts';
+import { sources } from './generated/sources';
+
+/** Every source that the catalogue cites, the most cited first. */
+export const CATALOGUE_SOURCES = sources();
+
+/** Rows of any year, a shared day counted once. `saints` are among `byKind.religious`. */
+export const CATALOGUE_COUNTS = counts;
