@@ -7,8 +7,9 @@ import {
 } from '@/core/dates/civil';
 import { mod } from '@/utils/numbers';
 
+import { listed } from './listed';
 import type { Bases, Recurrence } from './rule.types';
-import { fieldsOf, numberIn, weekdayNamed } from './syntax';
+import { fieldsOf, numberIn, weekdayNamed, wholeNumberUpTo } from './syntax';
 import { oneDay, yearly } from './yearly';
 
 const A_LEAP_YEAR = 2000;
@@ -26,7 +27,7 @@ export function fixedDay(text: string): Recurrence {
 }
 
 function wholeMonth(text: string): Recurrence {
-  const month = numberIn(fieldsOf(text, /^\d+$/, '10')[0], 1, 12, 'month');
+  const month = wholeNumberUpTo(text, 12, 'month');
   return yearly((year) => ({
     start: dayNumberOf(year, month, 1),
     end: dayNumberOf(year, month + 1, 0),
@@ -35,7 +36,7 @@ function wholeMonth(text: string): Recurrence {
 }
 
 function dayOfYear(text: string): Recurrence {
-  const day = numberIn(fieldsOf(text, /^\d+$/, '256')[0], 1, 366, 'day');
+  const day = wholeNumberUpTo(text, 366, 'day');
   return yearly((year) => {
     const first = dayNumberOf(year, 1, 1);
     return dayWithin(first + day - 1, first, dayNumberOf(year + 1, 1, 1));
@@ -61,8 +62,7 @@ function listedDates(text: string): Recurrence {
     if (!date) throw new Error(`"${item}" is not a date`);
     return toDayNumber(date);
   });
-  days.sort((a, b) => a - b);
-  return { moonDependent: false, around: () => days.map((day) => oneDay(day)) };
+  return listed(days.sort((a, b) => a - b));
 }
 
 export const GREGORIAN_BASES: Bases = {

@@ -2,7 +2,7 @@ import { fromDayNumber, weekdayOfDayNumber, yearOf } from '@/core/dates/civil';
 import { mod } from '@/utils/numbers';
 
 import type { Recurrence } from './rule.types';
-import { fieldsOf, named, numberIn, weekdayNamed } from './syntax';
+import { fieldsOf, named, numberIn, weekdayNamed, wholeNumberUpTo } from './syntax';
 
 /** No move or span is longer than this many days. */
 const LONGEST = 366;
@@ -62,7 +62,7 @@ const NAMED_MODIFIERS: Record<string, (inner: Recurrence, argument: string) => R
     };
   },
   for(inner, argument) {
-    const length = numberIn(fieldsOf(argument, /^\d+$/, '7')[0], 1, LONGEST, 'length');
+    const length = wholeNumberUpTo(argument, LONGEST, 'length');
     return {
       moonDependent: inner.moonDependent,
       around: (from, to) =>

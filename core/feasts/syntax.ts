@@ -13,6 +13,9 @@ export function numberIn(text: string | undefined, min: number, max: number, wha
   throw new Error(`${what} ${text} is not from ${min} to ${max}`);
 }
 
+export const wholeNumberUpTo = (text: string, max: number, what: string) =>
+  numberIn(fieldsOf(text, /^\d+$/, 'a whole number')[0], 1, max, what);
+
 export function weekdayNamed(name = ''): number {
   const weekday = WEEKDAYS.indexOf(name);
   if (weekday < 0) throw new Error(`unknown weekday "${name}"`);

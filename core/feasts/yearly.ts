@@ -13,9 +13,9 @@ export const oneDay = (day: number, estimated = false): RuleDate => ({
 });
 
 /** Something that starts at most once in each Gregorian year. */
-export function yearly(dateIn: (year: number) => RuleDate | null, moonDependent = false) {
-  const recurrence: Recurrence = {
-    moonDependent,
+export function yearly(dateIn: (year: number) => RuleDate | null): Recurrence {
+  return {
+    moonDependent: false,
     around(from, to) {
       const dates: RuleDate[] = [];
       const last = roughYear(to + DRIFT);
@@ -26,5 +26,4 @@ export function yearly(dateIn: (year: number) => RuleDate | null, moonDependent 
       return dates;
     },
   };
-  return recurrence;
 }
