@@ -1,0 +1,44 @@
+import { copyFileSync, existsSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+
+import { COUNTRY_NAMES } from '@/data/countries/names';
+import { holidayFile, readCountry, tableFile } from '@/server/holidays/files';
+import { KEYS_FILE } from '@/server/holidays/keys';
+import { runCommand } from '@/server/runCommand';
+
+import { collectCountry } from './collect';
+import { joinToCatalogue } from './join';
+import { redundantCorrections } from './redundant';
+import { tabulate } from './tabulate';
+import { openVacanza } from './vacanza';
+
+const USAGE = `Usage: npm run holidays -- FOLDER
+FOLDER holds the Python packages holidays, python-dateutil and six, unpacked.`;
+
+function writeNotice(folder: string, version: string) {
+  for (const name of ['LICENSE', 'CONTRIBUTORS']) {
+    const original = join(folder, `holidays-${version}.dist-info/licenses`, name);
+    copyFileSync(original, holidayFile('generated', name));
+  }
+  writeFileSync(
+    holidayFile('generated/README.md'),
+    `\`npm run holidays\` writes this folder from [Vacanza holidays](https://github.com/vacanza/holidays)
+${version}, used under the LICENSE beside this file. Make changes in ../corrections/.\n`
+  );
+}
+
+runCommand(async () => {
+  const folder = resolve(process.argv[2] ?? '');
+  if (!existsSync(join(folder, 'holidays/__init__.py'))) throw new Error(USAGE);
+  const source = await openVacanza(folder);
+  writeNotice(folder, source.version);
+  for (const country of Object.keys(COUNTRY_NAMES)) {
+    const { lastYear } = source.describe(country);
+    writeFileSync(tableFile(country), tabulate(country, collectCountry(source, country), lastYear));
+    for (const line of redundantCorrections(readCountry(country))) {
+      console.log(`Redundant correction: ${line}`);
+    }
+  }
+  writeFileSync(KEYS_FILE, joinToCatalogue());
+  console.log(`Imported holidays ${source.version}.`);
+});

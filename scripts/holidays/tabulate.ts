@@ -1,0 +1,94 @@
+import { LAST_YEAR } from '@/constants/Years';
+import { fromDayNumber } from '@/core/dates/civil';
+import { ruleFor } from '@/data/calendars/rules';
+import { feastName, withFlags, type HolidayDay, type Traits } from '@/server/holidays/entries';
+import { formatTsv } from '@/utils/tsv';
+
+import { extensionOf } from './extend';
+import { bestFit, takeRule, yearOfDay, type Calendar } from './fit';
+import { groupBy, type Group } from './groupBy';
+
+/** Fewer dates than this can match a rule by chance. */
+const FEWEST_FOR_A_RULE = 4;
+
+/** The package marks no Hindu date as an estimate, though governments gazette them yearly. */
+const LAST_GAZETTED_YEAR = 2027;
+
+/** Feasts that follow the moon even when they are on record for too few years to show it. */
+const MOON_FEAST = /\bEid\b|Ramadan|Prophet|Islamic New|Ashura|Arafa|Isra’|Diwali|Vesak|Poya/;
+
+function yearSpans(years: readonly number[]): string {
+  return groupBy(years.entries(), ([i, year]) => year - i)
+    .map((run) => {
+      const [from, to] = [run[0][1], run[0][1] + run.length - 1];
+      return from === to ? from : `${from}-${to === LAST_YEAR ? '' : to}`;
+    })
+    .join(' ');
+}
+
+const lineOf = ({ name, type, regions, except, flags }: Traits, rule: string, years: number[]) => ({
+  name,
+  rule,
+  years: yearSpans(years),
+  type,
+  regions: [...regions, ...except.map((region) => `-${region}`)].join(' '),
+  flags: flags.join(' '),
+});
+
+/** Lines that give exactly the dates of a series whose traits are all the same. */
+function linesOf(series: Group<HolidayDay>, calendar: Calendar) {
+  const { traits } = series[0];
+  const left = new Set(series.map(({ day }) => day));
+  const lines = [];
+  // An announced date is a fact, which must not move if our calendar tables ever do.
+  const announced = traits.flags.includes('moonDependent') && !traits.flags.includes('estimated');
+  const listOnly = announced && (calendar === 'hijri' || calendar === 'hindu');
+  while (!listOnly && left.size >= FEWEST_FOR_A_RULE) {
+    const { rule, hits } = bestFit(left, [calendar]);
+    const years = hits >= FEWEST_FOR_A_RULE ? takeRule(left, rule) : [];
+    if (years.length === 0) break;
+    lines.push(lineOf(traits, rule, years));
+  }
+  const listed = [...left].sort((a, b) => a - b);
+  for (const decade of groupBy(listed, (day) => Math.floor(yearOfDay(day) / 10))) {
+    const years = [...new Set(decade.map(yearOfDay))];
+    lines.push(lineOf(traits, `dates:${decade.map(fromDayNumber)}`, years));
+  }
+  return lines;
+}
+
+function classify(feast: Group<HolidayDay>) {
+  const own = feast.filter(({ traits }) => traits.name === feastName(traits.name));
+  const days = new Set((own.length > 0 ? own : feast).map(({ day }) => day));
+  const fit = bestFit(days);
+  const years = new Set([...days].map(yearOfDay)).size;
+  const fits = fit.hits >= Math.max(FEWEST_FOR_A_RULE, years / 3);
+  const moon =
+    (fits && ruleFor(fit.rule).moonDependent) ||
+    MOON_FEAST.test(feast[0].traits.name) ||
+    (!fits && feast.some(({ traits }) => traits.flags.includes('estimated')));
+  return { calendar: fits ? fit.calendar : 'gregorian', moon };
+}
+
+/** A country's table. `lastYear` is the last that the package covers for it. */
+export function tabulate(country: string, all: readonly HolidayDay[], lastYear: number): string {
+  const known = [...all];
+  const sorted = all.toSorted(
+    (a, b) => a.traits.name.localeCompare(b.traits.name) || a.day - b.day
+  );
+  const lines = groupBy(sorted, ({ traits }) => feastName(traits.name)).flatMap((feast) => {
+    const { calendar, moon } = classify(feast);
+    const added = extensionOf({ country, feast, calendar, lastYear, known });
+    known.push(...added);
+    const flagged = [...feast, ...added].map(({ day, traits }) => {
+      const sighted = calendar === 'hindu' || calendar === 'hijri';
+      const unsure = sighted && yearOfDay(day) > LAST_GAZETTED_YEAR;
+      const dated = unsure ? withFlags(traits, 'estimated') : traits;
+      return { day, traits: moon ? withFlags(dated, 'moonDependent') : withFlags(dated) };
+    });
+    return groupBy(flagged, ({ traits }) => JSON.stringify(lineOf(traits, '', []))).flatMap(
+      (series) => linesOf(series, calendar)
+    );
+  });
+  return formatTsv(['name', 'rule', 'years', 'type', 'regions', 'flags'], lines);
+}
