@@ -45,3 +45,6 @@ export function weeksOfMonth(date: CivilDate, weekStart: Weekday): CivilDate[][]
   const days = datesIn({ from: weekRange(from, weekStart).from, to: weekRange(to, weekStart).to });
   return Array.from({ length: days.length / 7 }, (_, i) => days.slice(i * 7, i * 7 + 7));
 }
+
+export const monthsOf = (year: number): DateRange[] =>
+  Array.from({ length: 12 }, (_, i) => monthRange(civil(year, i + 1, 1)));

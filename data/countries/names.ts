@@ -276,3 +276,10 @@ export const COUNTRY_OTHER_NAMES: Readonly<Record<string, string>> = {
 export const countryName = (code: string) => COUNTRY_NAMES[code] ?? code;
 
 export const isCountry = (code: string) => Object.hasOwn(COUNTRY_NAMES, code);
+
+const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
+
+export const flagOf = (code: string) =>
+  String.fromCodePoint(
+    ...[...code].map((letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET)
+  );

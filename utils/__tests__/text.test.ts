@@ -1,4 +1,5 @@
 import { characterCount } from '../characters';
+import { t } from '../i18n';
 import { matcherFor } from '../searchText';
 
 test.each([
@@ -15,4 +16,8 @@ test('a query matches the start of words, not their middle', () => {
 
 test('counts characters as a person does', () => {
   expect(characterCount('🇳🇬👨‍👩‍👧o\u0323\u0300')).toBe(3);
+});
+
+test('text that looks like a placeholder stays text', () => {
+  expect(t('dates.range', { from: '%{to} $& {{x}}', to: 'end' })).toBe('%{to} $& {{x}} – end');
 });

@@ -1,0 +1,11 @@
+/** Keys under this prefix hold what can be fetched again. They give way when storage is full. */
+export const CACHE_PREFIX = 'cache/';
+
+/** Keys under this prefix hold copies of records that could not be read. */
+export const ASIDE_PREFIX = 'aside/';
+
+export const StorageKeys = {
+  settings: 'settings',
+  sightings: 'sightings',
+  calendarView: 'calendar-view',
+} as const;

@@ -1,0 +1,26 @@
+import type { Topic } from '@/types/observance.types';
+
+export const TopicIcons = {
+  food: 'restaurant',
+  health: 'health-and-safety',
+  education: 'school',
+  faith: 'auto-awesome',
+  family: 'family-restroom',
+  love: 'favorite',
+  nation: 'flag',
+  remembrance: 'local-florist',
+  rights: 'balance',
+  peace: 'handshake',
+  nature: 'eco',
+  animals: 'pets',
+  science: 'science',
+  technology: 'devices',
+  arts: 'palette',
+  sport: 'sports-soccer',
+  work: 'work',
+  business: 'storefront',
+  travel: 'explore',
+  culture: 'groups',
+  season: 'wb-twilight',
+  play: 'celebration',
+} as const satisfies Record<Topic, string>;

@@ -1,0 +1,33 @@
+export const calendar = {
+  views: { label: 'Calendar view', day: 'Day', week: 'Week', month: 'Month', year: 'Year' },
+  previous: {
+    day: 'Previous day',
+    week: 'Previous week',
+    month: 'Previous month',
+    year: 'Previous year',
+  },
+  next: { day: 'Next day', week: 'Next week', month: 'Next month', year: 'Next year' },
+  today: 'Today',
+  goToToday: 'Go to today',
+  jump: 'Jump to a date',
+  go: 'Go',
+  monthBegins: '%{month}, begins on %{day}',
+  selected: 'selected',
+  exactDate: 'Date',
+  openDay: 'Open this day',
+  nothingMarked: 'Nothing in your interests',
+  andMore: '+%{count} more',
+  search: {
+    label: 'Search days and countries',
+    inView: {
+      day: 'On this day',
+      week: 'In this week',
+      month: 'In this month',
+      year: 'In this year',
+    },
+    noneInView: 'No match here.',
+    elsewhere: 'Other dates',
+    more: 'Show more matches',
+    nothing: 'Nothing found',
+  },
+};
