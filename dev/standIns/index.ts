@@ -1,0 +1,25 @@
+import type { Clock } from '@/services/clock/ports';
+import type { Services } from '@/services/services.types';
+import type { KeyValueStore } from '@/services/storage/disk';
+import { createVault } from '@/services/storage/vault';
+import type { Device } from '@/services/system/ports';
+
+import { settableClock } from './clock';
+import type { Remember } from './memory';
+import { fallibleStorage } from './storage';
+
+/** What the browser or the test runner supplies to the stand-ins. */
+interface Host {
+  storage: KeyValueStore;
+  clock: Clock;
+  device: Device;
+  remember: Remember;
+}
+
+/** The app's services, each with the controls that a test or a developer needs. */
+export function createStandIns({ device, remember, ...host }: Host) {
+  const storage = fallibleStorage(host.storage);
+  const base = { vault: createVault(storage), clock: settableClock(host.clock, remember), device };
+  const services = { ...base } satisfies Services;
+  return { ...services, storage };
+}

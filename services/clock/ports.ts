@@ -1,0 +1,9 @@
+import type { Instant } from '@/types/date.types';
+
+export interface Clock {
+  now(): Instant;
+  /** The device's IANA zone. */
+  zone(): string;
+  /** Calls back when the app returns to the foreground, and when the clock or zone changes. */
+  subscribe(listener: () => void): () => void;
+}

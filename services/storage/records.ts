@@ -1,0 +1,135 @@
+import * as v from 'valibot';
+
+import { hashText } from '@/utils/hash';
+
+/** Turns the stored form of one version into that of the next. */
+type Migration = (old: unknown) => unknown;
+
+interface Format<Value> {
+  key: string;
+  schema: v.GenericSchema<unknown, Value>;
+  /** The first upgrades version 1 to 2. A record's version is their count plus one. */
+  migrations?: readonly Migration[];
+}
+
+/** How one kind of record is laid out in storage. */
+export interface RecordKind<Value> {
+  keys: readonly string[];
+  /** `texts` follows `keys`; `damaged` gives the indexes of those that were not read whole. */
+  decode(texts: readonly (string | undefined)[]): { value: Value; damaged: number[] };
+  /** The new text of each key that changed, or undefined where the key should go. */
+  encode(value: Value, previous: Value): [key: string, text: string | undefined][];
+}
+
+const envelopeSchema = v.object({
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  data: v.unknown(),
+});
+
+function codecOf<Value>({ schema, migrations = [] }: Format<Value>) {
+  const current = migrations.length + 1;
+  return {
+    wrap: (data: unknown) => JSON.stringify({ version: current, data }),
+    unwrap: (text: string) => v.parse(envelopeSchema, JSON.parse(text)),
+    upgrade(data: unknown, version: number): Value {
+      if (version > current) throw new Error(`Version ${version} is newer than this app`);
+      return v.parse(
+        schema,
+        migrations.slice(version - 1).reduce((old, step) => step(old), data)
+      );
+    },
+  };
+}
+
+/** One value under one key. Writing a value that the schema refuses throws. */
+export function defineValue<Value>(
+  format: Format<Value> & { initial: NoInfer<Value> }
+): RecordKind<Value> {
+  const codec = codecOf(format);
+  return {
+    keys: [format.key],
+    encode: (value) => [[format.key, codec.wrap(v.parse(format.schema, value))]],
+    decode([text]) {
+      if (text === undefined) return { value: format.initial, damaged: [] };
+      try {
+        const { data, version } = codec.unwrap(text);
+        return { value: codec.upgrade(data, version), damaged: [] };
+      } catch {
+        return { value: format.initial, damaged: [0] };
+      }
+    },
+  };
+}
+
+// Android reads at most about 2 MB from one key, and an edit should not rewrite every item.
+const SHARDS = 32;
+
+/**
+ * Many items, spread over keys by id. Schema and migrations are for one item, and a damaged item
+ * costs only itself. Order is not stored: sort by a field.
+ */
+export function defineCollection<Item extends { id: string }>(
+  format: Format<Item>
+): RecordKind<readonly Item[]> {
+  const codec = codecOf(format);
+  const keys = Array.from({ length: SHARDS }, (_, shard) => `${format.key}/${shard}`);
+  const shards = new WeakMap<Item, number>();
+
+  function place(item: Item) {
+    const shard = hashText(item.id) % SHARDS;
+    shards.set(item, shard);
+    return shard;
+  }
+
+  function split(items: readonly Item[]) {
+    const parts = keys.map((): Item[] => []);
+    for (const item of items) {
+      let shard = shards.get(item);
+      if (shard === undefined) {
+        v.assert(format.schema, item);
+        shard = place(item);
+      }
+      parts[shard]?.push(item);
+    }
+    return parts;
+  }
+
+  /** Adds what can be read to `items`, and says whether that was everything. */
+  function readShard(text: string, items: Item[]): boolean {
+    try {
+      const { data, version } = codec.unwrap(text);
+      let whole = true;
+      for (const stored of v.parse(v.array(v.unknown()), data)) {
+        try {
+          const item = codec.upgrade(stored, version);
+          place(item);
+          items.push(item);
+        } catch {
+          whole = false;
+        }
+      }
+      return whole;
+    } catch {
+      return false;
+    }
+  }
+
+  return {
+    keys,
+    encode(items, previous) {
+      const [before, after] = [split(previous), split(items)];
+      return keys.flatMap((key, shard): [string, string | undefined][] => {
+        const [old = [], part = []] = [before[shard], after[shard]];
+        if (old.length === part.length && part.every((item, i) => item === old[i])) return [];
+        return [[key, part.length > 0 ? codec.wrap(part) : undefined]];
+      });
+    },
+    decode(texts) {
+      const value: Item[] = [];
+      const damaged = texts.flatMap((text, i) =>
+        text === undefined || readShard(text, value) ? [] : i
+      );
+      return { value, damaged };
+    },
+  };
+}
