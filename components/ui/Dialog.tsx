@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Radius, Size, Space } from '@/constants/theme/Metrics';
+import { themedStyles } from '@/hooks/themedStyles';
+import { t } from '@/utils/i18n';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Row } from './Layout';
+
+export interface OverlayProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The system's modal layer, which holds focus and closes on Back or Escape, over a scrim. */
+export function Overlay({ title, onClose, children }: OverlayProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <View
+        style={[StyleSheet.absoluteFill, useStyles().scrim]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
+      />
+      {children}
+    </Modal>
+  );
+}
+
+/** A centred card. Mount it to open it. */
+export function Dialog({ title, onClose, children }: OverlayProps) {
+  const styles = useStyles();
+  return (
+    <Overlay title={title} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={styles.centre}>
+        <View style={styles.card} onAccessibilityEscape={onClose}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <AppText variant="heading" role="heading">
+              {title}
+            </AppText>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+interface ConfirmProps extends Omit<OverlayProps, 'children'> {
+  body?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm(): void;
+  /** While true, the dialog cannot be answered or dismissed. */
+  busy?: boolean;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  title,
+  body,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  onConfirm,
+  onClose,
+  busy,
+  children,
+}: ConfirmProps) {
+  const styles = useStyles();
+  return (
+    <Dialog title={title} onClose={() => !busy && onClose()}>
+      {!!body && (
+        <AppText variant="note" ink="muted">
+          {body}
+        </AppText>
+      )}
+      {children}
+      <Row wrap>
+        <Button
+          look="quiet"
+          label={cancelLabel}
+          disabled={busy}
+          onPress={() => onClose()}
+          style={styles.answer}
+        />
+        <Button
+          label={confirmLabel}
+          disabled={busy}
+          onPress={() => onConfirm()}
+          style={styles.answer}
+        />
+      </Row>
+    </Dialog>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: { backgroundColor: palette.scrim },
+  centre: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: Space.lg,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: Size.dialogWidth,
+    maxHeight: '88%',
+    borderRadius: Radius.card,
+    backgroundColor: palette.card,
+    boxShadow: palette.shadow,
+  },
+  content: { gap: Space.lg, padding: Space.lg },
+  answer: { flexGrow: 1, minWidth: '45%' },
+}));

@@ -1,0 +1,47 @@
+import { SymbolView, type SFSymbol } from 'expo-symbols';
+
+import { MaterialGlyph, type GlyphProps, type IconName } from './MaterialGlyph';
+
+// Navigation and common actions look native. Pictures of subjects are the same on every phone.
+const SYMBOLS: Partial<Record<IconName, SFSymbol>> = {
+  add: 'plus',
+  alarm: 'alarm.fill',
+  'calendar-month': 'calendar',
+  check: 'checkmark',
+  'chevron-left': 'chevron.left',
+  'chevron-right': 'chevron.right',
+  close: 'xmark',
+  'content-copy': 'doc.on.doc',
+  delete: 'trash',
+  'delete-outline': 'trash',
+  edit: 'pencil',
+  'expand-less': 'chevron.up',
+  'expand-more': 'chevron.down',
+  flag: 'flag.fill',
+  notifications: 'bell.fill',
+  pending: 'ellipsis.circle.fill',
+  search: 'magnifyingglass',
+  settings: 'gearshape.fill',
+  share: 'square.and.arrow.up',
+  star: 'star.fill',
+  'star-border': 'star',
+  'wb-sunny': 'sun.max.fill',
+};
+
+// A symbol fills its box, while a Material icon has a margin drawn in.
+const MARGIN = 0.1;
+
+export function Glyph(props: GlyphProps) {
+  const symbol = SYMBOLS[props.name];
+  if (!symbol) return <MaterialGlyph {...props} />;
+  const margin = props.size * MARGIN;
+  return (
+    <SymbolView
+      aria-hidden
+      name={symbol}
+      size={props.size - 2 * margin}
+      tintColor={props.color}
+      style={{ margin }}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { MaterialGlyph as Glyph } from './MaterialGlyph';

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Radius, Size, Space } from '@/constants/theme/Metrics';
+import { t } from '@/utils/i18n';
+
+import { RoundButton } from './Button';
+import { Icon } from './Icon';
+import { TextBox } from './TextField';
+
+const MAX_QUERY_LENGTH = 100;
+
+interface Props {
+  label: string;
+  value: string;
+  onChange(text: string): void;
+}
+
+export function SearchField(props: Props) {
+  return (
+    <View style={styles.frame}>
+      <TextBox
+        {...props}
+        role="searchbox"
+        placeholder={props.label}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      <View style={styles.lens}>
+        <Icon name="search" />
+      </View>
+      {!!props.value && (
+        <RoundButton
+          look="plain"
+          icon="close"
+          label={t('common.clearSearch')}
+          onPress={() => props.onChange('')}
+          style={styles.clear}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  input: {
+    minHeight: Size.target,
+    paddingLeft: Size.target - Space.xs,
+    paddingRight: Size.target,
+    borderWidth: 1,
+    borderRadius: Radius.card,
+  },
+  lens: { position: 'absolute', left: Space.md, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});
