@@ -1,0 +1,89 @@
+// Lets this file import TypeScript from config/.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { variantOf } from './config/variants';
+import { version } from './package.json';
+
+const BRAND = '#DC2A48';
+
+const BLOCKED_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'CAMERA',
+  'RECORD_AUDIO',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'READ_MEDIA_AUDIO',
+  'READ_MEDIA_IMAGES',
+  'READ_MEDIA_VIDEO',
+  'READ_CALENDAR',
+  'WRITE_CALENDAR',
+  'WRITE_CONTACTS',
+  'SYSTEM_ALERT_WINDOW',
+];
+
+export default function appConfig(): ExpoConfig {
+  const variant = variantOf(process.env);
+  const { name, appId, scheme, allowsCleartext, apiUrl, supportEmail } = variant;
+  return {
+    name,
+    scheme,
+    version,
+    slug: 'emume',
+    platforms: ['android', 'ios'],
+    userInterfaceStyle: 'automatic',
+    icon: './assets/images/icon.png',
+    ios: {
+      bundleIdentifier: appId,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsCleartext } },
+    },
+    android: {
+      package: appId,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: './assets/images/adaptive-icon.png',
+        monochromeImage: './assets/images/adaptive-icon.png',
+        backgroundColor: BRAND,
+      },
+      blockedPermissions: BLOCKED_PERMISSIONS.map(
+        (permission) => `android.permission.${permission}`
+      ),
+    },
+    extra: { apiUrl, supportEmail },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      'expo-localization',
+      '@react-native-community/datetimepicker',
+      ['expo-navigation-bar', { enforceContrast: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/images/splash.png',
+          imageWidth: 200,
+          backgroundColor: '#FAFAFA',
+          dark: { backgroundColor: '#161622' },
+        },
+      ],
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Emume uses only the picture that you choose, for a post or your logo.',
+          cameraPermission: false,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-build-properties',
+        { android: { usesCleartextTraffic: allowsCleartext, enableMinifyInReleaseBuilds: true } },
+      ],
+    ],
+  };
+}

@@ -1,0 +1,24 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { AppTheme } from '@/components/shell/AppTheme';
+import { RootStack } from '@/components/shell/RootStack';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { useLaunch } from '@/hooks/useLaunch';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+export default function RootLayout() {
+  if (!useLaunch()) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppTheme>
+          <ToastHost>
+            <RootStack />
+          </ToastHost>
+        </AppTheme>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

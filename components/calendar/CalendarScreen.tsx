@@ -1,0 +1,123 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { DateHero } from '@/components/day/DateHero';
+import { InterestsSheet } from '@/components/settings/InterestsSheet';
+import { RoundButton } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { Page, PinnedFooter, Sections } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { Segments } from '@/components/ui/Segments';
+import { FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
+import { CALENDAR_VIEWS, stepView, viewRange } from '@/core/dates/views';
+import { useCalendarDate } from '@/hooks/useCalendarDate';
+import { useWeekStart } from '@/hooks/useSetting';
+import { useStored } from '@/hooks/useStored';
+import { calendarViewRecord } from '@/services/settings/settings.records';
+import type { CivilDate } from '@/types/date.types';
+import { t } from '@/utils/i18n';
+
+import { DayAgenda } from './DayAgenda';
+import { DayLink } from './DayLink';
+import { MonthView } from './MonthView';
+import { PeriodTitle } from './PeriodTitle';
+import { SearchResults } from './SearchResults';
+import { SwipeArea } from './SwipeArea';
+import { WeekView } from './WeekView';
+import { YearView } from './YearView';
+
+export function CalendarScreen() {
+  const { today, date, select } = useCalendarDate();
+  const [view, updateView] = useStored(calendarViewRecord);
+  const [query, setQuery] = useState('');
+  const [filtering, setFiltering] = useState(false);
+  const sought = useDeferredValue(query.trim());
+  const range = viewRange(view, date, useWeekStart());
+  const step = (count: number) => select(stepView(view, date, count));
+
+  const jump = useCallback(
+    (found: CivilDate) => {
+      Keyboard.dismiss();
+      setQuery('');
+      select(found);
+    },
+    [select]
+  );
+
+  return (
+    <Page
+      top={
+        <Column gap="sm">
+          <PeriodTitle view={view} date={date} today={today} onSelect={select} />
+          <Row>
+            <Column grow>
+              <Segments
+                label={t('calendar.views.label')}
+                options={CALENDAR_VIEWS.map((value) => ({
+                  value,
+                  label: t(`calendar.views.${value}`),
+                }))}
+                value={view}
+                onChange={(next) => updateView(() => next)}
+              />
+            </Column>
+            <RoundButton
+              icon="chevron-left"
+              label={t(`calendar.previous.${view}`)}
+              disabled={range.from === FIRST_DATE}
+              onPress={() => step(-1)}
+            />
+            <RoundButton
+              icon="chevron-right"
+              label={t(`calendar.next.${view}`)}
+              disabled={range.to === LAST_DATE}
+              onPress={() => step(1)}
+            />
+          </Row>
+        </Column>
+      }
+    >
+      <Sections>
+        <Column gap="md">
+          <Row>
+            <Column grow>
+              <SearchField label={t('calendar.search.label')} value={query} onChange={setQuery} />
+            </Column>
+            <RoundButton
+              icon="tune"
+              label={t('settings.interests.title')}
+              onPress={() => setFiltering(true)}
+            />
+          </Row>
+          {sought ? (
+            <SearchResults
+              query={sought}
+              view={view}
+              from={range.from}
+              to={range.to}
+              onJump={jump}
+            />
+          ) : (
+            <SwipeArea onSwipe={step}>
+              {view === 'day' && (
+                <>
+                  <DateHero date={date} />
+                  <DayAgenda date={date} />
+                </>
+              )}
+              {view === 'week' && <WeekView range={range} today={today} />}
+              {view === 'month' && <MonthView date={date} today={today} onSelect={select} />}
+              {view === 'year' && <YearView date={date} today={today} onSelect={select} />}
+            </SwipeArea>
+          )}
+        </Column>
+      </Sections>
+      {view === 'year' && !sought && (
+        <PinnedFooter>
+          <DayLink date={date} summary />
+        </PinnedFooter>
+      )}
+      {filtering && <InterestsSheet onClose={() => setFiltering(false)} />}
+    </Page>
+  );
+}

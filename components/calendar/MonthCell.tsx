@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Tappable } from '@/components/ui/Tappable';
+import { Radius, Space } from '@/constants/theme/Metrics';
+import { dayOf } from '@/core/dates/civil';
+import { themedStyles } from '@/hooks/themedStyles';
+import type { DayGlance } from '@/hooks/useDayGlance';
+import type { CivilDate } from '@/types/date.types';
+import { spoken, t } from '@/utils/i18n';
+
+import { KindDot } from './KindDot';
+
+/** Seven cells must fit across, so their text grows only this far. The spoken label has it all. */
+export const GRID_TEXT_SCALE = 1.3;
+
+interface Props {
+  day: DayGlance;
+  selected: boolean;
+  isToday: boolean;
+  /** It belongs to the month before or after. */
+  outside: boolean;
+  onSelect(date: CivilDate): void;
+}
+
+export const MonthCell = memo(function MonthCell({
+  day,
+  selected,
+  isToday,
+  outside,
+  onSelect,
+}: Props) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      testID={`cell-${day.date}`}
+      aria-label={spoken(
+        day.spokenLabel,
+        isToday && t('calendar.today'),
+        selected && t('calendar.selected')
+      )}
+      onPress={() => onSelect(day.date)}
+      style={styles.cell}
+    >
+      <View style={[styles.circle, isToday && styles.today, selected && styles.selected]}>
+        <AppText
+          variant={outside ? 'body' : 'button'}
+          ink={selected ? 'onFill' : outside ? 'muted' : 'text'}
+          maxFontSizeMultiplier={GRID_TEXT_SCALE}
+        >
+          {dayOf(day.date)}
+        </AppText>
+      </View>
+      {day.market && (
+        <AppText variant="tiny" ink="muted" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+          {day.market}
+        </AppText>
+      )}
+      <View style={[styles.dots, outside && styles.faded]}>
+        {day.kinds.map((kind) => (
+          <KindDot key={kind} kind={kind} />
+        ))}
+      </View>
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  cell: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: Space.xxs },
+  circle: {
+    width: 34,
+    height: 34,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: Radius.full,
+  },
+  today: { borderWidth: 1.5, borderColor: palette.tints.accent.solid },
+  selected: { borderWidth: 0, backgroundColor: palette.fill, boxShadow: palette.glow },
+  dots: { flexDirection: 'row', alignItems: 'center', gap: Space.xxs, height: Space.row },
+  faded: { opacity: 0.45 },
+}));

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { memo, useMemo, useState } from 'react';
+
+import { ObservanceRow } from '@/components/observances/ObservanceRow';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { Links } from '@/constants/Links';
+import type { CalendarView } from '@/core/dates/views';
+import { catalogue } from '@/data/observances/catalogue';
+import { useDateLine } from '@/hooks/useMarketLabel';
+import { useViewer } from '@/hooks/useSetting';
+import type { CivilDate, DateRange } from '@/types/date.types';
+import type { Occurrence } from '@/types/observance.types';
+import { t } from '@/utils/i18n';
+
+// About a screenful is drawn for each keystroke, and more on request.
+const FIRST_PAGE = 6;
+const NEXT_PAGE = 30;
+
+interface Props extends DateRange {
+  query: string;
+  view: CalendarView;
+  onJump(date: CivilDate): void;
+}
+
+export const SearchResults = memo(function SearchResults({ query, view, from, to, onJump }: Props) {
+  const viewer = useViewer();
+  const dateLine = useDateLine();
+  const [widened, setWidened] = useState({ query, limit: FIRST_PAGE });
+  const limit = widened.query === query ? widened.limit : FIRST_PAGE;
+  const { inRange, elsewhere, more } = useMemo(
+    () => catalogue.search(query, { from, to }, viewer, limit),
+    [query, from, to, viewer, limit]
+  );
+
+  if (inRange.length + elsewhere.length === 0) {
+    return (
+      <EmptyState
+        icon="search-off"
+        title={t('calendar.search.nothing')}
+        body={t('common.noMatches')}
+      />
+    );
+  }
+
+  const rows = (found: Occurrence[]) => (
+    <RowGroup>
+      {found.map((occurrence, i) => (
+        <ObservanceRow
+          key={i}
+          occurrence={occurrence}
+          when={dateLine(occurrence.date)}
+          onPress={() => {
+            onJump(occurrence.date);
+            router.navigate(Links.day(occurrence.date, occurrence.observance.id));
+          }}
+        />
+      ))}
+    </RowGroup>
+  );
+
+  return (
+    <Column gap="xl">
+      <Section title={t(`calendar.search.inView.${view}`)} testID="found-in-view">
+        {inRange.length > 0 ? (
+          rows(inRange)
+        ) : (
+          <AppText variant="note" ink="muted">
+            {t('calendar.search.noneInView')}
+          </AppText>
+        )}
+      </Section>
+      {elsewhere.length > 0 && (
+        <Section title={t('calendar.search.elsewhere')} testID="found-elsewhere">
+          {rows(elsewhere)}
+        </Section>
+      )}
+      {more && (
+        <Button
+          look="outline"
+          label={t('calendar.search.more')}
+          onPress={() => setWidened({ query, limit: limit + NEXT_PAGE })}
+        />
+      )}
+    </Column>
+  );
+});

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+
+import { ObservanceGroups } from '@/components/observances/ObservanceGroups';
+import { RoundButton } from '@/components/ui/Button';
+import { Screen, Sections } from '@/components/ui/Screen';
+import { addDays, FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
+import { formatDate, relativeDay } from '@/core/dates/format';
+import { useDayListing } from '@/hooks/useDayListing';
+import { useToday } from '@/hooks/useToday';
+import type { CivilDate } from '@/types/date.types';
+import { t } from '@/utils/i18n';
+
+import { DateHero } from './DateHero';
+import { FoldedObservances } from './FoldedObservances';
+import { ObservanceEntry } from './ObservanceEntry';
+
+interface Props {
+  date: CivilDate;
+  /** The id of the observance that the user came for. */
+  focus?: string;
+}
+
+export function DayDetail({ date, focus }: Props) {
+  const listing = useDayListing()(date);
+  const step = (days: number) => router.setParams({ date: addDays(date, days), focus: undefined });
+  return (
+    <Screen
+      ownScrolling
+      title={formatDate(date, 'dayMonthShort')}
+      subtitle={relativeDay(date, useToday())}
+      actions={
+        <>
+          <RoundButton
+            icon="arrow-back"
+            label={t('calendar.previous.day')}
+            disabled={date === FIRST_DATE}
+            onPress={() => step(-1)}
+          />
+          <RoundButton
+            icon="arrow-forward"
+            label={t('calendar.next.day')}
+            disabled={date === LAST_DATE}
+            onPress={() => step(1)}
+          />
+        </>
+      }
+    >
+      <Sections key={`${date}/${focus}`}>
+        <DateHero date={date} />
+        <ObservanceGroups
+          whole
+          listing={listing}
+          renderRow={(occurrence) => <ObservanceEntry occurrence={occurrence} focus={focus} />}
+        />
+        <FoldedObservances
+          title={t('observances.detail.running')}
+          icon="date-range"
+          occurrences={listing.running}
+          focus={focus}
+        />
+        <FoldedObservances
+          title={t('observances.detail.everythingElse')}
+          icon="public"
+          occurrences={listing.hidden}
+          focus={focus}
+        />
+      </Sections>
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { RowGroup } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Occurrence } from '@/types/observance.types';
+import { t } from '@/utils/i18n';
+
+import { ObservanceEntry } from './ObservanceEntry';
+
+interface Props {
+  title: string;
+  icon: IconName;
+  occurrences: readonly Occurrence[];
+  focus?: string;
+}
+
+/** A list that stays closed unless it holds the observance that the user came for. */
+export function FoldedObservances({ title, icon, occurrences, focus }: Props) {
+  const [open, setOpen] = useState(occurrences.some(({ observance }) => observance.id === focus));
+  if (occurrences.length === 0) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon={icon}
+        title={title}
+        detail={t('observances.count', { count: occurrences.length })}
+        aria-expanded={open}
+        mark={<Icon name={open ? 'expand-less' : 'expand-more'} />}
+        onPress={() => setOpen(!open)}
+      />
+      {open &&
+        occurrences.map((occurrence) => (
+          <ObservanceEntry key={occurrence.observance.id} occurrence={occurrence} focus={focus} />
+        ))}
+    </RowGroup>
+  );
+}

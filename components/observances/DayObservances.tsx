@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+
+import { AppText } from '@/components/ui/AppText';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Tappable } from '@/components/ui/Tappable';
+import { Links } from '@/constants/Links';
+import { useDayListing } from '@/hooks/useDayListing';
+import type { CivilDate } from '@/types/date.types';
+import { DAY_GROUPS } from '@/types/observance.types';
+import { firstFew, t } from '@/utils/i18n';
+
+import { ObservanceGroups } from './ObservanceGroups';
+import { ObservanceRow } from './ObservanceRow';
+
+const SPANS_NAMED = 3;
+
+/** The short list of a day's observances, for Today and the calendar. */
+export function DayObservances({ date }: { date: CivilDate }) {
+  const listing = useDayListing()(date);
+  const openDay = () => router.navigate(Links.day(date));
+  const names = firstFew(
+    listing.running.map(({ observance }) => observance.name),
+    SPANS_NAMED
+  );
+  return (
+    <>
+      <ObservanceGroups
+        key={date}
+        listing={listing}
+        renderRow={(occurrence) => <ObservanceRow occurrence={occurrence} />}
+      />
+      {DAY_GROUPS.every((group) => listing.groups[group].length === 0) && (
+        <EmptyState
+          icon="self-improvement"
+          title={t('observances.quiet.title')}
+          body={t('observances.quiet.body')}
+          action={{ label: t('observances.quiet.action'), onPress: openDay }}
+        />
+      )}
+      {!!names && (
+        <Tappable onPress={openDay}>
+          <AppText variant="meta" ink="muted">
+            {t('observances.running', { names })}
+          </AppText>
+        </Tappable>
+      )}
+    </>
+  );
+}

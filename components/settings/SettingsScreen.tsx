@@ -1,0 +1,36 @@
+import { useState } from 'react';
+
+import { RowGroup } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useSetting } from '@/hooks/useSetting';
+import { t } from '@/utils/i18n';
+
+import { DisplaySettings } from './DisplaySettings';
+import { HomeCountrySetting } from './HomeCountrySetting';
+import { InterestsSheet } from './InterestsSheet';
+import { MarketDaysSwitch } from './MarketDaysSwitch';
+
+export function SettingsScreen() {
+  const [interests] = useSetting('interests');
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <Screen title={t('settings.title')}>
+      <Section title={t('settings.calendar')}>
+        <RowGroup>
+          <HomeCountrySetting />
+          <ListRow
+            icon="star"
+            title={t('settings.interests.title')}
+            detail={t('settings.interests.count', { count: interests.length })}
+            onPress={() => setChoosing(true)}
+          />
+          <MarketDaysSwitch />
+        </RowGroup>
+      </Section>
+      <DisplaySettings />
+      {choosing && <InterestsSheet onClose={() => setChoosing(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import concurrently from 'concurrently';
+
+import { EXPO_OFFLINE } from './expoOffline';
+
+concurrently(
+  [{ name: 'app', command: 'expo start dev --localhost --port 8081', env: EXPO_OFFLINE }],
+  { killOthersOn: ['failure', 'success'] }
+).result.catch(() => {
+  process.exitCode = 1;
+});
