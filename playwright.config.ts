@@ -31,5 +31,12 @@ export default defineConfig({
       port,
       timeout: 600_000,
     },
+    // The dev entry looks for the server one port up from its page.
+    {
+      name: 'server',
+      command: 'npx tsx dev/server/index.ts',
+      env: { PORT: String(port + 1), DATABASE_URL: '' },
+      port: port + 1,
+    },
   ],
 });

@@ -15,6 +15,7 @@ const services = createStandIns({
   clock: deviceClock(),
   device: browserDevice(),
   remember: rememberIn(localStorage),
+  inBrowser: true,
 });
 
 // For the browser's console and the browser tests: emume.clock.set('2027-10-01T08:00Z').

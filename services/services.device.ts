@@ -1,11 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { deviceClock } from './clock/clock.device';
+import { deviceBillingServices } from './billing/billing.device';
+import { deviceFileServices } from './files/files.device';
+import { deviceHolidayServices } from './holidays/holidays.device';
+import { deviceNotifierServices } from './notifier/notifier.device';
+import { devicePostServices } from './posts/posts.device';
+import { deviceWidgetServices } from './widgets/widgets.device';
 import type { Services } from './services.types';
 import { createVault } from './storage/vault';
 import { thisDevice } from './system/system.device';
 
 export function deviceServices(): Services {
   const base = { vault: createVault(AsyncStorage), clock: deviceClock(), device: thisDevice() };
-  return { ...base };
+  return {
+    ...base,
+    ...deviceBillingServices(base),
+    ...deviceFileServices(base),
+    ...deviceHolidayServices(base),
+    ...deviceNotifierServices(base),
+    ...devicePostServices(base),
+    ...deviceWidgetServices(base),
+  };
 }

@@ -5,6 +5,12 @@ import { createVault } from '@/services/storage/vault';
 import type { Device } from '@/services/system/ports';
 
 import { settableClock } from './clock';
+import { billingStandIns } from './billing';
+import { fileStandIns } from './files';
+import { holidayStandIns } from './holidays';
+import { notifierStandIns } from './notifier';
+import { postStandIns } from './posts';
+import { widgetStandIns } from './widgets';
 import type { Remember } from './memory';
 import { fallibleStorage } from './storage';
 
@@ -14,12 +20,22 @@ interface Host {
   clock: Clock;
   device: Device;
   remember: Remember;
+  inBrowser: boolean;
 }
 
 /** The app's services, each with the controls that a test or a developer needs. */
-export function createStandIns({ device, remember, ...host }: Host) {
+export function createStandIns({ device, remember, inBrowser, ...host }: Host) {
   const storage = fallibleStorage(host.storage);
   const base = { vault: createVault(storage), clock: settableClock(host.clock, remember), device };
-  const services = { ...base } satisfies Services;
+  const rig = { ...base, remember, inBrowser };
+  const services = {
+    ...base,
+    ...billingStandIns(rig),
+    ...fileStandIns(rig),
+    ...holidayStandIns(rig),
+    ...notifierStandIns(rig),
+    ...postStandIns(rig),
+    ...widgetStandIns(rig),
+  } satisfies Services;
   return { ...services, storage };
 }

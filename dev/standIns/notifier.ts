@@ -1,0 +1,3 @@
+import type { Rig } from './rig.types';
+
+export const notifierStandIns = (_rig: Rig) => ({});

@@ -1,0 +1,3 @@
+import type { Rig } from './rig.types';
+
+export const widgetStandIns = (_rig: Rig) => ({});
