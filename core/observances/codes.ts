@@ -1,11 +1,21 @@
 import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
-import { KINDS, type Observance, RELIGIONS, TONES, TOPICS } from '@/types/observance.types';
+import {
+  KINDS,
+  type Observance,
+  RELIGIONS,
+  TONES,
+  type Topic,
+  TOPICS,
+} from '@/types/observance.types';
 import { pad2 } from '@/utils/numbers';
 
 export const EVERYWHERE = '*';
 
 /** How far a user can move a day to match a sighting. */
 export const SIGHTING_DAYS = 2;
+
+/** How far an announcement can move one: a little over the month by which almanacs can differ. */
+export const FURTHEST_MOVE = 35;
 
 /** A secular day whose first year is unknown may be recent, so it shows only from this one. */
 const MODERN_YEAR = 2020;
@@ -27,34 +37,34 @@ export function idHash(id: string): string {
 
 type Traits = Pick<Observance, 'priority' | 'kind' | 'tone' | 'religion' | 'saint' | 'topics'>;
 
-const LETTERS = 'abcdefghijklmnopqrstuvwxyzABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const NONE = '-';
+const FIRST_LETTER = 'a'.charCodeAt(0);
 const letterOf = <Value>(values: readonly Value[], value: Value) =>
-  LETTERS[values.indexOf(value)] ?? '-';
-const valueOf = <Value>(values: readonly Value[], letter: string) =>
-  values[LETTERS.indexOf(letter)] as Value;
+  String.fromCharCode(FIRST_LETTER + values.indexOf(value));
+const valueAt = <Value>(values: readonly Value[], code: string, at: number) =>
+  values[code.charCodeAt(at) - FIRST_LETTER] as Value;
 
 export function writeTraits({ priority, kind, tone, religion, saint, topics }: Traits): string {
   return [
     priority,
     letterOf(KINDS, kind),
     letterOf(TONES, tone),
-    letterOf(RELIGIONS, religion),
-    saint ? 's' : '-',
+    religion ? letterOf(RELIGIONS, religion) : NONE,
+    saint ? 's' : NONE,
     ...topics.map((topic) => letterOf(TOPICS, topic)),
   ].join('');
 }
 
 export function readTraits(code: string): Traits {
+  const topics: Topic[] = [];
+  for (let at = 5; at < code.length; at++) topics.push(valueAt(TOPICS, code, at));
   return {
-    priority: +code.charAt(0),
-    kind: valueOf(KINDS, code.charAt(1)),
-    tone: valueOf(TONES, code.charAt(2)),
-    religion: code[3] === '-' ? null : valueOf(RELIGIONS, code.charAt(3)),
-    saint: code[4] === 's',
-    topics: code
-      .slice(5)
-      .split('')
-      .map((letter) => valueOf(TOPICS, letter)),
+    priority: +code[0]!,
+    kind: valueAt(KINDS, code, 1),
+    tone: valueAt(TONES, code, 2),
+    religion: code[3] === NONE ? null : valueAt(RELIGIONS, code, 3),
+    saint: code[4] !== NONE,
+    topics,
   };
 }
 
@@ -72,7 +82,10 @@ export interface ShownYears {
   shownTo: number;
 }
 
-export type Years = ShownYears & Pick<Observance, 'firstYear' | 'lastYear'>;
+export const isShownIn = (years: ShownYears, year: number) =>
+  year >= years.shownFrom && year <= years.shownTo;
+
+type Years = ShownYears & Pick<Observance, 'firstYear' | 'lastYear'>;
 
 /** Reads the catalogue's `years` column. */
 export function readYears(text: string, religious: boolean): Years {

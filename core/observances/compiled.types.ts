@@ -22,15 +22,15 @@ export type CompiledRow = [
 
 /**
  * A movable rule. Whoever views it, no occurrence has a day outside `earliest` to `latest`, which
- * count from 1 January of its year, or is moved by more than `slack` days. A `yearly` rule has a
- * date in every covered year.
+ * count from 1 January of its year, or is moved by more than `slack` days. Only a rule that misses
+ * some covered year has `years`.
  */
 export type Schedule = readonly [
   rule: string,
   earliest: number,
   latest: number,
   slack: number,
-  yearly: boolean,
+  years?: readonly [first: number, last: number],
 ];
 
 /** `sources` are positions in `CompiledCatalogue.sources`. */

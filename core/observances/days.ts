@@ -1,75 +1,87 @@
-import { dayOf, monthOf, toDayNumber, yearOf } from '@/core/dates/civil';
-import type { CivilDate } from '@/types/date.types';
+import { dayNumberOf, dayOf, monthOf, toDayNumber, yearOf } from '@/core/dates/civil';
 import type { Catalogue, Occurrence, Vantage } from '@/types/observance.types';
-import { memoize } from '@/utils/memoize';
+import { lazy, memoize } from '@/utils/memoize';
+import { mod } from '@/utils/numbers';
 
-import { FIXED_PAGES, fixedPage } from './codes';
-import { placedIn } from './occurrences';
+import { FIXED_PAGES, fixedPage, isShownIn } from './codes';
+import { place, type Placed } from './occurrences';
 import type { Pages } from './pages';
-import { stretchOf } from './stretch';
+import { type Stretch, stretchOf } from './stretch';
 
 /** Movable days are worked out for this many dates at once. */
-const BLOCK_DAYS = 16;
-const REMEMBERED_BLOCKS = 50;
+const BLOCK_DAYS = 10;
+const REMEMBERED_BLOCKS = 80;
 
-interface Movables {
-  beginning: Occurrence[];
-  running: Occurrence[];
-}
-
-function movablesOfBlock(pages: Pages, from: number, vantage: Vantage): Movables[] {
+/** What begins from one day to another, or else the spans that run then, and some near misses. */
+function movablesNear(pages: Pages, stretch: Stretch, vantage: Vantage, spans: boolean): Placed[] {
   const { schedules } = pages;
-  const to = from + BLOCK_DAYS - 1;
-  const days = Array.from({ length: BLOCK_DAYS }, (): Movables => ({ beginning: [], running: [] }));
+  const { from, to } = stretch;
+  const found: Placed[] = [];
 
   function addPage(page: number, year: number, slack: number) {
-    const dates = pages.datesOf(page, year);
-    if (!dates.some(({ start, end }) => start - slack <= to && end + slack >= from)) return;
-    pages.entriesOf(page).forEach((entry) => {
-      placedIn(pages, entry, year, vantage).forEach(({ occurrence, start, end }) => {
-        const last = Math.min(end, to);
-        for (let day = Math.max(start, from); day <= last; day++) {
-          const lists = days[day - from]!;
-          (day === start ? lists.beginning : lists.running).push(occurrence);
-        }
-      });
-    });
+    for (const byRule of pages.datesOf(page, year)) {
+      const { start, end } = byRule;
+      if (
+        start - slack > to ||
+        (spans ? end === start || end + slack < from : start + slack < from)
+      )
+        continue;
+      for (const entry of pages.entriesOf(page)) {
+        if (isShownIn(entry.years, year)) found.push(place(pages, entry, byRule, vantage));
+      }
+    }
   }
 
-  stretchOf(from, to).views.forEach(({ year, from: first, to: last }) => {
-    for (let i = 0; i < schedules.length; i++) {
+  for (const { year, from: first, to: last } of stretch.views) {
+    for (let i = 0, count = schedules.length; i < count; i++) {
       const schedule = schedules[i]!;
       if (schedule[2] >= first && schedule[1] <= last) addPage(FIXED_PAGES + i, year, schedule[3]);
     }
-  });
-  return days;
+  }
+  return found;
 }
 
-export function openDays(pages: Pages): Pick<Catalogue, 'on' | 'running'> {
-  let latest: (Vantage & { blockFrom: (day: number) => Movables[] }) | undefined;
+function blockFrom(pages: Pages, from: number, vantage: Vantage) {
+  const stretch = stretchOf(from, from + BLOCK_DAYS - 1);
+  const beginning = Array.from({ length: BLOCK_DAYS }, (): Occurrence[] => []);
+  for (const { start, occurrence } of movablesNear(pages, stretch, vantage, false)) {
+    beginning[start - from]?.push(occurrence);
+  }
+  return { beginning, spans: lazy(() => movablesNear(pages, stretch, vantage, true)) };
+}
 
-  function movablesOn(date: CivilDate, { home, sightings }: Vantage): Movables {
+type Block = ReturnType<typeof blockFrom>;
+
+export function openDays(pages: Pages): Pick<Catalogue, 'on' | 'running'> {
+  let latest: (Vantage & { blocks: (from: number) => Block }) | undefined;
+
+  function blockOf(day: number, { home, sightings }: Vantage): Block {
     if (latest?.home !== home || latest.sightings !== sightings) {
-      const work = (from: number) => movablesOfBlock(pages, from, { home, sightings });
-      latest = { home, sightings, blockFrom: memoize(work, REMEMBERED_BLOCKS) };
+      const work = (from: number) => blockFrom(pages, from, { home, sightings });
+      latest = { home, sightings, blocks: memoize(work, REMEMBERED_BLOCKS) };
     }
-    const day = toDayNumber(date);
-    const from = Math.floor(day / BLOCK_DAYS) * BLOCK_DAYS;
-    return latest.blockFrom(from)[day - from]!;
+    return latest.blocks(day - mod(day, BLOCK_DAYS));
   }
 
   return {
     on(date, vantage) {
       const year = yearOf(date);
-      const entries = pages.entriesOf(fixedPage(monthOf(date), dayOf(date)));
+      const month = monthOf(date);
+      const dayOfMonth = dayOf(date);
       const fixed: Occurrence[] = [];
-      for (let i = 0; i < entries.length; i++) {
-        const { observance, years } = entries[i]!;
-        if (year < years.shownFrom || year > years.shownTo) continue;
+      for (const { observance, years } of pages.entriesOf(fixedPage(month, dayOfMonth))) {
+        if (!isShownIn(years, year)) continue;
         fixed.push({ observance, date, endDate: date, ruleDate: date, basis: 'rule' });
       }
-      return fixed.concat(movablesOn(date, vantage).beginning);
+      const day = dayNumberOf(year, month, dayOfMonth);
+      return fixed.concat(blockOf(day, vantage).beginning[mod(day, BLOCK_DAYS)]!);
     },
-    running: (date, vantage) => movablesOn(date, vantage).running.slice(),
+    running(date, vantage) {
+      const day = toDayNumber(date);
+      return blockOf(day, vantage)
+        .spans()
+        .filter(({ start, end }) => start < day && end >= day)
+        .map(({ occurrence }) => occurrence);
+    },
   };
 }

@@ -8,10 +8,11 @@ import {
   type Occurrence,
   type Viewer,
 } from '@/types/observance.types';
+import { lazy } from '@/utils/memoize';
 
 import type { Places } from './codes';
 import { isShown } from './interests';
-import { insertInOrder } from './order';
+import { compareOccurrences, insertInOrder } from './order';
 
 /** The group by place alone, whatever the viewer's interests. */
 export function groupByPlace({ worldwide, countries }: Places, viewer: Viewer): DayGroup {
@@ -30,19 +31,28 @@ export function groupOf(observance: Observance, viewer: Viewer): DayGroup | null
   return isShown(observance, viewer.interests) ? groupByPlace(observance, viewer) : null;
 }
 
+/** `running` is worked out when it is first read, since a month's cells never read it. */
 export function listDay(catalogue: Catalogue, date: CivilDate, viewer: Viewer): DayListing {
   const groups: DayListing['groups'] = { world: [], home: [], followed: [], interests: [] };
   const hidden: Occurrence[] = [];
-  const running: Occurrence[] = [];
   const { home, interests } = viewer;
-  catalogue.on(date, viewer).forEach((occurrence) => {
+  for (const occurrence of catalogue.on(date, viewer)) {
     const group = groupOf(occurrence.observance, viewer);
     insertInOrder(group ? groups[group] : hidden, occurrence, home);
-  });
-  catalogue.running(date, viewer).forEach((occurrence) => {
-    if (isShown(occurrence.observance, interests)) insertInOrder(running, occurrence, home);
-  });
-  return { groups, running, hidden };
+  }
+  const running = lazy(() =>
+    catalogue
+      .running(date, viewer)
+      .filter(({ observance }) => isShown(observance, interests))
+      .sort((a, b) => compareOccurrences(a, b, home))
+  );
+  return {
+    groups,
+    hidden,
+    get running() {
+      return running();
+    },
+  };
 }
 
 /** At equal priority the earlier wins, which keeps a place for a priority-5 day at home. */
@@ -57,12 +67,12 @@ export function topOf({ groups }: DayListing, count: number): Occurrence[] {
   for (let place = 0; place < count; place++) {
     let best: DayGroup = 'interests';
     let highest = 0;
-    CONTENDERS.forEach((group) => {
+    for (const group of CONTENDERS) {
       const priority = groups[group][taken[group]]?.observance.priority ?? 0;
-      if (priority <= highest) return;
+      if (priority <= highest) continue;
       best = group;
       highest = priority;
-    });
+    }
     if (taken[best] === groups[best].length) break;
     taken[best]++;
   }

@@ -2,8 +2,9 @@ import { fromDayNumber, toDayNumber, yearOf } from '@/core/dates/civil';
 import type { RuleDate } from '@/core/feasts/rule.types';
 import type { CivilDate } from '@/types/date.types';
 import type { Occurrence, Vantage } from '@/types/observance.types';
+import { memoize } from '@/utils/memoize';
 
-import { EVERYWHERE, FIXED_PAGES, SIGHTING_DAYS } from './codes';
+import { EVERYWHERE, FIXED_PAGES, isShownIn, SIGHTING_DAYS } from './codes';
 import type { Entry, Pages } from './pages';
 import { canReach, type Stretch, stretchOf } from './stretch';
 
@@ -16,6 +17,14 @@ export interface Placed {
   start: number;
   end: number;
 }
+
+const COMMON_YEAR = 365;
+
+const scheduleOf = (pages: Pages, page: number) =>
+  page < FIXED_PAGES ? undefined : pages.schedules[page - FIXED_PAGES];
+
+/** Many rows share each date. */
+const dateOf = memoize(fromDayNumber, 1000);
 
 interface Move {
   days: number;
@@ -39,7 +48,7 @@ function closingMove(pages: Pages, closer: Entry, end: number, vantage: Vantage)
   const closing = stretchOf(end, end)
     .views.flatMap(({ year }) => pages.datesOf(closer.page, year))
     .find(({ start }) => Math.abs(start - end) <= 1);
-  return closing ? (moveOf(closer, fromDayNumber(closing.start), vantage)?.days ?? 0) : 0;
+  return closing ? (moveOf(closer, dateOf(closing.start), vantage)?.days ?? 0) : 0;
 }
 
 /** A span of a set length moves whole. One that ends by a moon of its own keeps to that moon. */
@@ -52,14 +61,14 @@ function endMove(pages: Pages, entry: Entry, date: RuleDate, days: number, vanta
     : days;
 }
 
-function place(pages: Pages, entry: Entry, byRule: RuleDate, vantage: Vantage): Placed {
-  const ruleDate = fromDayNumber(byRule.start);
+export function place(pages: Pages, entry: Entry, byRule: RuleDate, vantage: Vantage): Placed {
+  const ruleDate = dateOf(byRule.start);
   const move = moveOf(entry, ruleDate, vantage);
   const days = move?.days ?? 0;
   const start = byRule.start + days;
   const end = Math.max(start, byRule.end + endMove(pages, entry, byRule, days, vantage));
-  const date = days === 0 ? ruleDate : fromDayNumber(start);
-  const endDate = end === start ? date : fromDayNumber(end);
+  const date = days === 0 ? ruleDate : dateOf(start);
+  const endDate = end === start ? date : dateOf(end);
   const basis = move?.basis ?? (byRule.estimated ? 'estimate' : 'rule');
   return {
     occurrence: { observance: entry.observance, date, endDate, ruleDate, basis },
@@ -69,17 +78,17 @@ function place(pages: Pages, entry: Entry, byRule: RuleDate, vantage: Vantage): 
 }
 
 /** The occurrences whose rule dates are in the year, wherever they were moved to. */
-export function placedIn(pages: Pages, entry: Entry, year: number, vantage: Vantage): Placed[] {
-  if (year < entry.years.shownFrom || year > entry.years.shownTo) return [];
+function placedIn(pages: Pages, entry: Entry, year: number, vantage: Vantage): Placed[] {
+  if (!isShownIn(entry.years, year)) return [];
   return pages.datesOf(entry.page, year).map((byRule) => place(pages, entry, byRule, vantage));
 }
 
 /** In order, the occurrences that begin or run in the stretch. */
 export function during(pages: Pages, entry: Entry, stretch: Stretch, vantage: Vantage) {
-  const schedule = entry.page < FIXED_PAGES ? null : pages.schedules[entry.page - FIXED_PAGES];
+  const schedule = scheduleOf(pages, entry.page);
   const found: Occurrence[] = [];
   stretch.views.forEach((view) => {
-    if (schedule ? !canReach(schedule, view) : view.to < 0 || view.from > 365) return;
+    if (schedule ? !canReach(schedule, view) : view.to < 0 || view.from > COMMON_YEAR) return;
     placedIn(pages, entry, view.year, vantage).forEach(({ occurrence, start, end }) => {
       if (start <= stretch.to && end >= stretch.from) found.push(occurrence);
     });
@@ -87,11 +96,20 @@ export function during(pages: Pages, entry: Entry, stretch: Stretch, vantage: Va
   return found;
 }
 
+/** The years worth looking in. */
+function yearsOf(pages: Pages, { page, years }: Entry) {
+  const ruleYears = scheduleOf(pages, page)?.[4];
+  return {
+    first: Math.max(years.shownFrom, ruleYears?.[0] ?? 0),
+    last: Math.min(years.shownTo, ruleYears?.[1] ?? Infinity),
+  };
+}
+
 export function firstFrom(pages: Pages, entry: Entry, from: CivilDate, vantage: Vantage) {
-  const { shownFrom, shownTo } = entry.years;
+  const { first, last } = yearsOf(pages, entry);
   // A move can carry last year's date over New Year.
-  const back = entry.observance.moonDependent || entry.extras.announced ? 1 : 0;
-  for (let year = Math.max(yearOf(from) - back, shownFrom); year <= shownTo; year++) {
+  const back = (scheduleOf(pages, entry.page)?.[2] ?? 0) >= COMMON_YEAR ? 1 : 0;
+  for (let year = Math.max(yearOf(from) - back, first); year <= last; year++) {
     const found = placedIn(pages, entry, year, vantage).find((one) => one.occurrence.date >= from);
     if (found) return found.occurrence;
   }
@@ -99,9 +117,10 @@ export function firstFrom(pages: Pages, entry: Entry, from: CivilDate, vantage: 
 }
 
 export function lastEver(pages: Pages, entry: Entry, vantage: Vantage): Occurrence | null {
-  for (let year = entry.years.shownTo; year >= entry.years.shownFrom; year--) {
-    const last = placedIn(pages, entry, year, vantage).pop();
-    if (last) return last.occurrence;
+  const { first, last } = yearsOf(pages, entry);
+  for (let year = last; year >= first; year--) {
+    const found = placedIn(pages, entry, year, vantage).pop();
+    if (found) return found.occurrence;
   }
   return null;
 }

@@ -43,7 +43,7 @@ function rangeGuesser(pages: Pages, index: SearchIndex, range: DateRange) {
       return first <= last && first <= shownTo && last >= shownFrom;
     }
     const schedule = pages.schedules[page - FIXED_PAGES]!;
-    if (wholeYear && schedule[4] && firstYear >= shownFrom && firstYear <= shownTo) return true;
+    if (wholeYear && !schedule[4] && firstYear >= shownFrom && firstYear <= shownTo) return true;
     for (let i = 0; i < views.length; i++) {
       const view = views[i]!;
       if (view.year >= shownFrom && view.year <= shownTo && canReach(schedule, view)) return null;
@@ -76,14 +76,15 @@ export function openSearch(
   }
 
   return (query: string, range: DateRange, viewer: Viewer, limit: number) => {
-    const terms = indexWords(query.slice(0, LONGEST_QUERY));
+    const phrase = indexWords(query.slice(0, LONGEST_QUERY));
+    const terms = [...new Set(phrase)];
     if (terms.length === 0) return { inRange: [], elsewhere: [], more: false };
 
     const stretch = stretchOf(toDayNumber(range.from), toDayNumber(range.to));
     const guess = rangeGuesser(pages, loadIndex(), range);
     const inside = shortlist(limit + 1);
     const outside = shortlist(limit + 1);
-    rank(loadIndex(), { terms, countries: terms.map(countriesFor) }, viewer, {
+    rank(loadIndex(), { phrase, terms, countries: terms.map(countriesFor) }, viewer, {
       floorFor(line) {
         const isInside = guess(line);
         if (isInside === null) return Math.min(inside.floor, outside.floor);

@@ -1,3 +1,4 @@
+import { FIRST_YEAR } from '@/constants/Years';
 import { plainWords } from '@/utils/searchText';
 
 import { type Places, readPlaces, type ShownYears } from './codes';
@@ -21,7 +22,8 @@ export interface SearchIndex {
   profiles: Profile[];
 }
 
-export const NAME_END = ';';
+/** Stands before and after each name of a row. */
+export const NAME_EDGE = ';';
 
 /** Other scripts become ASCII, since one such letter would double the index's size on Hermes. */
 export const indexWords = (text: string) =>
@@ -32,8 +34,7 @@ export const indexWords = (text: string) =>
 /** Every word stands between spaces, so that `indexOf` finds beginnings and whole words. */
 export const spaced = (words: readonly string[]) => ` ${words.join(' ')} `;
 
-const YEAR_BASE = 1900;
-const yearCode = (year: number) => (year - YEAR_BASE).toString(16).padStart(2, '0');
+const yearCode = (year: number) => (year - FIRST_YEAR).toString(16).padStart(2, '0');
 
 /** An empty line follows the last row of each page. */
 export function writeIndexLine(
@@ -44,15 +45,15 @@ export function writeIndexLine(
 ): string {
   const words = new Set(names.map((name) => spaced(indexWords(name))));
   const profile = `${priority}${yearCode(shownFrom)}${yearCode(shownTo)}${places}`;
-  return `${[...words].join(NAME_END)}|${profile}\n`;
+  return `${['', ...words, ''].join(NAME_EDGE)}|${profile}\n`;
 }
 
 function readProfile(code: string): Profile {
   const { worldwide, countries } = readPlaces(code.slice(5));
   return {
     priority: +code.charAt(0),
-    shownFrom: YEAR_BASE + parseInt(code.slice(1, 3), 16),
-    shownTo: YEAR_BASE + parseInt(code.slice(3, 5), 16),
+    shownFrom: FIRST_YEAR + parseInt(code.slice(1, 3), 16),
+    shownTo: FIRST_YEAR + parseInt(code.slice(3, 5), 16),
     worldwide,
     countries,
     lines: [],

@@ -1,6 +1,7 @@
 import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
 import { dayNumberOf, fromDayNumber, yearOf } from '@/core/dates/civil';
 
+import { FURTHEST_MOVE, SIGHTING_DAYS } from './codes';
 import type { Schedule } from './compiled.types';
 
 /** The stretch's ends, counted from 1 January of one year. */
@@ -19,7 +20,7 @@ export interface Stretch {
 
 export function stretchOf(from: number, to: number): Stretch {
   const views = [];
-  const last = Math.min(yearOf(fromDayNumber(to)) + 1, LAST_YEAR);
+  const last = Math.min(yearOf(fromDayNumber(to + FURTHEST_MOVE + SIGHTING_DAYS)), LAST_YEAR);
   for (let year = Math.max(yearOf(fromDayNumber(from)) - 1, FIRST_YEAR); year <= last; year++) {
     const newYear = dayNumberOf(year, 1, 1);
     views.push({ year, from: from - newYear, to: to - newYear });

@@ -1,13 +1,10 @@
 import { fromDayNumber, parseCivil, toDayNumber } from '@/core/dates/civil';
-import { EVERYWHERE } from '@/core/observances/codes';
+import { EVERYWHERE, FURTHEST_MOVE } from '@/core/observances/codes';
 import type { Announcements } from '@/core/observances/compiled.types';
 import { isCountry } from '@/data/countries/names';
 
 import { everyDateOf, type Row, sourceFaults } from './rows';
 import { type Line, type Report, sound } from './tables';
-
-/** A little over a lunar month, by which almanacs can differ. */
-const FURTHEST_MOVE = 35;
 
 /** How many days after its nearest rule date a day falls. */
 function moveTo(day: number, { rule, shownFrom, shownTo }: Row): number | undefined {

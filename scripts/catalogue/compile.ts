@@ -51,7 +51,10 @@ const inListOrder = (a: Row, b: Row) =>
 function closerOf(row: Row, rows: readonly Row[]): Row | undefined {
   const closing = row.moonDependent && /\.\.([^|;]+)(\|-1)?$/.exec(row.rule)?.[1];
   if (!closing) return undefined;
-  return rows.find(({ worldwide, rule }) => worldwide && rule.split('|for:')[0] === closing);
+  const days = rows.filter(
+    ({ worldwide, rule }) => worldwide && rule.split('|for:')[0] === closing
+  );
+  return days.find(({ rule }) => rule === closing) ?? days[0];
 }
 
 function groupByRule(rows: readonly Row[]): Map<string, Row[]> {
@@ -85,13 +88,12 @@ export function compile(contents: Contents): CompiledCatalogue {
   function scheduleOf(rule: string): Schedule {
     const dates = everyDateOf(rule);
     const slack = Math.max(...movable.get(rule)!.map(slackOf));
-    return [
-      rule,
-      Math.min(...dates.map(({ start, year }) => start - dayNumberOf(year, 1, 1))) - slack,
-      Math.max(...dates.map(({ end, year }) => end - dayNumberOf(year, 1, 1))) + slack,
-      slack,
-      new Set(dates.map(({ year }) => year)).size === LAST_YEAR - FIRST_YEAR + 1,
-    ];
+    const earliest = Math.min(...dates.map(({ start, year }) => start - dayNumberOf(year, 1, 1)));
+    const latest = Math.max(...dates.map(({ end, year }) => end - dayNumberOf(year, 1, 1)));
+    const years = new Set(dates.map(({ year }) => year));
+    const window = [rule, earliest - slack, latest + slack, slack] as const;
+    if (years.size === LAST_YEAR - FIRST_YEAR + 1) return window;
+    return [...window, [Math.min(...years), Math.max(...years)]];
   }
 
   function cellsOf(row: Row): CompiledRow {

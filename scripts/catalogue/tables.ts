@@ -3,7 +3,7 @@ import { join, sep } from 'node:path';
 
 export const ROOT = join(__dirname, '../..');
 
-const COLUMNS = {
+export const COLUMNS = {
   days: [
     'id',
     'name',
