@@ -1,1 +1,7 @@
-export const reminders = {};
+export const reminders = {
+  turns: 'Turns %{age}',
+  errors: {
+    noTitle: 'Enter a title.',
+    longTitle: 'Keep the title to %{max} characters.',
+  },
+};

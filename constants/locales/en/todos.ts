@@ -1,1 +1,6 @@
-export const todos = {};
+export const todos = {
+  errors: {
+    noName: 'Enter a name.',
+    longName: 'Keep the name to %{max} characters.',
+  },
+};

@@ -1,0 +1,60 @@
+import { fromDayNumber, toDayNumber, yearOf } from '@/core/dates/civil';
+import { seriesOf, type Almanac } from '@/core/repeats/series';
+import type { CivilDate, WallMoment } from '@/types/date.types';
+import { memoize } from '@/utils/memoize';
+
+import type { Reminder } from './reminder';
+
+export interface Fire {
+  /** When it rings. */
+  at: WallMoment;
+  /** The date of the occurrence that it is about. */
+  date: CivilDate;
+  /** 0 on the day itself; more for an advance notice. */
+  daysBefore: number;
+  age: number | null;
+}
+
+/** Many reminders share each date. */
+const dateOf = memoize(fromDayNumber, 4000);
+
+/** The age that a birthday brings, where the year of birth is known. */
+export function ageOn({ kind, birthYear }: Reminder, date: CivilDate): number | null {
+  const age = kind === 'birthday' && birthYear !== null ? yearOf(date) - birthYear : 0;
+  return age > 0 ? age : null;
+}
+
+/**
+ * In order, up to `count` fires later than `after`, and none past the date `through`. A reminder
+ * rings at most once a day: where a notice meets another fire, the nearer occurrence is kept.
+ */
+export function nextFires(
+  reminder: Reminder,
+  after: WallMoment,
+  almanac: Almanac,
+  count: number,
+  through?: CivilDate
+): Fire[] {
+  const { date: start, time } = reminder.startAt;
+  const series = seriesOf(start, reminder, almanac);
+  const last = through ? toDayNumber(through) : Number.MAX_VALUE;
+  const fires: Fire[] = [];
+  let from = toDayNumber(after.date) + (time > after.time ? 0 : 1);
+
+  while (fires.length < count) {
+    let day = series(from);
+    let daysBefore = 0;
+    for (const notice of reminder.notices) {
+      const early = series(from + notice) - notice;
+      if (early < day || (early === day && notice < daysBefore)) {
+        day = early;
+        daysBefore = notice;
+      }
+    }
+    if (day > last) break;
+    const date = dateOf(day + daysBefore);
+    fires.push({ at: { date: dateOf(day), time }, date, daysBefore, age: ageOn(reminder, date) });
+    from = day + 1;
+  }
+  return fires;
+}

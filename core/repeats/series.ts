@@ -1,0 +1,127 @@
+import { DAY_MS } from '@/constants/Durations';
+import {
+  dayNumberOf,
+  dayOf,
+  daysInMonth,
+  fromDayNumber,
+  LAST_DATE,
+  monthOf,
+  toDayNumber,
+  weekdayOf,
+  weekdayOfDayNumber,
+} from '@/core/dates/civil';
+import type { MarketCycle } from '@/core/market-days/cycle';
+import { nthMarketDay } from '@/core/market-days/nth';
+import { SIGHTING_DAYS } from '@/core/observances/codes';
+import type { CivilDate, DateRange } from '@/types/date.types';
+import type { Repeat, RepeatRule } from '@/types/repeat.types';
+import { mod } from '@/utils/numbers';
+
+/** What repeats need to know beyond the Gregorian calendar. */
+export interface Almanac {
+  market: MarketCycle;
+  /** An observance's first date on or after `from`, as this user keeps it. */
+  observanceFrom(id: string, from: CivilDate): CivilDate | null;
+}
+
+/** Gives the first day of a series on or after a day, as day numbers. Infinity once it is over. */
+export type Series = (from: number) => number;
+
+const LAST_DAY = toDayNumber(LAST_DATE);
+
+export const followsObservance = (rule: RepeatRule) =>
+  rule.repeat === 'yearly' && !!rule.observanceId;
+
+type Pattern = (start: CivilDate, rule: RepeatRule, almanac: Almanac) => Series;
+
+const fromMarketDay =
+  (step: number): Pattern =>
+  (start, { marketDay }, { market }) => {
+    const first = toDayNumber(start) + (marketDay ? market.daysUntil(start, marketDay) : 0);
+    return (from) => from + mod(first - from, step);
+  };
+
+/** `dayIn` gives a month's day, or -Infinity if it has none. */
+const byMonth =
+  (dayIn: (year: number, month: number) => number): Series =>
+  (from) => {
+    const date = new Date(from * DAY_MS);
+    for (let months = date.getUTCFullYear() * 12 + date.getUTCMonth(); ; months++) {
+      const day = dayIn(Math.floor(months / 12), (months % 12) + 1);
+      if (day >= from) return day;
+    }
+  };
+
+const dayOrLast = (year: number, month: number, day: number) =>
+  dayNumberOf(year, month, Math.min(day, daysInMonth(year, month)));
+
+const dayNumberOr = (date: CivilDate | null, absent: number) => (date ? toDayNumber(date) : absent);
+
+const PATTERNS: Record<Repeat, Pattern> = {
+  none(start) {
+    const only = toDayNumber(start);
+    return (from) => (from > only ? Infinity : only);
+  },
+  daily: () => (from) => from,
+  weekly(start, { weekdays }) {
+    const chosen = weekdays?.length ? weekdays : [weekdayOf(start)];
+    return (from) => {
+      let day = from;
+      while (!chosen.includes(weekdayOfDayNumber(day))) day++;
+      return day;
+    };
+  },
+  monthly(start) {
+    const day = dayOf(start);
+    return byMonth((year, month) => dayOrLast(year, month, day));
+  },
+  yearly(start, { observanceId }, { observanceFrom }) {
+    if (observanceId) {
+      return (from) => dayNumberOr(observanceFrom(observanceId, fromDayNumber(from)), Infinity);
+    }
+    const [own, day] = [monthOf(start), dayOf(start)];
+    return byMonth((year, month) => (month === own ? dayOrLast(year, month, day) : -Infinity));
+  },
+  marketDay: fromMarketDay(4),
+  eightDays: fromMarketDay(8),
+  nthMarketDay(start, { marketDay, nth }, { market }) {
+    const day = marketDay ?? market.on(start);
+    return byMonth((year, month) =>
+      dayNumberOr(nthMarketDay(market, year, month, day, nth ?? 1), -Infinity)
+    );
+  },
+};
+
+/**
+ * The one repeat engine. Every date is worked out from `start`, never from the date before it, so
+ * the 31st comes back after February and a series begun decades ago costs no more than a new one.
+ */
+export function seriesOf(start: CivilDate, rule: RepeatRule, almanac: Almanac): Series {
+  const pattern = PATTERNS[rule.repeat](start, rule, almanac);
+  // A sighting can move a feast off the date that the user saw when they began or skipped it.
+  const drift = followsObservance(rule) ? 2 * SIGHTING_DAYS : 0;
+  const first = toDayNumber(start) - drift;
+  const last = rule.until ? toDayNumber(rule.until) : LAST_DAY;
+  const skipped = rule.skipped?.map(toDayNumber) ?? [];
+  const isSkipped = (day: number) => skipped.some((skip) => Math.abs(skip - day) <= drift);
+
+  return (from) => {
+    if (from > last) return Infinity;
+    let day = pattern(Math.max(from, first));
+    while (skipped.length > 0 && isSkipped(day)) day = pattern(day + 1);
+    return day > last ? Infinity : day;
+  };
+}
+
+export function firstDateFrom(series: Series, from: CivilDate): CivilDate | null {
+  const day = series(toDayNumber(from));
+  return day === Infinity ? null : fromDayNumber(day);
+}
+
+/** A series' days in a range, as day numbers. */
+export function daysWithin(series: Series, { from, to }: DateRange): number[] {
+  const days: number[] = [];
+  const last = toDayNumber(to);
+  for (let day = series(toDayNumber(from)); day <= last; day = series(day + 1)) days.push(day);
+  return days;
+}

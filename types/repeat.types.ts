@@ -1,0 +1,32 @@
+import type { CivilDate, MarketDay, Weekday } from './date.types';
+
+export const REPEATS = [
+  'none',
+  'daily',
+  'weekly',
+  'monthly',
+  'yearly',
+  'marketDay',
+  'eightDays',
+  'nthMarketDay',
+] as const;
+export type Repeat = (typeof REPEATS)[number];
+
+/** Every month has seven of each market day, and some have an eighth. */
+export const MARKET_NTHS = [1, 2, 3, 4, 5, 6, 7, 8, 'last'] as const;
+export type MarketNth = (typeof MARKET_NTHS)[number];
+
+/** How a series goes on from its first date. Each repeat reads only the fields that it needs. */
+export interface RepeatRule {
+  repeat: Repeat;
+  /** Without any, the first date's own. */
+  weekdays?: readonly Weekday[];
+  /** Without one, the first date's own. */
+  marketDay?: MarketDay | null;
+  nth?: MarketNth | null;
+  /** A yearly repeat follows this observance. */
+  observanceId?: string | null;
+  /** The last date that may be used. */
+  until?: CivilDate | null;
+  skipped?: readonly CivilDate[];
+}
