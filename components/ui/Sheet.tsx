@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  useBottomSheetTimingConfigs,
+} from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -27,6 +30,7 @@ const HEIGHTS = ['82%'];
 export function Sheet({ title, onClose, toolbar, footer, ownScrolling, children }: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const slide = useBottomSheetTimingConfigs({ duration: 220 });
   return (
     <Overlay title={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.root}>
@@ -34,8 +38,7 @@ export function Sheet({ title, onClose, toolbar, footer, ownScrolling, children 
           snapPoints={HEIGHTS}
           enableDynamicSizing={false}
           enablePanDownToClose
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
+          animationConfigs={slide}
           onClose={onClose}
           accessible={false}
           accessibilityRole="none"
