@@ -1,1 +1,6 @@
-export const posts = {};
+export const posts = {
+  note: {
+    title: 'Post idea: %{name}',
+    body: 'Today’s best pick. The picture is ready to share.',
+  },
+};

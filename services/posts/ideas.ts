@@ -1,0 +1,34 @@
+import { ideasOn, type IdeaSources } from '@/core/post-ideas/ideas';
+import { nameWithPlace } from '@/data/countries/places';
+import { catalogue } from '@/data/observances/catalogue';
+import { watchViewer } from '@/services/settings/viewer';
+import type { Vault } from '@/services/storage/vault';
+import type { CivilDate } from '@/types/date.types';
+import { derive } from '@/utils/cell';
+import { t } from '@/utils/i18n';
+import { memoize } from '@/utils/memoize';
+
+import { audienceRecord } from './posts.records';
+
+/** Everything that post ideas are drawn from. It is the same object until part of it changes. */
+export const watchIdeaSources = memoize((vault: Vault) => {
+  const viewers = watchViewer(vault);
+  const audiences = vault.open(audienceRecord);
+  return derive(
+    [viewers, audiences],
+    () => [viewers.get(), audiences.get()],
+    (viewer, audience): IdeaSources => ({ catalogue, viewer, audience, holidaysOn: () => [] })
+  );
+}, 1);
+
+/** The morning reminder that names a date's best pick, or null when the date has none. */
+export function postIdeaNote(vault: Vault, date: CivilDate) {
+  const sources = watchIdeaSources(vault).get();
+  const [best] = ideasOn(date, sources);
+  if (!best) return null;
+  return {
+    title: t('posts.note.title', { name: nameWithPlace(best.observance, sources.viewer) }),
+    body: t('posts.note.body'),
+    source: best.source,
+  };
+}
