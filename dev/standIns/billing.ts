@@ -5,9 +5,9 @@ import type { Remember } from './memory';
 import type { Rig } from './rig.types';
 
 const PRODUCTS = [
-  { id: 'emume.support.kola', price: '₦1,000.00', period: null },
-  { id: 'emume.support.meal', price: '₦3,500.00', period: null },
-  { id: 'emume.support.feast', price: '₦12,000.00', period: null },
+  { id: 'emume.support.kola', price: '₦1,000.00' },
+  { id: 'emume.support.meal', price: '₦3,500.00' },
+  { id: 'emume.support.feast', price: '₦12,000.00' },
   { id: 'emume.support.monthly', price: '₦500.00', period: 'P1M' },
   { id: 'emume.support.yearly', price: '₦5,000.00', period: 'P1Y' },
 ];

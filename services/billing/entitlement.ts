@@ -4,10 +4,11 @@ import { memoize } from '@/utils/memoize';
 
 import { entitlementRecord } from './billing.records';
 import type { BillingServices, Holdings } from './ports';
+import type { Tier } from './tiers';
 
 type Needs = Pick<BaseServices, 'vault' | 'clock'> & BillingServices;
 
-/** Asks the store and keeps its answer. Each gives null, and changes nothing, if none came. */
+/** Asks the store and keeps its answer. Without an answer nothing changes, and nothing rejects. */
 export const entitlementKeeper = memoize(({ billing, vault, clock }: Needs) => {
   let asked = 0;
   let kept = 0;
@@ -30,14 +31,26 @@ export const entitlementKeeper = memoize(({ billing, vault, clock }: Needs) => {
     return holdings;
   }
 
+  const check = () => keep(billing.entitlement());
+
   return {
-    check: () => keep(billing.entitlement()),
-    // Takes its turn once it is over: coming back from the sign-in sheet starts a check meanwhile.
-    restore: () =>
-      billing.restore().then(
-        (holdings) => keep(Promise.resolve(holdings)),
-        () => null
-      ),
+    check,
+
+    async buy(id: Tier['id']) {
+      const outcome = await billing.purchase(id).catch(() => 'failed' as const);
+      if (outcome !== 'purchased' && outcome !== 'pending') return outcome;
+      const holdings = await check();
+      if (holdings?.owned.includes(id)) return 'purchased';
+      return outcome === 'pending' || holdings?.pending.includes(id) ? 'pending' : 'unconfirmed';
+    },
+
+    async restore() {
+      const holdings = await billing.restore().catch(() => null);
+      if (!holdings) return 'restoreFailed';
+      // It takes its turn only now: coming back from the sign-in sheet starts a check meanwhile.
+      await keep(Promise.resolve(holdings));
+      return holdings.owned.length > 0 ? 'restored' : 'nothingToRestore';
+    },
   };
 }, 1);
 

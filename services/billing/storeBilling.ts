@@ -14,7 +14,7 @@ function inTime<Answer>(answer: Promise<Answer>): Promise<Answer> {
   });
 }
 
-function renewalOf(period: string | null): Renewal | null {
+function renewalOf({ period }: StoreProduct): Renewal | null {
   const [, count, letter = ''] = /^P(\d+)([DWMY])$/.exec(period ?? '') ?? [];
   const unit = UNITS[letter];
   return unit ? { unit, count: Number(count) } : null;
@@ -25,7 +25,7 @@ const offered = (listed: readonly StoreProduct[]): Product[] =>
   TIERS.flatMap((tier) => {
     const product = listed.find(({ id }) => id === tier.id);
     if (!product) return [];
-    const renewal = renewalOf(product.period);
+    const renewal = renewalOf(product);
     return tier.recurring === (renewal !== null) ? { ...tier, price: product.price, renewal } : [];
   });
 

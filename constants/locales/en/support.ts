@@ -1,1 +1,70 @@
-export const support = {};
+export const support = {
+  title: 'Support Emume',
+  pitch: 'Emume is free, with no ads or tracking. If it serves you well, you can help keep it so.',
+  thanks: 'Thank you for supporting Emume',
+  thanksBody: 'You help keep it free for everyone, with no ads or tracking.',
+  open: 'See ways to support',
+  openOwn: 'See your support',
+  heading: 'Free for everyone',
+  perk: {
+    section: 'Supporter perk',
+    title: 'Posts without the Emume strip',
+    on: 'Active',
+    off: 'Not active',
+    locked: 'Any amount unlocks it.',
+    lasting: 'Yours to keep.',
+    whileSubscribed: 'Yours while your subscription runs.',
+  },
+  once: 'Pay once',
+  onceTerms: 'A single payment through %{store}. The perk does not expire.',
+  recurring: 'Pay regularly',
+  recurringTerms:
+    'A subscription through %{store}. It renews automatically at the price shown, unless you cancel at least 24 hours before the period ends. The perk lasts until the end of the period you paid for.',
+  oneSubscription: 'You can hold one subscription at a time.',
+  tiers: {
+    kola: 'A kola nut',
+    meal: 'A good meal',
+    feast: 'A feast',
+    friend: 'Friend',
+    patron: 'Patron',
+  },
+  single: 'One payment',
+  renews: {
+    day: { one: 'Renews every day', other: 'Renews every %{count} days' },
+    week: { one: 'Renews every week', other: 'Renews every %{count} weeks' },
+    month: { one: 'Renews every month', other: 'Renews every %{count} months' },
+    year: { one: 'Renews every year', other: 'Renews every %{count} years' },
+  },
+  held: { paid: 'Paid', subscribed: 'Subscribed', pending: 'Pending' },
+  stores: { apple: 'the App Store', google: 'Google Play' },
+  loading: 'Asking the store for prices',
+  unavailable: {
+    title: 'Support is not available here',
+    body: 'This copy of Emume cannot take payments through %{store}. Everything else works as usual.',
+  },
+  unreachable: {
+    title: 'The store cannot be reached',
+    body: 'Check your connection and try again. Any perk that you have stays active.',
+  },
+  outcome: {
+    purchased: 'Thank you. Your perk is active.',
+    pending:
+      'Your payment is pending. Once it has gone through, open Emume within three days so that it can be confirmed.',
+    refused: 'The store did not take the payment. Check your payment method and try again.',
+    failed: 'The store could not be reached. Check your connection and try again.',
+    unconfirmed:
+      'The store has not confirmed your payment yet. Do not pay again: try Restore purchases in a moment.',
+    restored: 'Your support is restored.',
+    nothingToRestore: 'This store account has no active purchase of Emume.',
+    restoreFailed:
+      'Nothing could be restored. Check your connection, and that you are signed in to the store.',
+  },
+  noBrowser: 'No app on this phone could open the store’s page.',
+  purchases: 'Your purchases',
+  restore: 'Restore purchases',
+  restoreDetail: 'After a reinstall, or on a new phone',
+  manage: 'Manage subscription',
+  manageDetail: 'Cancel, or change how you pay',
+  terms: 'Terms of use',
+  privacy: 'Privacy',
+};
