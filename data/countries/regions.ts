@@ -5,7 +5,7 @@ import { plainWords } from '@/utils/searchText';
 import { REGION_NAMES } from './regionNames';
 
 // A test of the holiday table derives this list, and fails when it is out of date.
-const REGION_MATTERS = 'AU BA BQ CA CH DE ES GB IN MY NZ'.split(' ');
+const REGION_MATTERS = 'AU BA BQ CA CH DE ES FM GB IN MY'.split(' ');
 
 const sortKey = (region: Region) => plainWords(region.name).join(' ');
 

@@ -2,7 +2,7 @@ import { regionsOf } from '@/data/countries/regions';
 import type { HolidayDay, Traits } from '@/server/holidays/entries';
 import { HOLIDAY_TYPES } from '@/types/holiday.types';
 
-import { groupBy } from './groupBy';
+import { groupsOf } from './groups';
 import { readName } from './names';
 import type { Listing, Vacanza } from './vacanza';
 
@@ -13,10 +13,14 @@ const TYPES: TypeMap = { public: 'public', bank: 'bank', de_facto: 'bank', schoo
 const TYPES_BY_COUNTRY: Readonly<Record<string, TypeMap>> = {
   // The federal list serves as the nationwide one instead.
   CA: { government: null },
+  // Legal holidays all the same; only pay for them is optional.
+  CR: { optional: 'public' },
   // The gazetted general holidays. The package's `public` is the shorter statutory list.
   HK: { optional: 'public', public: null },
   // Collective leave closes banks and offices, but comes out of a worker's own leave.
   ID: { government: 'bank' },
+  // As in Hong Kong.
+  MO: { optional: 'public' },
 };
 
 /** Lists that serve as the nation's where the package gives only what all regions share. */
@@ -97,7 +101,7 @@ export function collectCountry(source: Vacanza, country: string): HolidayDay[] {
   const local = places.flatMap(({ region, days }) =>
     days.filter((holiday) => !shared.has(identity(holiday))).map((day) => ({ ...day, region }))
   );
-  const regional = groupBy(local, identity).map((same) => ({
+  const regional = groupsOf(local, identity).map((same) => ({
     day: same[0].day,
     traits: { ...same[0].traits, regions: [...new Set(same.map(({ region }) => region))] },
   }));

@@ -3,10 +3,10 @@ import { LAST_YEAR } from '@/constants/Years';
 import { weekdayOfDayNumber } from '@/core/dates/civil';
 import { ruleFor } from '@/data/calendars/rules';
 import { ALL_YEARS, feastName, withFlags, type HolidayDay } from '@/server/holidays/entries';
-import { isKeptIn, isWeekend, makeupFor } from '@/server/holidays/makeup';
+import { isKeptIn, isWeekend, makeupsFor } from '@/server/holidays/makeup';
 
 import { bestFit, takeRule, WEEKDAYS, yearOfDay, type Calendar } from './fit';
-import { groupBy, type Group } from './groupBy';
+import { groupsOf, type Group } from './groups';
 
 /** The first year of the package's tables. A feast that starts then is older than its record. */
 const TABLES_START: Partial<Record<Calendar, number>> = { hijri: 1925, hindu: 2001 };
@@ -15,6 +15,9 @@ const TABLES_START: Partial<Record<Calendar, number>> = { hijri: 1925, hindu: 20
 const HORIZON = 2030;
 
 const SAMPLE_YEARS = 35;
+
+/** A rule that gives under this share of the sampled years is a guess, and is not used. */
+const LEAST_FIT = 0.35;
 
 interface Subject {
   country: string;
@@ -29,11 +32,12 @@ interface Subject {
 /** One rule for each of the days that the feast usually has in a year. */
 function rulesOf(sample: readonly HolidayDay[], calendar: Calendar): string[] {
   const days = new Set(sample.map(({ day }) => day));
-  const counts = groupBy(days, yearOfDay).map(({ length }) => length);
+  const counts = groupsOf(days, yearOfDay).map(({ length }) => length);
   const usual = counts.sort((a, b) => a - b)[counts.length >> 1] ?? 0;
   return Array.from({ length: usual }, () => {
-    const { rule } = bestFit(days, [calendar]);
-    if (rule) takeRule(days, rule);
+    const { rule, hits } = bestFit(days, [calendar]);
+    if (hits < counts.length * LEAST_FIT) return '';
+    takeRule(days, rule);
     return rule;
   }).filter(Boolean);
 }
@@ -74,29 +78,28 @@ export function extensionOf(subject: Subject): HolidayDay[] {
   const own = feast.filter(
     ({ traits }) => traits.name === feastName(traits.name) && !traits.flags.includes('workingDay')
   );
-  return groupBy(own, ({ traits }) => `${traits.type} ${traits.regions}`).flatMap((series) => {
-    const years = missingYears(subject, series);
-    const regular = series.filter(({ traits }) => !traits.flags.includes('substitute'));
-    const latest = regular.at(-1);
-    if (years.length === 0 || !latest) return [];
+  const added = groupsOf(own, ({ traits }) => `${traits.type} ${traits.regions}`).flatMap(
+    (series) => {
+      const years = missingYears(subject, series);
+      const regular = series.filter(({ traits }) => !traits.flags.includes('substitute'));
+      const latest = regular.at(-1);
+      if (years.length === 0 || !latest) return [];
 
-    const sample = regular.filter(
-      ({ day }) => yearOfDay(latest.day) - yearOfDay(day) < SAMPLE_YEARS
-    );
-    const added = rulesOf(sample, calendar).flatMap((rule) => {
-      const sampled = new Set(sample.map(({ day }) => day));
-      const certain = groupBy(sampled, yearOfDay).length === takeRule(sampled, rule).length;
-      const sure = certain && (calendar === 'gregorian' || calendar === 'easter');
-      const traits = sure ? latest.traits : withFlags(latest.traits, 'estimated');
-      const dates = years.flatMap((year) => ruleFor(rule).inYear(year));
-      return dates.map(({ start }): HolidayDay => ({ day: start, traits }));
-    });
-    const terms = makeupTerms(subject, sample);
-    const all = [...known, ...added];
-    for (const holiday of added) {
-      const makeup = makeupFor(country, holiday, terms, all);
-      if (makeup) all.push(makeup);
+      const sample = regular.filter(
+        ({ day }) => yearOfDay(latest.day) - yearOfDay(day) < SAMPLE_YEARS
+      );
+      const makeup = makeupTerms(subject, sample);
+      return rulesOf(sample, calendar).flatMap((rule) => {
+        const sampled = new Set(sample.map(({ day }) => day));
+        const certain = groupsOf(sampled, yearOfDay).length === takeRule(sampled, rule).length;
+        const sure = certain && (calendar === 'gregorian' || calendar === 'easter');
+        const traits = sure ? latest.traits : withFlags(latest.traits, 'estimated');
+        const dates = years.flatMap((year) => ruleFor(rule).inYear(year));
+        return dates.map(({ start }): HolidayDay => ({ day: start, traits, makeup }));
+      });
     }
-    return all.slice(known.length).filter(({ day }) => yearOfDay(day) <= LAST_YEAR);
-  });
+  );
+  return [...added, ...makeupsFor(country, [...known, ...added])]
+    .filter(({ day }) => yearOfDay(day) <= LAST_YEAR)
+    .map(({ day, traits }) => ({ day, traits }));
 }

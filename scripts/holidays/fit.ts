@@ -47,13 +47,30 @@ const CANDIDATES = {
     ...each(each(['hindu-solar-star:'], upTo(12)), upTo(27), '-'),
   ],
   sidereal: [
-    ...each(each(['hindu-solar:'], upTo(12)), ['-1', '-2', '-3', '-1|-1']),
-    'feast:vaisakhi',
+    ...monthDays('hindu-solar'),
+    ...each(['hindu-solar:1-1', 'hindu-solar:10-1', 'feast:vaisakhi'], ['', '|-1', '|+1']),
   ],
 };
 
 export type Calendar = keyof typeof CANDIDATES;
-const CALENDARS = Object.keys(CANDIDATES) as Calendar[];
+
+/** Elsewhere these would fit a feast by coincidence, and drift from it when it is carried on. */
+const ONLY_IN: Partial<Record<Calendar, readonly string[]>> = {
+  korean: ['KP', 'KR'],
+  vietnamese: ['VN'],
+  persian: ['AF', 'IR'],
+  ethiopic: ['EG', 'ER', 'ET', 'SD'],
+  thai: ['KH', 'LA', 'TH'],
+  khmer: ['KH'],
+  burmese: ['MM'],
+  bhutanese: ['BT'],
+  mongolian: ['MN'],
+};
+
+export const calendarsOf = (country: string) =>
+  (Object.keys(CANDIDATES) as Calendar[]).filter(
+    (calendar) => ONLY_IN[calendar]?.includes(country) ?? true
+  );
 
 const daysIn = (rule: string, year: number) =>
   ruleFor(rule)
@@ -72,7 +89,7 @@ const indexOf = memoize((calendar: Calendar) => {
 }, Infinity);
 
 /** The rule that gives most of the days. */
-export function bestFit(days: ReadonlySet<number>, calendars: readonly Calendar[] = CALENDARS) {
+export function bestFit(days: ReadonlySet<number>, calendars: readonly Calendar[]) {
   let best = { calendar: 'gregorian' as Calendar, rule: '', hits: 0 };
   for (const calendar of calendars) {
     const counts = new Uint16Array(CANDIDATES[calendar].length);

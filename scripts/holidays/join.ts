@@ -13,7 +13,7 @@ import { readContents } from '../catalogue/contents';
 import type { Row } from '../catalogue/rows';
 import { readFiles, ROOT } from '../catalogue/tables';
 import { yearOfDay } from './fit';
-import { groupBy, type Group } from './groupBy';
+import { groupsOf, type Group } from './groups';
 
 const COMPARED_YEARS = ALL_YEARS.filter((year) => year >= 2019 && year <= 2032);
 
@@ -21,7 +21,8 @@ const COMPARED_YEARS = ALL_YEARS.filter((year) => year >= 2019 && year <= 2032);
 const MOON_DAYS = 2;
 
 const FILLER = new Set(
-  'day holiday of the and de for feast festival anniversary saint st additional joint'.split(' ')
+  `day holiday of the and de al for feast festival anniversary saint st additional joint
+  international world`.split(/\s+/)
 );
 
 /** A name with one of these is a different day from the name without it. */
@@ -57,19 +58,22 @@ function scoreOf(row: Row, country: string, days: Group<HolidayDay>): number {
     row.priority >= 4 &&
     row.countries.includes(country) &&
     days.length >= 3;
-  if (alike < 0.4 && !evident) return 0;
+  // Thousands of lesser days crowd the year, so one will often share a word by chance.
+  const lesser = row.worldwide && (row.saint || row.kind === 'fun');
+  if (alike < (lesser ? 0.8 : 0.4) && !evident) return 0;
 
-  const distances = groupBy(days, ({ day }) => yearOfDay(day)).map((sameYear) =>
+  const distances = groupsOf(days, ({ day }) => yearOfDay(day)).map((sameYear) =>
     Math.min(...sameYear.map(({ day }) => distanceTo(row.rule, yearOfDay(day), day)))
   );
   const within = (most: number) => distances.filter((far) => far <= most).length / distances.length;
   const matches =
     within(0) === 1 ||
-    (alike >= 0.4 && within(0) >= 0.5) ||
-    (alike >= 0.6 && row.moonDependent && within(MOON_DAYS) >= 0.5) ||
+    (alike > 0.5 && within(0) >= 0.5) ||
+    (alike >= 0.8 && row.moonDependent && within(MOON_DAYS) >= 0.5) ||
     (alike === 1 && within(FURTHEST_MOVE) >= 0.5 && (within(0) > 0 || !row.worldwide));
   const namedSo = likeness(feastName(name), row.name);
-  return matches ? alike * 2 + within(0) + namedSo / 4 + row.priority / 8 : 0;
+  const opens = distanceTo(row.rule, yearOfDay(days[0].day), days[0].day) === 0 ? 0.5 : 0;
+  return matches ? alike * 2 + within(0) + opens + namedSo / 4 + row.priority / 8 : 0;
 }
 
 /** The contents of the keys file, for the catalogue and the holidays as they stand. */
@@ -108,7 +112,7 @@ export function joinToCatalogue(): string {
     const days = COMPARED_YEARS.flatMap((year) => holidaysIn(entries, year)).filter(
       ({ traits }) => !traits.flags.includes('workingDay')
     );
-    return groupBy(days, ({ traits }) => feastName(traits.name)).flatMap((feast) =>
+    return groupsOf(days, ({ traits }) => feastName(traits.name)).flatMap((feast) =>
       joinsOf(country, feast)
     );
   });

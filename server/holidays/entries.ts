@@ -25,12 +25,15 @@ export interface HolidayDay {
   /** A day number of core/dates/civil. */
   day: number;
   traits: Traits;
+  /** The weekdays on which it earns a substitute that is not listed yet. */
+  makeup?: readonly string[];
 }
 
-export const withFlags = (traits: Traits, ...added: Flag[]): Traits => ({
-  ...traits,
-  flags: FLAGS.filter((flag) => traits.flags.includes(flag) || added.includes(flag)),
-});
+export function withFlags(traits: Traits, ...added: Flag[]): Traits {
+  if (added.every((flag) => traits.flags.includes(flag))) return traits;
+  const flags = FLAGS.filter((flag) => traits.flags.includes(flag) || added.includes(flag));
+  return { ...traits, flags };
+}
 
 const OBSERVED = ' (observed)';
 export const substituteName = (name: string) => name + OBSERVED;

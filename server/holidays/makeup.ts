@@ -18,29 +18,26 @@ export function isKeptIn({ regions, except }: Traits, region: string | undefined
 }
 
 /**
- * The day off given for a holiday that falls on a weekday named in `terms`: `sat-1` gives the day
- * before, and a bare `sun` the next day that is neither a weekend nor among `others`.
+ * The days off given for holidays that fall on a weekday named in their `makeup`: `sat-1` gives
+ * the day before, and a bare `sun` the next day that is neither a weekend nor a holiday.
  */
-export function makeupFor(
-  country: string,
-  { day, traits }: HolidayDay,
-  terms: readonly string[],
-  others: readonly HolidayDay[]
-): HolidayDay | null {
-  const term = terms.find((text) => weekdayNamed(text.slice(0, 3)) === weekdayOfDayNumber(day));
-  if (!term) return null;
-  const [region] = traits.regions;
-  const isOff = (candidate: number) =>
-    isWeekend(country, region, candidate) ||
-    others.some(
-      (other) =>
-        other.day === candidate && other.traits.type === 'public' && isKeptIn(other.traits, region)
-    );
-  const offset = term.slice(3);
-  let given = day + Number(offset || 1);
-  while (!offset && isOff(given)) given++;
-  return {
-    day: given,
-    traits: withFlags({ ...traits, name: substituteName(traits.name) }, 'substitute'),
-  };
+export function makeupsFor(country: string, days: readonly HolidayDay[]): HolidayDay[] {
+  const all = [...days];
+  const owed = days.filter(({ makeup }) => makeup?.length).sort((a, b) => a.day - b.day);
+  for (const { day, traits, makeup } of owed) {
+    const term = makeup?.find((text) => weekdayNamed(text.slice(0, 3)) === weekdayOfDayNumber(day));
+    if (!term) continue;
+    const [region] = traits.regions;
+    const isDayOff = (other: HolidayDay) =>
+      other.traits.type === 'public' && isKeptIn(other.traits, region);
+    const isTaken = (candidate: number) =>
+      isWeekend(country, region, candidate) ||
+      all.some((other) => other.day === candidate && isDayOff(other));
+    const offset = term.slice(3);
+    let given = day + Number(offset || 1);
+    while (!offset && isTaken(given)) given++;
+    const name = substituteName(traits.name);
+    all.push({ day: given, traits: withFlags({ ...traits, name }, 'substitute') });
+  }
+  return all.slice(days.length);
 }

@@ -4,16 +4,16 @@ import type { Coverage } from '@/types/holiday.types';
 
 import { feastName, withFlags, type Entry, type HolidayDay, type Traits } from './entries';
 import type { CountryEntries } from './files';
-import { isKeptIn, makeupFor } from './makeup';
+import { isKeptIn, makeupsFor } from './makeup';
 
-function daysOf({ rule, traits, appliesIn }: Entry, year: number): HolidayDay[] {
+function daysOf({ rule, traits, makeup, appliesIn }: Entry, year: number): HolidayDay[] {
   const days: HolidayDay[] = [];
   if (!appliesIn(year)) return days;
   const dates = ruleFor(rule);
   const known = dates.moonDependent ? withFlags(traits, 'moonDependent') : traits;
   for (const { start, end, estimated } of dates.inYear(year)) {
     for (let day = start; day <= end; day++) {
-      days.push({ day, traits: estimated ? withFlags(known, 'estimated') : known });
+      days.push({ day, traits: estimated ? withFlags(known, 'estimated') : known, makeup });
     }
   }
   return days;
@@ -42,17 +42,6 @@ function afterDropping(days: HolidayDay[], entry: Entry, year: number): HolidayD
   });
 }
 
-function afterAdding(days: HolidayDay[], entry: Entry, country: string, year: number) {
-  // A span or a day made up can cross New Year in either direction.
-  const added = [year - 1, year, year + 1].flatMap((near) => daysOf(entry, near));
-  const all = [...days, ...added];
-  for (const holiday of added) {
-    const makeup = makeupFor(country, holiday, entry.makeup, all);
-    if (makeup) all.push(makeup);
-  }
-  return all;
-}
-
 /** Each place keeps a holiday once a day: a day off before others, nationwide before regional. */
 function withoutRepeats(days: readonly HolidayDay[]): HolidayDay[] {
   const rank = ({ type, regions }: Traits) =>
@@ -76,13 +65,18 @@ function withoutRepeats(days: readonly HolidayDay[]): HolidayDay[] {
 
 /** A country's holidays in one year, corrected and in order of date. */
 export function holidaysIn({ country, table, corrections }: CountryEntries, year: number) {
-  let days = table.filter((entry) => entry.appliesIn(year)).flatMap((entry) => daysOf(entry, year));
+  let days: HolidayDay[] = [];
+  for (const entry of table) if (entry.appliesIn(year)) days.push(...daysOf(entry, year));
   for (const entry of corrections) {
     const { change } = entry;
     if (change === 'partial') continue;
     if (change !== 'add' && entry.appliesIn(year)) days = afterDropping(days, entry, year);
-    if (change !== 'drop') days = afterAdding(days, entry, country, year);
+    // A span or a substitute can cross New Year in either direction.
+    if (change !== 'drop') {
+      for (let near = year - 1; near <= year + 1; near++) days.push(...daysOf(entry, near));
+    }
   }
+  days.push(...makeupsFor(country, days));
   const [first, last] = [dayNumberOf(year, 1, 1), dayNumberOf(year, 12, 31)];
   return withoutRepeats(days.filter(({ day }) => day >= first && day <= last));
 }
