@@ -3,6 +3,7 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { playKeyOf } from './config/billing';
 import { variantOf } from './config/variants';
 import { version } from './package.json';
 
@@ -53,7 +54,7 @@ export default function appConfig(): ExpoConfig {
         (permission) => `android.permission.${permission}`
       ),
     },
-    extra: { apiUrl, supportEmail },
+    extra: { apiUrl, supportEmail, playKey: playKeyOf(process.env) },
     plugins: [
       ['expo-router', { sitemap: false }],
       'expo-localization',

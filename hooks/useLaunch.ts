@@ -8,6 +8,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { startUpkeep } from '@/services/startup';
 
 const FONTS = {
   Montserrat_400Regular,
@@ -19,7 +20,8 @@ const FONTS = {
 
 /** True once fonts and records are in. Storage that cannot be read goes to the error boundary. */
 export function useLaunch(): boolean {
-  const { vault } = useServices();
+  const services = useServices();
+  const { vault } = services;
   const [fontsIn, fontError] = useFonts(FONTS);
   const [storage, setStorage] = useState<'reading' | 'read' | { error: unknown }>('reading');
   const ready = storage === 'read' && (fontsIn || fontError !== null);
@@ -32,8 +34,10 @@ export function useLaunch(): boolean {
   }, [vault]);
 
   useEffect(() => {
-    if (ready) hideSplash();
-  }, [ready]);
+    if (!ready) return;
+    hideSplash();
+    return startUpkeep(services);
+  }, [ready, services]);
 
   if (typeof storage === 'object') throw storage.error;
   return ready;

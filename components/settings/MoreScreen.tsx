@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { SupportHero } from '@/components/support/SupportHero';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -12,6 +13,7 @@ export function MoreScreen() {
   const { device } = useServices();
   return (
     <Screen kind="tab" title={t('common.tabs.more')}>
+      <SupportHero />
       <Section title={t('settings.more.app')}>
         <RowGroup>
           <ListRow

@@ -25,7 +25,8 @@ export interface PickerItem {
 export interface PickerProps {
   title: string;
   searchLabel: string;
-  items: readonly PickerItem[];
+  /** A list too long to search plainly brings its own search. */
+  items: readonly PickerItem[] | ((query: string) => readonly PickerItem[]);
   chosen: readonly string[];
   /** Under the search field. */
   notice?: ReactNode;
@@ -46,6 +47,7 @@ export function PickerSheet({
 }: PickerProps) {
   const [query, setQuery] = useState('');
   const found = useMemo(() => {
+    if (typeof items === 'function') return items(query);
     if (!query) return items;
     const matches = matcherFor(query);
     return items.filter((item) =>
