@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
+
+import { MINUTE_MS } from '../constants/Durations';
+import { widgets as wording } from '../constants/locales/en/widgets';
+import { WIDGET_NAMES, WIDGET_SIZES, type WidgetName } from '../core/widgets/sizes';
+import type { Variant } from './variants';
+
+const WEIGHTS = ['600SemiBold', '700Bold', '800ExtraBold'];
+
+export const pickerPictureOf = (name: WidgetName) => `./assets/widgets/${name}.png` as const;
+
+const android: WithAndroidWidgetsParams = {
+  fonts: WEIGHTS.map(
+    (weight) =>
+      `./node_modules/@expo-google-fonts/montserrat/${weight}/Montserrat_${weight}.ttf` as const
+  ),
+  widgets: WIDGET_NAMES.map((name) => {
+    const { cells, smallest, largest } = WIDGET_SIZES[name];
+    return {
+      name,
+      label: wording.picker[name].title,
+      description: wording.picker[name].description,
+      previewImage: pickerPictureOf(name),
+      targetCellWidth: cells.width,
+      targetCellHeight: cells.height,
+      minWidth: `${smallest.width}dp`,
+      minHeight: `${smallest.height}dp`,
+      maxResizeWidth: `${largest.width}dp`,
+      maxResizeHeight: `${largest.height}dp`,
+      resizeMode: 'horizontal|vertical',
+      // Android's shortest, in case a battery manager holds back the wake-up at midnight.
+      updatePeriodMillis: 30 * MINUTE_MS,
+    };
+  }),
+};
+
+export const widgetPlugins = ({ appId }: Variant): NonNullable<ExpoConfig['plugins']> => [
+  ['react-native-android-widget', android],
+  [
+    'expo-widgets',
+    {
+      bundleIdentifier: `${appId}.widgets`,
+      groupIdentifier: `group.${appId}`,
+      widgets: WIDGET_NAMES.map((name) => ({
+        name,
+        displayName: wording.picker[name].title,
+        description: wording.picker[name].description,
+        ios: { supportedFamilies: ['systemSmall', 'systemMedium'], contentMarginsDisabled: true },
+      })),
+    },
+  ],
+];
