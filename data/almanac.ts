@@ -9,6 +9,7 @@ import { catalogue } from './observances/catalogue';
 export const almanacFor = memoize(
   (vantage: Vantage): Almanac => ({
     market: marketCycle,
+    hasObservance: (id) => catalogue.get(id) !== null,
     observanceFrom: (id, from) => catalogue.next(id, from, vantage)?.date ?? null,
   }),
   1

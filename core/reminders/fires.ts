@@ -24,6 +24,15 @@ export function ageOn({ kind, birthYear }: Reminder, date: CivilDate): number | 
   return age > 0 ? age : null;
 }
 
+const firstDayLeft = ({ startAt }: Reminder, after: WallMoment) =>
+  toDayNumber(after.date) + (startAt.time > after.time ? 0 : 1);
+
+/** The date that a reminder next falls on, notices aside. */
+export function nextOccurrence(reminder: Reminder, after: WallMoment, almanac: Almanac) {
+  const day = seriesOf(reminder.startAt.date, reminder, almanac)(firstDayLeft(reminder, after));
+  return day === Infinity ? null : dateOf(day);
+}
+
 /**
  * In order, up to `count` fires later than `after`, and none past the date `through`. A reminder
  * rings at most once a day: where a notice meets another fire, the nearer occurrence is kept.
@@ -39,7 +48,7 @@ export function nextFires(
   const series = seriesOf(start, reminder, almanac);
   const last = through ? toDayNumber(through) : Number.MAX_VALUE;
   const fires: Fire[] = [];
-  let from = toDayNumber(after.date) + (time > after.time ? 0 : 1);
+  let from = firstDayLeft(reminder, after);
 
   while (fires.length < count) {
     let day = series(from);

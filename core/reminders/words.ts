@@ -1,5 +1,5 @@
 import { formatDate, relativeDay } from '@/core/dates/format';
-import { dotted, t } from '@/utils/i18n';
+import { dotted, spoken, t } from '@/utils/i18n';
 
 import type { Fire } from './fires';
 import type { Reminder } from './reminder';
@@ -12,3 +12,14 @@ export const fireText = ({ title }: Reminder, { at, date, age }: Fire) => ({
   title,
   body: dotted(relativeDay(date, at.date), formatDate(date, 'weekdayDayMonth'), ageInWords(age)),
 });
+
+/** "7 days and 1 day before". Null without notices. */
+export function noticesInWords(notices: readonly number[]): string | null {
+  const spans = [...notices].sort((a, b) => b - a).map((count) => t('dates.days', { count }));
+  const last = spans.pop();
+  if (!last) return null;
+  return t(spans.length > 0 ? 'reminders.notices.several' : 'reminders.notices.single', {
+    others: spoken(...spans),
+    last,
+  });
+}

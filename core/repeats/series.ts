@@ -13,13 +13,14 @@ import {
 import type { MarketCycle } from '@/core/market-days/cycle';
 import { nthMarketDay } from '@/core/market-days/nth';
 import { SIGHTING_DAYS } from '@/core/observances/codes';
-import type { CivilDate, DateRange } from '@/types/date.types';
+import type { CivilDate } from '@/types/date.types';
 import type { Repeat, RepeatRule } from '@/types/repeat.types';
 import { mod } from '@/utils/numbers';
 
 /** What repeats need to know beyond the Gregorian calendar. */
 export interface Almanac {
   market: MarketCycle;
+  hasObservance(id: string): boolean;
   /** An observance's first date on or after `from`, as this user keeps it. */
   observanceFrom(id: string, from: CivilDate): CivilDate | null;
 }
@@ -75,8 +76,9 @@ const PATTERNS: Record<Repeat, Pattern> = {
     const day = dayOf(start);
     return byMonth((year, month) => dayOrLast(year, month, day));
   },
-  yearly(start, { observanceId }, { observanceFrom }) {
-    if (observanceId) {
+  yearly(start, { observanceId }, { hasObservance, observanceFrom }) {
+    // If a later catalogue drops the observance, its reminder keeps ringing on the date it began.
+    if (observanceId && hasObservance(observanceId)) {
       return (from) => dayNumberOr(observanceFrom(observanceId, fromDayNumber(from)), Infinity);
     }
     const [own, day] = [monthOf(start), dayOf(start)];
@@ -116,12 +118,4 @@ export function seriesOf(start: CivilDate, rule: RepeatRule, almanac: Almanac): 
 export function firstDateFrom(series: Series, from: CivilDate): CivilDate | null {
   const day = series(toDayNumber(from));
   return day === Infinity ? null : fromDayNumber(day);
-}
-
-/** A series' days in a range, as day numbers. */
-export function daysWithin(series: Series, { from, to }: DateRange): number[] {
-  const days: number[] = [];
-  const last = toDayNumber(to);
-  for (let day = series(toDayNumber(from)); day <= last; day = series(day + 1)) days.push(day);
-  return days;
 }

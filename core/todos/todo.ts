@@ -45,3 +45,8 @@ export type Todo = v.InferOutput<typeof todoSchema>;
 /** An open to-do with a time gives one notification. Its successor gives the next. */
 export const todoRingsAt = ({ done, dueAt }: Todo): WallMoment | null =>
   !done && dueAt?.time ? { date: dueAt.date, time: dueAt.time } : null;
+
+/** A due date without a time lasts until its day ends. */
+export const isPast = (dueAt: Todo['dueAt'], now: WallMoment): boolean =>
+  dueAt !== null &&
+  (dueAt.date < now.date || (dueAt.date === now.date && !!dueAt.time && dueAt.time <= now.time));

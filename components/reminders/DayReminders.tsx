@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { TodoRow } from '@/components/todos/TodoRow';
+import { RowGroup } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { Links } from '@/constants/Links';
+import { soonestFirst } from '@/core/todos/sections';
+import { useRemindersOn } from '@/hooks/useReminders';
+import { useStored } from '@/hooks/useStored';
+import { todosRecord } from '@/services/todos/todos.records';
+import type { CivilDate } from '@/types/date.types';
+import { t } from '@/utils/i18n';
+
+import { ReminderRow } from './ReminderRow';
+
+const SHOWN_AT_FIRST = 5;
+const SHOWN_ON_REQUEST = 30;
+
+interface Props {
+  date: CivilDate;
+  /** Ends with "Add a reminder". Without it, a date that has nothing shows nothing. */
+  canAdd?: boolean;
+}
+
+/** A date's reminders, and then its to-dos. */
+export function DayReminders({ date, canAdd }: Props) {
+  const reminders = useRemindersOn(date);
+  const [todos] = useStored(todosRecord);
+  const due = useMemo(
+    () => todos.filter(({ dueAt }) => dueAt?.date === date).sort(soonestFirst),
+    [todos, date]
+  );
+  const [widened, setWidened] = useState({ date, shown: SHOWN_AT_FIRST });
+  const shown = widened.date === date ? widened.shown : SHOWN_AT_FIRST;
+  const items = [...reminders, ...due];
+  if (items.length === 0 && !canAdd) return null;
+
+  return (
+    <Section title={t('reminders.day.title')} testID="day-reminders">
+      <RowGroup>
+        {items
+          .slice(0, shown)
+          .map((item) =>
+            'startAt' in item ? (
+              <ReminderRow key={item.id} reminder={item} date={date} />
+            ) : (
+              <TodoRow key={item.id} todo={item} underItsDate />
+            )
+          )}
+        {items.length > shown && (
+          <ListRow
+            title={t('reminders.day.more')}
+            mark={<Icon name="expand-more" />}
+            onPress={() => setWidened({ date, shown: shown + SHOWN_ON_REQUEST })}
+          />
+        )}
+        {canAdd && (
+          <ListRow
+            icon="add"
+            tint="accent"
+            title={t('reminders.add')}
+            onPress={() => router.navigate(Links.newReminder({ date }))}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_LISTS, todoListSchema, type TodoList } from '@/core/todos/todo';
+import { useTodoBook } from '@/hooks/useTodos';
+import { t } from '@/utils/i18n';
+import { problemWith } from '@/utils/problemWith';
+
+/** A list that is yet to be made has an empty name. */
+export type NamedList = Pick<TodoList, 'id' | 'name'>;
+
+export function ListNameDialog({ list, onClose }: { list: NamedList; onClose(): void }) {
+  const book = useTodoBook();
+  const [name, setName] = useState(list.name);
+  const [error, setError] = useState<string>();
+
+  function save() {
+    const problem = problemWith(todoListSchema.entries.name, name);
+    if (problem) setError(problem);
+    else if (book.saveList(list.id, name)) onClose();
+    else setError(t('todos.errors.listsFull', { max: MAX_LISTS }));
+  }
+
+  return (
+    <ConfirmDialog
+      title={t(list.name ? 'todos.lists.rename' : 'todos.lists.new')}
+      confirmLabel={t('common.save')}
+      onConfirm={save}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        label={t('todos.lists.name')}
+        value={name}
+        error={error}
+        enterKeyHint="done"
+        onChange={setName}
+        onSubmitEditing={save}
+      />
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Size, Space } from '@/constants/theme/Metrics';
+import { useServices } from '@/context/ServicesContext';
+import { formatTime } from '@/core/dates/format';
+import type { Todo } from '@/core/todos/todo';
+import { useNearDateLine } from '@/hooks/useNearDateLine';
+import { useTick, useTodoBook } from '@/hooks/useTodos';
+import { useUndoToast } from '@/hooks/useUndoToast';
+import { dotted, spoken, t } from '@/utils/i18n';
+
+import { todoLink } from './todoLink';
+
+interface Props {
+  todo: Todo;
+  overdue?: boolean;
+  /** For a list that mixes several. */
+  listName?: string;
+  /** Leaves the date out, where the screen has already said it. */
+  underItsDate?: boolean;
+}
+
+export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underItsDate }: Props) {
+  const { id, title, dueAt, repeat } = todo;
+  const { device } = useServices();
+  const book = useTodoBook();
+  const offerUndo = useUndoToast();
+  const dateLine = useNearDateLine();
+  const { checked, toggle } = useTick(todo);
+  const details = [
+    dueAt && !underItsDate && dateLine(dueAt.date),
+    dueAt?.time && formatTime(dueAt.time, device.uses24Hours),
+    repeat !== 'none' && t(`reminders.repeat.choices.${repeat}`),
+    listName,
+  ];
+
+  return (
+    <View testID="todo">
+      <View style={styles.row}>
+        <Tappable
+          role="checkbox"
+          aria-checked={checked}
+          aria-label={title}
+          onPress={toggle}
+          style={styles.tick}
+        >
+          <Icon
+            name={checked ? 'check-circle' : 'radio-button-unchecked'}
+            ink={checked ? 'success' : 'icon'}
+            size="lg"
+          />
+        </Tappable>
+        <Tappable
+          aria-label={spoken(t('todos.editNamed', { title }), ...details)}
+          onPress={() => router.navigate(todoLink(id))}
+          style={styles.texts}
+        >
+          <AppText variant="row" ink={checked ? 'muted' : 'text'} style={checked && styles.struck}>
+            {title}
+          </AppText>
+          {details.some(Boolean) && (
+            <AppText variant="meta" ink={overdue && !checked ? 'danger' : 'muted'}>
+              {dotted(...details)}
+            </AppText>
+          )}
+        </Tappable>
+      </View>
+      {overdue && repeat !== 'none' && (
+        <Button
+          inline
+          look="outline"
+          icon="skip-next"
+          label={t('todos.skipMissed')}
+          aria-label={spoken(t('todos.skipMissed'), title)}
+          onPress={() => offerUndo(t('todos.skipped', { title }), book.skipMissed(todo))}
+          style={styles.skip}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  tick: { width: Size.button, alignItems: 'center' },
+  texts: {
+    flex: 1,
+    gap: Space.xxs,
+    minHeight: Size.button,
+    paddingVertical: Space.row,
+    paddingRight: Space.md,
+  },
+  struck: { textDecorationLine: 'line-through' },
+  skip: { alignSelf: 'flex-start', marginLeft: Size.button, marginBottom: Space.row },
+});
