@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { DueTodayTiles } from '@/components/reminders/DueTodayTiles';
 import { SupportHero } from '@/components/support/SupportHero';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
@@ -13,6 +14,7 @@ export function MoreScreen() {
   const { device } = useServices();
   return (
     <Screen kind="tab" title={t('common.tabs.more')}>
+      <DueTodayTiles />
       <SupportHero />
       <Section title={t('settings.more.app')}>
         <RowGroup>
