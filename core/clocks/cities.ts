@@ -1,0 +1,68 @@
+import { plainWords } from '@/utils/searchText';
+
+export interface City {
+  name: string;
+  country: string;
+  zone: string;
+  /** "West Africa Time". */
+  zoneName: string;
+}
+
+/** Lines of cells parted by `|`. An area is `country|zone|zone name`. Cities run largest first. */
+interface CityTable {
+  areas: string;
+  cities: string;
+}
+
+/** Every word follows a space, so that `includes` finds the start of one. */
+export const searchKey = (text: string) => ` ${plainWords(text).join(' ')}`;
+
+const plainKey = (name: string) => ` ${name.toLowerCase()}`;
+
+/** Folding accents is slow on a phone, so a name that needs it carries its key. */
+export function cityLine(name: string, area: number): string {
+  const key = searchKey(name);
+  return key === plainKey(name) ? `${name}|${area}` : `${name}|${area}|${key}`;
+}
+
+/**
+ * Finds cities by the starts of words in their name, country or zone. First come those named in
+ * full, then those of a country named in full, then other matches of the name, then the rest.
+ */
+export function citySearch(
+  table: CityTable,
+  namesOf: (country: string) => { name: string; others: string }
+) {
+  const areas = table.areas.split('\n').map((line) => {
+    const [country = '', zone = '', zoneName = ''] = line.split('|');
+    const { name, others } = namesOf(country);
+    return {
+      place: { country, zone, zoneName },
+      key: searchKey(`${name} ${others} ${zoneName}`),
+      // The first of a country's other names is its short one, such as UK.
+      fullNames: [name, ...(others ? others.split(' ', 1) : [])].map(searchKey),
+    };
+  });
+  const rows = table.cities.split('\n').map((line) => {
+    const cells = line.split('|');
+    const name = cells[0]!;
+    return { name, area: areas[Number(cells[1])]!, key: cells[2] ?? plainKey(name) };
+  });
+
+  return (query: string, limit: number): City[] => {
+    const phrase = searchKey(query);
+    const ranks: (typeof rows)[] = [[], [], [], []];
+    let found = rows;
+    for (const start of plainWords(query).map(plainKey))
+      found = found.filter((row) => row.key.includes(start) || row.area.key.includes(start));
+    found.forEach((row) => {
+      if (row.key === phrase) ranks[0]!.push(row);
+      else if (row.area.fullNames.includes(phrase)) ranks[1]!.push(row);
+      else ranks[row.key.includes(phrase) ? 2 : 3]!.push(row);
+    });
+    return ranks
+      .flatMap((rank) => rank.slice(0, limit))
+      .slice(0, limit)
+      .map(({ name, area }) => ({ name, ...area.place }));
+  };
+}
