@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { useContentPadding } from '@/components/ui/Screen';
+import { Space } from '@/constants/theme/Metrics';
+
+interface Props<Item> {
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  row(item: Item): ReactNode;
+  /** The controls above the list, which scroll with it. */
+  children: ReactNode;
+}
+
+// Rows come and go as the controls change, and following them would scroll the controls away.
+const STAY_PUT = { disabled: true };
+
+/** A tool's controls over any number of results, each in a card. */
+export function CardList<Item>({ items, keyOf, row, children }: Props<Item>) {
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <Card bare style={styles.card}>
+          {row(item)}
+        </Card>
+      )}
+      ListHeaderComponent={
+        <Column gap="lg" style={styles.controls}>
+          {children}
+        </Column>
+      }
+      contentContainerStyle={useContentPadding()}
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { marginBottom: Space.lg },
+  card: { marginBottom: Space.sm },
+});
