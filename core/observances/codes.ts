@@ -9,6 +9,8 @@ import {
 } from '@/types/observance.types';
 import { pad2 } from '@/utils/numbers';
 
+import type { CompiledRow } from './compiled.types';
+
 export const EVERYWHERE = '*';
 
 /** How far a user can move a day to match a sighting. */
@@ -25,6 +27,8 @@ export const FIXED_PAGES = 12 * PAGES_A_MONTH;
 export const fixedPage = (month: number, day: number) => (month - 1) * PAGES_A_MONTH + day - 1;
 export const fixedRule = (page: number) =>
   `${pad2(Math.floor(page / PAGES_A_MONTH) + 1)}-${pad2((page % PAGES_A_MONTH) + 1)}`;
+
+export const ROW_CELLS: CompiledRow['length'] = 6;
 
 export const HASH_LENGTH = 4;
 

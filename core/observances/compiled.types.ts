@@ -10,14 +10,14 @@ export interface RowExtras {
   closer?: string;
 }
 
-/** `traits`, `places` and `years` are read by codes.ts. */
+/** `traits`, `places` and `years` are read by codes.ts. `extras` is `RowExtras` as JSON. */
 export type CompiledRow = [
   id: string,
   name: string,
   traits: string,
   places: string,
-  years?: string,
-  extras?: RowExtras,
+  years: string,
+  extras: string,
 ];
 
 /**
@@ -48,10 +48,10 @@ export interface Source {
  * when the code that names it runs.
  */
 export interface CompiledCatalogue {
-  /** Each is `CompiledRow`s as JSON, one to a line, with commas between. */
-  pages: readonly (() => string)[];
+  /** Each is the cells of its `CompiledRow`s in one flat list, which Hermes loads fastest. */
+  pages: readonly (() => readonly string[])[];
   schedules: readonly Schedule[];
-  /** For each page, the `CompiledNotes` of its rows, written as the rows are. */
+  /** For each page, the `CompiledNotes` of its rows as JSON, one to a line. */
   notes: () => readonly string[];
   /** A line for each page, with the `idHash` of each of its rows. */
   ids: () => string;

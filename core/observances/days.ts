@@ -12,7 +12,7 @@ import { type Stretch, stretchOf } from './stretch';
 const BLOCK_DAYS = 10;
 const REMEMBERED_BLOCKS = 80;
 
-/** What begins from one day to another, or else the spans that run then, and some near misses. */
+/** What begins in the stretch or, with `spans`, what runs in it. Near misses come too. */
 function movablesNear(pages: Pages, stretch: Stretch, vantage: Vantage, spans: boolean): Placed[] {
   const { schedules } = pages;
   const { from, to } = stretch;
@@ -21,11 +21,8 @@ function movablesNear(pages: Pages, stretch: Stretch, vantage: Vantage, spans: b
   function addPage(page: number, year: number, slack: number) {
     for (const byRule of pages.datesOf(page, year)) {
       const { start, end } = byRule;
-      if (
-        start - slack > to ||
-        (spans ? end === start || end + slack < from : start + slack < from)
-      )
-        continue;
+      const reach = spans ? end : start;
+      if (start - slack > to || reach + slack < from || (spans && end === start)) continue;
       for (const entry of pages.entriesOf(page)) {
         if (isShownIn(entry.years, year)) found.push(place(pages, entry, byRule, vantage));
       }

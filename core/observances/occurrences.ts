@@ -4,7 +4,7 @@ import type { CivilDate } from '@/types/date.types';
 import type { Occurrence, Vantage } from '@/types/observance.types';
 import { memoize } from '@/utils/memoize';
 
-import { EVERYWHERE, FIXED_PAGES, isShownIn, SIGHTING_DAYS } from './codes';
+import { EVERYWHERE, isShownIn, SIGHTING_DAYS } from './codes';
 import type { Entry, Pages } from './pages';
 import { canReach, type Stretch, stretchOf } from './stretch';
 
@@ -19,9 +19,6 @@ export interface Placed {
 }
 
 const COMMON_YEAR = 365;
-
-const scheduleOf = (pages: Pages, page: number) =>
-  page < FIXED_PAGES ? undefined : pages.schedules[page - FIXED_PAGES];
 
 /** Many rows share each date. */
 const dateOf = memoize(fromDayNumber, 1000);
@@ -51,14 +48,15 @@ function closingMove(pages: Pages, closer: Entry, end: number, vantage: Vantage)
   return closing ? (moveOf(closer, dateOf(closing.start), vantage)?.days ?? 0) : 0;
 }
 
-/** A span of a set length moves whole. One that ends by a moon of its own keeps to that moon. */
+/**
+ * A span that ends by a moon of its own keeps to that moon when a sighting moves its first day.
+ * Any other span moves whole, as does one that was moved further than sightings can account for.
+ */
 function endMove(pages: Pages, entry: Entry, date: RuleDate, days: number, vantage: Vantage) {
-  const closer = entry.extras.closer ? pages.find(entry.extras.closer) : null;
-  if (Math.abs(days) > SIGHTING_DAYS * 2) return days;
-  if (closer) return closingMove(pages, closer, date.end, vantage);
-  return days !== 0 && entry.observance.moonDependent && entry.observance.rule.includes('..')
-    ? 0
-    : days;
+  const { moonDependent, rule } = entry.observance;
+  if (!moonDependent || !rule.includes('..') || Math.abs(days) > SIGHTING_DAYS * 2) return days;
+  const closer = entry.extras.closer && pages.find(entry.extras.closer);
+  return closer ? closingMove(pages, closer, date.end, vantage) : 0;
 }
 
 export function place(pages: Pages, entry: Entry, byRule: RuleDate, vantage: Vantage): Placed {
@@ -85,7 +83,7 @@ function placedIn(pages: Pages, entry: Entry, year: number, vantage: Vantage): P
 
 /** In order, the occurrences that begin or run in the stretch. */
 export function during(pages: Pages, entry: Entry, stretch: Stretch, vantage: Vantage) {
-  const schedule = scheduleOf(pages, entry.page);
+  const schedule = pages.scheduleOf(entry.page);
   const found: Occurrence[] = [];
   stretch.views.forEach((view) => {
     if (schedule ? !canReach(schedule, view) : view.to < 0 || view.from > COMMON_YEAR) return;
@@ -98,7 +96,7 @@ export function during(pages: Pages, entry: Entry, stretch: Stretch, vantage: Va
 
 /** The years worth looking in. */
 function yearsOf(pages: Pages, { page, years }: Entry) {
-  const ruleYears = scheduleOf(pages, page)?.[4];
+  const ruleYears = pages.scheduleOf(page)?.[4];
   return {
     first: Math.max(years.shownFrom, ruleYears?.[0] ?? 0),
     last: Math.min(years.shownTo, ruleYears?.[1] ?? Infinity),
@@ -108,7 +106,7 @@ function yearsOf(pages: Pages, { page, years }: Entry) {
 export function firstFrom(pages: Pages, entry: Entry, from: CivilDate, vantage: Vantage) {
   const { first, last } = yearsOf(pages, entry);
   // A move can carry last year's date over New Year.
-  const back = (scheduleOf(pages, entry.page)?.[2] ?? 0) >= COMMON_YEAR ? 1 : 0;
+  const back = (pages.scheduleOf(entry.page)?.[2] ?? 0) >= COMMON_YEAR ? 1 : 0;
   for (let year = Math.max(yearOf(from) - back, first); year <= last; year++) {
     const found = placedIn(pages, entry, year, vantage).find((one) => one.occurrence.date >= from);
     if (found) return found.occurrence;

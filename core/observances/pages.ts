@@ -10,16 +10,16 @@ import {
   readPlaces,
   readTraits,
   readYears,
+  ROW_CELLS,
   type ShownYears,
 } from './codes';
-import type { CompiledCatalogue, CompiledNotes, CompiledRow, RowExtras } from './compiled.types';
+import type { CompiledCatalogue, CompiledNotes, RowExtras } from './compiled.types';
 
 /** Enough for every rule over a few years. */
 const REMEMBERED_DATES = 6000;
 /** More than the catalogue has. */
 const REMEMBERED_IDS = 30_000;
 const YEAR_KEYS = 10_000;
-const NO_EXTRAS: RowExtras = {};
 
 export interface Entry {
   observance: Observance;
@@ -30,13 +30,6 @@ export interface Entry {
 }
 
 export type Pages = ReturnType<typeof openPages>;
-
-function parseLine<Value>(text: string, line: number): Value {
-  let start = 0;
-  for (let i = 0; i < line; i++) start = text.indexOf('\n', start) + 1;
-  const end = text.indexOf(',\n', start);
-  return JSON.parse(end < 0 ? text.slice(start) : text.slice(start, end)) as Value;
-}
 
 function withLineStarts(text: string) {
   const starts = [0];
@@ -51,27 +44,31 @@ export function openPages(compiled: CompiledCatalogue, ruleFor: (text: string) =
   const placesOf = memoize(readPlaces, Infinity);
   const religiousYears = memoize((text: string) => readYears(text, true), Infinity);
   const secularYears = memoize((text: string) => readYears(text, false), Infinity);
+  const extrasOf = memoize((json: string): RowExtras => (json ? JSON.parse(json) : {}), Infinity);
   const notes = lazy(compiled.notes);
   const sources = lazy(compiled.sources);
   const successors = lazy(() => new Map(Object.entries(compiled.successors())));
   const hashes = lazy(() => withLineStarts(compiled.ids()));
   const decoded = new Map<number, Entry[]>();
 
-  const ruleOf = (page: number) =>
-    page < FIXED_PAGES ? fixedRule(page) : compiled.schedules[page - FIXED_PAGES]![0];
+  const scheduleOf = (page: number) =>
+    page < FIXED_PAGES ? undefined : compiled.schedules[page - FIXED_PAGES];
+  const ruleOf = (page: number) => scheduleOf(page)?.[0] ?? fixedRule(page);
 
   function decoderFor(page: number) {
     const rule = ruleOf(page);
     const moonDependent = page >= FIXED_PAGES && ruleFor(rule).moonDependent;
-    // Fields are copied by name: Babel turns spreads and array patterns into slow helper calls.
-    return (cells: CompiledRow, row: number): Entry => {
-      const traits = traitsOf(cells[2]);
-      const places = placesOf(cells[3]);
-      const years = (traits.religion ? religiousYears : secularYears)(cells[4] ?? '');
-      const extras = cells[5] ?? NO_EXTRAS;
+    const cells = compiled.pages[page]!();
+    const decode = (row: number): Entry => {
+      const at = row * ROW_CELLS;
+      const traits = traitsOf(cells[at + 2]!);
+      const places = placesOf(cells[at + 3]!);
+      const years = (traits.religion ? religiousYears : secularYears)(cells[at + 4]!);
+      const extras = extrasOf(cells[at + 5]!);
+      // Fields are copied by name, since spreads are slow on Hermes.
       const observance = {
-        id: cells[0],
-        name: cells[1],
+        id: cells[at]!,
+        name: cells[at + 1]!,
         kind: traits.kind,
         rule,
         worldwide: places.worldwide,
@@ -89,22 +86,22 @@ export function openPages(compiled: CompiledCatalogue, ruleFor: (text: string) =
       };
       return { observance, page, row, years, extras };
     };
+    return { decode, rows: cells.length / ROW_CELLS };
   }
 
   function entriesOf(page: number): Entry[] {
     let entries = decoded.get(page);
     if (!entries) {
-      const rows = JSON.parse(`[${compiled.pages[page]!()}]`) as CompiledRow[];
-      entries = rows.map(decoderFor(page));
+      const { decode, rows } = decoderFor(page);
+      entries = [];
+      for (let row = 0; row < rows; row++) entries[row] = decode(row);
       decoded.set(page, entries);
     }
     return entries;
   }
 
   function entryAt(page: number, row: number): Entry {
-    return (
-      decoded.get(page)?.[row] ?? decoderFor(page)(parseLine(compiled.pages[page]!(), row), row)
-    );
+    return decoded.get(page)?.[row] ?? decoderFor(page).decode(row);
   }
 
   function findCurrent(id: string): Entry | null {
@@ -127,7 +124,8 @@ export function openPages(compiled: CompiledCatalogue, ruleFor: (text: string) =
   }, REMEMBERED_IDS);
 
   function notesOf({ page, row }: Entry): ObservanceNotes {
-    const [cited, otherNames, about] = parseLine<CompiledNotes>(notes()[page]!, row);
+    const line = notes()[page]!.split('\n')[row]!;
+    const [cited, otherNames, about] = JSON.parse(line) as CompiledNotes;
     return {
       about: about ?? null,
       otherNames: otherNames ?? [],
@@ -141,5 +139,5 @@ export function openPages(compiled: CompiledCatalogue, ruleFor: (text: string) =
   );
   const datesOf = (page: number, year: number): RuleDate[] => datesByKey(page * YEAR_KEYS + year);
 
-  return { schedules: compiled.schedules, entriesOf, entryAt, find, notesOf, datesOf };
+  return { schedules: compiled.schedules, scheduleOf, entriesOf, entryAt, find, notesOf, datesOf };
 }

@@ -13,11 +13,13 @@ const IN_NAME = 2;
 const LEADING = 2;
 /** The query is the whole of the name or of another name. */
 const EXACT = 10;
+/** Only a country matched, of a day that the world keeps: "india" is not asking for New Year. */
+const ONE_OF_MANY = -14;
 
 interface Query {
   /** The words as typed. */
   phrase: readonly string[];
-  /** Each of them once. */
+  /** Those of them that must match. */
   terms: readonly string[];
   /** For each term, the countries that have a name with a word that begins with it. */
   countries: readonly ReadonlySet<string>[];
@@ -67,7 +69,7 @@ function wordScorer({ text, starts, wordEnds }: SearchIndex, { terms, countries 
       if (at === 0 && i === 0) leading = LEADING;
       if (at > furthest) furthest = at;
     }
-    if (furthest < 0) return 0;
+    if (furthest < 0) return profile.worldwide ? ONE_OF_MANY : 0;
     return whole + leading + (furthest < words.indexOf(NAME_EDGE) ? IN_NAME : 0);
   };
 }

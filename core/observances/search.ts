@@ -7,7 +7,7 @@ import { FIXED_PAGES, fixedPage } from './codes';
 import { during, firstFrom, lastEver } from './occurrences';
 import type { Pages } from './pages';
 import { rank } from './ranking';
-import { indexWords, readIndex, type SearchIndex, spaced } from './searchIndex';
+import { indexWords, queryWords, readIndex, type SearchIndex, spaced } from './searchIndex';
 import { canReach, stretchOf } from './stretch';
 
 /** No name needs more; pasted text must not stall the screen. */
@@ -15,7 +15,7 @@ const LONGEST_QUERY = 200;
 
 /** The best lines so far, best first. Of equal scores the earlier stays. */
 function shortlist(size: number) {
-  const list = { floor: 0, best: [] as { line: number; score: number }[], add };
+  const list = { floor: -Infinity, best: [] as { line: number; score: number }[], add };
   function add(line: number, score: number) {
     const { best } = list;
     let at = Math.min(best.length, size - 1);
@@ -76,8 +76,7 @@ export function openSearch(
   }
 
   return (query: string, range: DateRange, viewer: Viewer, limit: number) => {
-    const phrase = indexWords(query.slice(0, LONGEST_QUERY));
-    const terms = [...new Set(phrase)];
+    const { phrase, terms } = queryWords(query.slice(0, LONGEST_QUERY));
     if (terms.length === 0) return { inRange: [], elsewhere: [], more: false };
 
     const stretch = stretchOf(toDayNumber(range.from), toDayNumber(range.to));

@@ -1,7 +1,7 @@
 import { counts } from './generated/counts';
 import { sources } from './generated/sources';
 
-/** Every source that the catalogue cites, the most cited first. */
+/** The sources of the catalogue and its calendars, the most cited first. */
 export const CATALOGUE_SOURCES = sources();
 
 /** Rows of any year, a shared day counted once. `saints` are among `byKind.religious`. */

@@ -1,5 +1,5 @@
 import { fromDayNumber, parseCivil, toDayNumber } from '@/core/dates/civil';
-import { EVERYWHERE, FURTHEST_MOVE } from '@/core/observances/codes';
+import { EVERYWHERE, FURTHEST_MOVE, isShownIn } from '@/core/observances/codes';
 import type { Announcements } from '@/core/observances/compiled.types';
 import { isCountry } from '@/data/countries/names';
 
@@ -7,9 +7,9 @@ import { everyDateOf, type Row, sourceFaults } from './rows';
 import { type Line, type Report, sound } from './tables';
 
 /** How many days after its nearest rule date a day falls. */
-function moveTo(day: number, { rule, shownFrom, shownTo }: Row): number | undefined {
-  return everyDateOf(rule)
-    .filter(({ year }) => year >= shownFrom && year <= shownTo)
+function moveTo(day: number, row: Row): number | undefined {
+  return everyDateOf(row.rule)
+    .filter(({ year }) => isShownIn(row, year))
     .map(({ start }) => day - start)
     .filter((days) => Math.abs(days) <= FURTHEST_MOVE)
     .sort((a, b) => Math.abs(a) - Math.abs(b))[0];

@@ -34,7 +34,7 @@ const isBlank = (cell: unknown) => ['""', '[]', '{}'].includes(JSON.stringify(ce
 const writeLines = (lines: readonly unknown[][]) =>
   lines
     .map((cells) => asciiJson(cells.slice(0, cells.findLastIndex((cell) => !isBlank(cell)) + 1)))
-    .join(',\n');
+    .join('\n');
 
 const anOccurrenceOf = (observance: Row): Occurrence => ({
   observance,
@@ -103,7 +103,14 @@ export function compile(contents: Contents): CompiledCatalogue {
       announced: announced.get(row.id),
       closer: closerOf(row, rows)?.id,
     };
-    return [row.id, row.name, writeTraits(row), row.places, row.years, extras];
+    return [
+      row.id,
+      row.name,
+      writeTraits(row),
+      row.places,
+      row.years,
+      isBlank(extras) ? '' : asciiJson(extras),
+    ];
   }
 
   const notesOf = (row: Row): CompiledNotes => [
@@ -115,7 +122,7 @@ export function compile(contents: Contents): CompiledCatalogue {
     writeIndexLine([row.name, ...row.otherNames], row.priority, row, row.places);
 
   return {
-    pages: pages.map((page) => () => writeLines(page.map(cellsOf))),
+    pages: pages.map((page) => () => page.flatMap(cellsOf)),
     schedules: movableRules.map(scheduleOf),
     notes: () => pages.map((page) => writeLines(page.map(notesOf))),
     ids: () => pages.map((page) => page.map(({ id }) => idHash(id)).join('')).join('\n'),

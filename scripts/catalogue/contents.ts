@@ -3,12 +3,12 @@ import type { Announcements, Source } from '@/core/observances/compiled.types';
 import { readAnnounced } from './announced';
 import { readRetired } from './retired';
 import { readRows, type Row } from './rows';
-import { type Files, type Line, linesOf, listIn, type Report, sound } from './tables';
+import { type Files, type Line, linesOf, type Report, sound } from './tables';
 
 /** What is sound in the catalogue's files, and the faults of the rest. */
 export interface Contents {
   rows: Row[];
-  /** Those that are cited, by key, the most cited first. */
+  /** By key, the most cited first. */
   sources: Map<string, Source>;
   announced: Map<string, Announcements>;
   retired: Map<string, string | null>;
@@ -33,8 +33,7 @@ function readSources(lines: readonly Line<'sources'>[], report: Report): Map<str
 function mostCitedFirst(sources: Map<string, Source>, citations: readonly string[]) {
   const uses = new Map<string, number>();
   for (const key of citations) uses.set(key, (uses.get(key) ?? 0) + 1);
-  const cited = [...sources].filter(([key]) => uses.has(key));
-  return new Map(cited.sort(([a], [b]) => uses.get(b)! - uses.get(a)!));
+  return new Map([...sources].sort(([a], [b]) => (uses.get(b) ?? 0) - (uses.get(a) ?? 0)));
 }
 
 export function readContents(files: Files): Contents {
@@ -42,16 +41,15 @@ export function readContents(files: Files): Contents {
   const report: Report = (where, fault) => faults.push(`${where}: ${fault}`);
   const sources = readSources(linesOf(files, 'sources', report), report);
   const dayLines = linesOf(files, 'days', report);
-  const announcedLines = linesOf(files, 'announced', report);
   const rows = readRows(dayLines, sources, report);
   const byId = new Map(rows.map((row) => [row.id, row]));
   return {
     rows,
-    sources: mostCitedFirst(sources, [
-      ...rows.flatMap((row) => row.sources),
-      ...announcedLines.flatMap((line) => listIn(line.source)),
-    ]),
-    announced: readAnnounced(announcedLines, byId, sources, report),
+    sources: mostCitedFirst(
+      sources,
+      rows.flatMap((row) => row.sources)
+    ),
+    announced: readAnnounced(linesOf(files, 'announced', report), byId, sources, report),
     retired: readRetired(linesOf(files, 'retired', report), byId, report),
     writtenIds: new Set(dayLines.map((line) => line.id)),
     faults,

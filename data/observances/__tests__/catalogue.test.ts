@@ -2,12 +2,12 @@ import fc from 'fast-check';
 
 import { addDays, clampToCovered, fromDayNumber, yearOf } from '@/core/dates/civil';
 import { yearRange } from '@/core/dates/ranges';
+import { indexWords, queryWords } from '@/core/observances/searchIndex';
 import { ruleFor } from '@/data/calendars/rules';
 import { linesOf, listIn, readFiles, ROOT } from '@/scripts/catalogue/tables';
 import { anyDate } from '@/test-utils/arbitraries';
 import { idsOf, viewerIn } from '@/test-utils/catalogueFixture';
 import { memoize } from '@/utils/memoize';
-import { plainWords } from '@/utils/searchText';
 
 import { catalogue } from '../catalogue';
 import { searchableCountries } from '../countryNames';
@@ -92,7 +92,7 @@ describe('the compiled catalogue, against its files (after `npm run catalogue`)'
   it('searches as reading every row would, and a limit keeps the best', () => {
     const countryNames = new Map(searchableCountries());
     const wordsOf = lines.map(({ name, aka, countries }) =>
-      plainWords([name, aka, ...listIn(countries).map((code) => countryNames.get(code))].join(' '))
+      indexWords([name, aka, ...listIn(countries).map((code) => countryNames.get(code))].join(' '))
     );
     const anyQuery = fc
       .tuple(
@@ -103,7 +103,8 @@ describe('the compiled catalogue, against its files (after `npm run catalogue`)'
       .map(([row, length, picks]) =>
         picks.map((pick) => wordsOf[row][pick % wordsOf[row].length].slice(0, length))
       )
-      .filter((terms) => terms[0].length > 1);
+      .map((words) => queryWords(words.join(' ')).terms)
+      .filter((terms) => /^\w\w[\w ]*$/.test(terms.join(' ')));
     const anyRange = fc.oneof(
       anyDate.map((date) => yearRange(yearOf(date))),
       fc

@@ -109,7 +109,8 @@ describe('a file', () => {
 });
 
 describe('the compiled form', () => {
-  const rows = [{ id: 'kept', name: 'Ọjị `${day}` \\n "one"' }, { id: 'dropped' }];
+  const name = 'Ọjị день `${day}` \\n "one"';
+  const rows = [{ id: 'kept', name, about: name }, { id: 'dropped' }];
   let root;
   beforeEach(() => {
     root = mkdtempSync(join(tmpdir(), 'catalogue-'));
@@ -121,11 +122,15 @@ describe('the compiled form', () => {
     expect(outputFaults(root, contentsOf(rows.toReversed()))).toEqual([]);
   });
 
-  it('is written as ASCII text that loads unchanged', () => {
-    const { pages } = jest.requireActual(join(root, 'data/observances/generated/pages.ts'));
-    const textOf = (all) => all.map((page) => page()).join('');
-    expect(textOf(pages)).toBe(textOf(compile(contentsOf(rows)).pages));
-    expect(textOf(pages)).toMatch(/^[ -~\n]+$/);
+  it('loads unchanged, with its long text in ASCII', () => {
+    const load = (name) =>
+      jest.requireActual(join(root, `data/observances/generated/${name}.ts`))[name];
+    const compiled = compile(contentsOf(rows));
+    expect(load('pages').map((page) => page())).toEqual(compiled.pages.map((page) => page()));
+    for (const name of ['notes', 'words', 'ids']) {
+      expect(load(name)()).toEqual(compiled[name]());
+      expect(String(load(name)())).toMatch(/^[ -~\n]+$/);
+    }
   });
 
   it('is out of date after an edit', () => {
