@@ -4,7 +4,9 @@ import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/AppRoot';
 import { deviceServices } from '@/services/services.device';
+import { connectHomeScreen } from '@/widgets/homeScreen';
 
-const services = deviceServices();
+const phone = deviceServices();
+const services = { ...phone, homeScreen: connectHomeScreen(phone) };
 
 registerRootComponent(() => <AppRoot services={services} />);

@@ -12,6 +12,13 @@ const plainNode = {
   testEnvironment: 'node',
   transform: { '\\.tsx?$': '<rootDir>/test-utils/esbuildTransform.js' },
 };
+const reactNative = {
+  ...shared,
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@shopify/flash-list|')
+  ),
+  setupFiles: [...phoneSetup, '<rootDir>/test-utils/nativeMocks.js'],
+};
 
 module.exports = {
   testTimeout: 60_000,
@@ -30,14 +37,24 @@ module.exports = {
     },
     { ...plainNode, displayName: 'server', testMatch: testsIn('server'), setupFiles: setup },
     {
-      ...shared,
+      ...reactNative,
       displayName: 'app',
       preset: 'jest-expo',
-      testMatch: testsIn('components', 'context', 'hooks', 'services', 'widgets', 'modules', 'dev'),
-      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(@shopify/flash-list|')
+      testMatch: testsIn(
+        'components',
+        'context',
+        'hooks',
+        'services',
+        'widgets/ios',
+        'modules',
+        'dev'
       ),
-      setupFiles: [...phoneSetup, '<rootDir>/test-utils/nativeMocks.js'],
+    },
+    {
+      ...reactNative,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: testsIn('widgets/android'),
     },
   ],
 };

@@ -1,16 +1,14 @@
 import { chromium } from '@playwright/test';
 
+import { petalPaths } from '@/utils/emblem';
+
 import { chromiumOptions } from './browser';
 
 const [CORAL, CRIMSON, GOLD, WHITE] = ['#F94460', '#DC2A48', '#FFC83D', '#FFFFFF'];
 
 /** Four petals, one for each market day. The top one is today. */
 function emblem(scale: number, petal: string, top: string) {
-  const petals = [top, petal, petal, petal].map(
-    (fill, i) =>
-      `<path d="M-4-4H-27A23 23 0 1 1-4-27Z" fill="${fill}" transform="rotate(${45 + 90 * i})"/>`
-  );
-  return `<g transform="scale(${scale})">${petals.join('')}</g>`;
+  return `<g transform="scale(${scale})">${petalPaths([top, petal, petal, petal])}</g>`;
 }
 
 const GROUND = `<linearGradient id="g" x2="1" y2="1"><stop stop-color="${CORAL}"/><stop offset="1" stop-color="${CRIMSON}"/></linearGradient>

@@ -9,6 +9,7 @@ import { deviceClock } from '@/services/clock/clock.device';
 import { createStandIns } from './standIns';
 import { browserDevice } from './standIns/browserDevice';
 import { rememberIn } from './standIns/memory';
+import { WidgetGallery } from './widgets/WidgetGallery';
 
 const services = createStandIns({
   storage: AsyncStorage,
@@ -21,4 +22,6 @@ const services = createStandIns({
 // For the browser's console and the browser tests: emume.clock.set('2027-10-01T08:00Z').
 Object.assign(globalThis, { emume: services });
 
-registerRootComponent(() => <AppRoot services={services} />);
+const Root = location.pathname === '/dev/widgets' ? WidgetGallery : AppRoot;
+
+registerRootComponent(() => <Root services={services} />);

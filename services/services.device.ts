@@ -6,12 +6,12 @@ import { deviceFileServices } from './files/files.device';
 import { deviceHolidayServices } from './holidays/holidays.device';
 import { deviceNotifierServices } from './notifier/notifier.device';
 import { devicePostServices } from './posts/posts.device';
-import { deviceWidgetServices } from './widgets/widgets.device';
 import type { Services } from './services.types';
 import { createVault } from './storage/vault';
 import { thisDevice } from './system/system.device';
 
-export function deviceServices(): Services {
+/** The widgets are built on these, so the entry adds them. */
+export function deviceServices(): Omit<Services, 'homeScreen'> {
   const base = { vault: createVault(AsyncStorage), clock: deviceClock(), device: thisDevice() };
   return {
     ...base,
@@ -20,6 +20,5 @@ export function deviceServices(): Services {
     ...deviceHolidayServices(base),
     ...deviceNotifierServices(base),
     ...devicePostServices(base),
-    ...deviceWidgetServices(base),
   };
 }

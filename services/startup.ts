@@ -3,6 +3,7 @@ import { allOf } from '@/utils/cell';
 import { startBilling } from './billing/entitlement';
 import { startHolidayUpkeep } from './holidays/upkeep';
 import type { Services } from './services.types';
+import { startWidgets } from './widgets/feed';
 
 /** Starts what runs for as long as the app is open. Returns the function that stops it. */
 export function startUpkeep(services: Services): () => void {
@@ -11,5 +12,6 @@ export function startUpkeep(services: Services): () => void {
     services.clock.subscribe(services.vault.flush),
     startHolidayUpkeep(services),
     startBilling(services),
+    startWidgets(services),
   ]);
 }

@@ -35,7 +35,7 @@ export function createStandIns({ device, remember, inBrowser, ...host }: Host) {
     ...holidayStandIns(rig),
     ...notifierStandIns(rig),
     ...postStandIns(rig),
-    ...widgetStandIns(rig),
+    ...widgetStandIns(),
   } satisfies Services;
   return { ...services, storage };
 }

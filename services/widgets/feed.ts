@@ -4,9 +4,9 @@ import { settingsRecord } from '@/services/settings/settings.records';
 import { allOf, derive } from '@/utils/cell';
 
 import { watchFaces } from './faces';
-import type { HomeScreen, WidgetFeed } from './ports';
+import type { WidgetFeed, WidgetServices } from './ports';
 
-type Needs = BaseServices & { homeScreen: HomeScreen };
+type Needs = BaseServices & WidgetServices;
 
 function watchFeed({ vault, clock }: BaseServices) {
   const settings = vault.open(settingsRecord);

@@ -15,4 +15,6 @@ export interface HomeScreen {
   show(feed: WidgetFeed): Promise<void>;
 }
 
-export type WidgetServices = object;
+export interface WidgetServices {
+  homeScreen: HomeScreen;
+}
