@@ -3,6 +3,7 @@ export const reminders = {
   views: 'Reminders or to-dos',
   add: 'Add a reminder',
   turns: 'Turns %{age}',
+  count: { one: '1 reminder', other: '%{count} reminders' },
   empty: {
     title: 'No reminders yet',
     body: 'Add a birthday, a meeting or a feast, and Emume will tell you when it comes round.',
