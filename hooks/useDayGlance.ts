@@ -1,14 +1,17 @@
 import { useMemo } from 'react';
 
 import { formatDate } from '@/core/dates/format';
+import type { ListedHoliday } from '@/core/days-off/daysOff.types';
 import { topOf } from '@/core/observances/listing';
+import { countryName } from '@/data/countries/names';
 import { nameWithPlace } from '@/data/countries/places';
 import type { CivilDate, DateRange } from '@/types/date.types';
 import { DAY_GROUPS, type Kind, type Occurrence } from '@/types/observance.types';
-import { spoken } from '@/utils/i18n';
+import { firstFew, spoken, t } from '@/utils/i18n';
 import { memoize } from '@/utils/memoize';
 
 import { useDayListing } from './useDayListing';
+import { useHolidays } from './useHolidays';
 import { useMarketLabel } from './useMarketLabel';
 import { useViewer } from './useSetting';
 
@@ -21,14 +24,24 @@ export interface DayGlance {
   kinds: readonly Kind[];
   /** How many observances the user sees. */
   count: number;
-  /** The one thing that the date is best known for. */
+  /** The followed countries' public holidays, home's first. */
+  daysOff: readonly ListedHoliday[];
+  /** The home holiday, or else the top observance. */
   headline: string | undefined;
   spokenLabel: string;
+}
+
+const COUNTRIES_SPOKEN = 3;
+
+function whoIsOff(daysOff: readonly ListedHoliday[]) {
+  const names = [...new Set(daysOff.map(({ countryCode }) => countryName(countryCode)))];
+  return t('holidays.keptIn.public', { places: firstFew(names, COUNTRIES_SPOKEN) });
 }
 
 export function useDayGlance(_range: DateRange) {
   const viewer = useViewer();
   const listingOf = useDayListing();
+  const book = useHolidays();
   const marketLabel = useMarketLabel();
   return useMemo(
     () =>
@@ -36,18 +49,26 @@ export function useDayGlance(_range: DateRange) {
         const listing = listingOf(date);
         const market = marketLabel(date);
         const [first] = topOf(listing, 1);
-        const headline = first && nameWithPlace(first.observance, viewer);
+        const daysOff = book.on(date).filter(({ dayOff }) => dayOff);
+        const atHome = daysOff.find(({ countryCode }) => countryCode === viewer.home);
+        const headline = atHome?.name ?? (first && nameWithPlace(first.observance, viewer));
         const top = topOf(listing, 3);
         return {
           date,
           market,
           headline,
+          daysOff,
           top,
           kinds: [...new Set(top.map(({ observance }) => observance.kind))],
           count: DAY_GROUPS.reduce((sum, group) => sum + listing.groups[group].length, 0),
-          spokenLabel: spoken(formatDate(date, 'full'), market, headline),
+          spokenLabel: spoken(
+            formatDate(date, 'full'),
+            market,
+            headline,
+            daysOff.length > 0 && whoIsOff(daysOff)
+          ),
         };
       }, 200),
-    [listingOf, marketLabel, viewer]
+    [book, listingOf, marketLabel, viewer]
   );
 }

@@ -2,10 +2,14 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
+import { yearsIn } from '@/core/days-off/years';
 import { onReconnection } from '@/services/holidays/connection';
 import { cacheId, holidayCacheRecord } from '@/services/holidays/holidays.records';
 import { holidayLoader } from '@/services/holidays/loader';
+import type { DateRange } from '@/types/date.types';
 import { allOf } from '@/utils/cell';
+
+import { useSetting } from './useSetting';
 
 /** A year that the user only steps past is not fetched. */
 const SETTLE_MS = 400;
@@ -68,4 +72,12 @@ export function useHolidayYears(
     return STATES.find((worst) => states.includes(worst)) ?? 'ready';
   });
   return { state, retry: ask };
+}
+
+export type HolidayFetch = ReturnType<typeof useHolidayYears>;
+
+/** Opening a screen on some dates asks for their years, for every followed country. */
+export function useFollowedYears(range: DateRange): HolidayFetch {
+  const codes = useSetting('countries')[0].map(({ code }) => code);
+  return useHolidayYears(codes, yearsIn(range));
 }

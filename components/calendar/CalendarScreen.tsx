@@ -2,6 +2,7 @@ import { useCallback, useDeferredValue, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { DateHero } from '@/components/day/DateHero';
+import { MissingHolidays } from '@/components/holidays/MissingHolidays';
 import { InterestsSheet } from '@/components/settings/InterestsSheet';
 import { RoundButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
@@ -11,6 +12,7 @@ import { Segments } from '@/components/ui/Segments';
 import { FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
 import { CALENDAR_VIEWS, stepView, viewRange } from '@/core/dates/views';
 import { useCalendarDate } from '@/hooks/useCalendarDate';
+import { useFollowedYears } from '@/hooks/useHolidayYears';
 import { useWeekStart } from '@/hooks/useSetting';
 import { useStored } from '@/hooks/useStored';
 import { calendarViewRecord } from '@/services/settings/settings.records';
@@ -33,6 +35,7 @@ export function CalendarScreen() {
   const [filtering, setFiltering] = useState(false);
   const sought = useDeferredValue(query.trim());
   const range = viewRange(view, date, useWeekStart());
+  const holidays = useFollowedYears(range);
   const step = (count: number) => select(stepView(view, date, count));
 
   const jump = useCallback(
@@ -89,6 +92,7 @@ export function CalendarScreen() {
               onPress={() => setFiltering(true)}
             />
           </Row>
+          {view === 'year' && <MissingHolidays {...holidays} />}
           {sought ? (
             <SearchResults
               query={sought}
@@ -102,7 +106,7 @@ export function CalendarScreen() {
               {view === 'day' && (
                 <>
                   <DateHero date={date} />
-                  <DayAgenda date={date} />
+                  <DayAgenda date={date} underHero />
                 </>
               )}
               {view === 'week' && <WeekView range={range} today={today} />}
@@ -110,6 +114,7 @@ export function CalendarScreen() {
               {view === 'year' && <YearView date={date} today={today} onSelect={select} />}
             </SwipeArea>
           )}
+          {view !== 'year' && <MissingHolidays {...holidays} />}
         </Column>
       </Sections>
       {view === 'year' && !sought && (

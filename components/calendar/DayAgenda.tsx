@@ -1,6 +1,24 @@
+import { FeastRow } from '@/components/holidays/FeastRow';
+import { HolidaySection } from '@/components/holidays/HolidaySection';
 import { DayObservances } from '@/components/observances/DayObservances';
+import { useHolidays } from '@/hooks/useHolidays';
 import type { CivilDate } from '@/types/date.types';
 
-export function DayAgenda({ date }: { date: CivilDate }) {
-  return <DayObservances date={date} />;
+/** A day's holidays and observances. Under a hero, which has it, home's day off is left out. */
+export function DayAgenda({ date, underHero }: { date: CivilDate; underHero?: boolean }) {
+  const book = useHolidays();
+  const inHero = underHero && book.countries[0]?.code;
+  const holidays = book.on(date).filter((day) => !day.dayOff || day.countryCode !== inHero);
+  // Only a day off goes above the observances: some region of India marks most days of the year.
+  const leads = holidays.some(({ dayOff }) => dayOff);
+  const section = (
+    <HolidaySection holidays={holidays} renderRow={(feast) => <FeastRow feast={feast} />} />
+  );
+  return (
+    <>
+      {leads && section}
+      <DayObservances date={date} />
+      {!leads && section}
+    </>
+  );
 }

@@ -7,8 +7,11 @@ import { Space } from '@/constants/theme/Metrics';
 import { dayOf, monthOf } from '@/core/dates/civil';
 import { formatDate, weekdayName } from '@/core/dates/format';
 import { weekdaysFrom, weeksOfMonth } from '@/core/dates/ranges';
+import type { Heat } from '@/core/days-off/heat';
 import { themedStyles } from '@/hooks/themedStyles';
 import type { CivilDate, Weekday } from '@/types/date.types';
+
+import { useHeatStyles } from './HeatLegend';
 
 const ROW_HEIGHT = 22;
 
@@ -18,6 +21,8 @@ interface Props {
   /** Null unless the date is in this month, so that the other months need not render. */
   selected: CivilDate | null;
   today: CivilDate | null;
+  /** The whole year's. */
+  heat: ReadonlyMap<CivilDate, Heat>;
   spokenLabel: string;
   onSelect(date: CivilDate): void;
 }
@@ -31,10 +36,12 @@ export const MiniMonth = memo(function MiniMonth({
   weekStart,
   selected,
   today,
+  heat,
   spokenLabel,
   onSelect,
 }: Props) {
   const styles = useStyles();
+  const heatStyles = useHeatStyles();
   const width = useRef(0);
   const touched = useRef<CivilDate | null>(null);
   const weeks = weeksOfMonth(first, weekStart).map((week) =>
@@ -70,6 +77,18 @@ export const MiniMonth = memo(function MiniMonth({
         onPress={() => onSelect(touched.current ?? first)}
       >
         <View aria-hidden style={styles.grid}>
+          {slots.map((date) => {
+            const level = date && heat.get(date);
+            return (
+              level && (
+                <View
+                  key={date}
+                  testID={`heat-${date}`}
+                  style={[styles.mark, styles.heat, heatStyles[level], placeOf(date)]}
+                />
+              )
+            );
+          })}
           {today && <View style={[styles.mark, styles.today, placeOf(today)]} />}
           {selected && selected !== today && (
             <View style={[styles.mark, styles.selected, placeOf(selected)]} />
@@ -105,6 +124,7 @@ const useStyles = themedStyles((palette) => ({
     height: ROW_HEIGHT,
     borderRadius: ROW_HEIGHT / 3,
   },
-  today: { borderWidth: 2, borderColor: palette.tints.accent.solid },
+  heat: { borderWidth: 1, borderColor: palette.page },
+  today: { borderWidth: 2, borderColor: palette.tints.accent.text },
   selected: { borderWidth: 2, borderColor: palette.text },
 }));

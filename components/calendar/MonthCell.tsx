@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { Flag } from '@/components/countries/Flag';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { Radius, Space } from '@/constants/theme/Metrics';
@@ -52,6 +53,13 @@ export const MonthCell = memo(function MonthCell({
           {dayOf(day.date)}
         </AppText>
       </View>
+      {day.daysOff[0] && (
+        <Flag
+          code={day.daysOff[0].countryCode}
+          variant="badge"
+          style={[styles.flag, outside && styles.faded]}
+        />
+      )}
       {day.market && (
         <AppText variant="tiny" ink="muted" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
           {day.market}
@@ -78,5 +86,6 @@ const useStyles = themedStyles((palette) => ({
   today: { borderWidth: 1.5, borderColor: palette.tints.accent.solid },
   selected: { borderWidth: 0, backgroundColor: palette.fill, boxShadow: palette.glow },
   dots: { flexDirection: 'row', alignItems: 'center', gap: Space.xxs, height: Space.row },
+  flag: { position: 'absolute', top: 0, left: '50%', marginLeft: Space.sm },
   faded: { opacity: 0.45 },
 }));

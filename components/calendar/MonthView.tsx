@@ -1,6 +1,7 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Flag } from '@/components/countries/Flag';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
 import { Space } from '@/constants/theme/Metrics';
@@ -8,7 +9,7 @@ import { isCovered, monthOf } from '@/core/dates/civil';
 import { weekdayName } from '@/core/dates/format';
 import { weekdaysFrom, weeksOfMonth } from '@/core/dates/ranges';
 import { useDayGlance } from '@/hooks/useDayGlance';
-import { useWeekStart } from '@/hooks/useSetting';
+import { useViewer, useWeekStart } from '@/hooks/useSetting';
 import { KINDS } from '@/types/observance.types';
 import { t } from '@/utils/i18n';
 
@@ -20,6 +21,7 @@ import { GRID_TEXT_SCALE, MonthCell } from './MonthCell';
 
 export function MonthView({ date, today, onSelect }: SelectionProps) {
   const weekStart = useWeekStart();
+  const { home } = useViewer();
   const weeks = weeksOfMonth(date, weekStart);
   const glanceAt = useDayGlance({ from: weeks[0]?.[0] ?? date, to: weeks.at(-1)?.[6] ?? date });
   // The grid answers a tap first, and the list beneath follows.
@@ -68,6 +70,12 @@ export function MonthView({ date, today, onSelect }: SelectionProps) {
               </AppText>
             </Row>
           ))}
+          <Row gap="xs">
+            {home && <Flag code={home} variant="tiny" />}
+            <AppText variant="tiny" ink="muted">
+              {t('holidays.types.public')}
+            </AppText>
+          </Row>
         </Row>
       </View>
       <DayLink date={date} />

@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 
+import { FeastRow } from '@/components/holidays/FeastRow';
+import { HolidayNote } from '@/components/holidays/HolidayNote';
 import { ObservanceRow } from '@/components/observances/ObservanceRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -10,11 +12,9 @@ import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Links } from '@/constants/Links';
 import type { CalendarView } from '@/core/dates/views';
-import { catalogue } from '@/data/observances/catalogue';
 import { useDateLine } from '@/hooks/useMarketLabel';
-import { useViewer } from '@/hooks/useSetting';
+import { useMatches, type Match } from '@/hooks/useMatches';
 import type { CivilDate, DateRange } from '@/types/date.types';
-import type { Occurrence } from '@/types/observance.types';
 import { t } from '@/utils/i18n';
 
 // About a screenful is drawn for each keystroke, and more on request.
@@ -28,14 +28,10 @@ interface Props extends DateRange {
 }
 
 export const SearchResults = memo(function SearchResults({ query, view, from, to, onJump }: Props) {
-  const viewer = useViewer();
   const dateLine = useDateLine();
   const [widened, setWidened] = useState({ query, limit: FIRST_PAGE });
   const limit = widened.query === query ? widened.limit : FIRST_PAGE;
-  const { inRange, elsewhere, more } = useMemo(
-    () => catalogue.search(query, { from, to }, viewer, limit),
-    [query, from, to, viewer, limit]
-  );
+  const { inRange, elsewhere, more } = useMatches(query, { from, to }, limit);
 
   if (inRange.length + elsewhere.length === 0) {
     return (
@@ -47,19 +43,24 @@ export const SearchResults = memo(function SearchResults({ query, view, from, to
     );
   }
 
-  const rows = (found: Occurrence[]) => (
+  const rows = (found: Match[]) => (
     <RowGroup>
-      {found.map((occurrence, i) => (
-        <ObservanceRow
-          key={i}
-          occurrence={occurrence}
-          when={dateLine(occurrence.date)}
-          onPress={() => {
-            onJump(occurrence.date);
-            router.navigate(Links.day(occurrence.date, occurrence.observance.id));
-          }}
-        />
-      ))}
+      {found.map(({ date, id, occurrence, feast }, i) => {
+        const row = {
+          when: dateLine(date),
+          onPress() {
+            onJump(date);
+            router.navigate(Links.day(date, id));
+          },
+        };
+        return occurrence ? (
+          <ObservanceRow key={i} occurrence={occurrence} {...row}>
+            <HolidayNote occurrence={occurrence} />
+          </ObservanceRow>
+        ) : (
+          <FeastRow key={i} feast={feast} {...row} />
+        );
+      })}
     </RowGroup>
   );
 

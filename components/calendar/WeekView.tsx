@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Flag } from '@/components/countries/Flag';
+import { DateBlock } from '@/components/day/DateBlock';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -8,10 +10,10 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Tappable } from '@/components/ui/Tappable';
 import { Links } from '@/constants/Links';
-import { Size, Space } from '@/constants/theme/Metrics';
-import { dayOf } from '@/core/dates/civil';
+import { Space } from '@/constants/theme/Metrics';
 import { formatDate } from '@/core/dates/format';
 import { datesIn } from '@/core/dates/ranges';
+import { byFeast } from '@/core/days-off/feasts';
 import { nameWithPlace } from '@/data/countries/places';
 import { useDayGlance, type DayGlance } from '@/hooks/useDayGlance';
 import { useViewer } from '@/hooks/useSetting';
@@ -40,6 +42,9 @@ export function WeekView({ range, today }: { range: DateRange; today: CivilDate 
 function WeekRow({ day, isToday }: { day: DayGlance; isToday: boolean }) {
   const viewer = useViewer();
   const unlisted = day.count - day.top.length;
+  const others = day.top.filter(({ observance }) =>
+    day.daysOff.every(({ key }) => key !== observance.id)
+  );
   return (
     <Tappable
       testID={`week-${day.date}`}
@@ -47,21 +52,19 @@ function WeekRow({ day, isToday }: { day: DayGlance; isToday: boolean }) {
       onPress={() => router.navigate(Links.day(day.date))}
       style={styles.row}
     >
-      <View style={styles.date}>
-        <AppText variant="section" ink={isToday ? 'accent' : 'muted'}>
-          {formatDate(day.date, 'weekdayShort')}
-        </AppText>
-        <AppText variant="figure" ink={isToday ? 'accent' : 'text'}>
-          {dayOf(day.date)}
-        </AppText>
-        {day.market && (
-          <AppText variant="badge" ink="muted">
-            {day.market}
-          </AppText>
-        )}
-      </View>
+      <DateBlock date={day.date} highlighted={isToday} />
       <Column grow gap="xxs">
-        {day.top.map(({ observance }) => (
+        {byFeast(day.daysOff).map((feast) => (
+          <Row key={feast[0].key} wrap gap="xs">
+            {feast.map(({ countryCode }) => (
+              <Flag key={countryCode} code={countryCode} variant="chip" />
+            ))}
+            <AppText variant="chip" ink="accent" style={styles.holiday}>
+              {feast[0].name}
+            </AppText>
+          </Row>
+        ))}
+        {others.map(({ observance }) => (
           <Row key={observance.id}>
             <KindDot kind={observance.kind} />
             <AppText variant="chip" style={styles.name}>
@@ -69,7 +72,7 @@ function WeekRow({ day, isToday }: { day: DayGlance; isToday: boolean }) {
             </AppText>
           </Row>
         ))}
-        {(unlisted > 0 || day.count === 0) && (
+        {(unlisted > 0 || day.count + day.daysOff.length === 0) && (
           <AppText variant="meta" ink="muted">
             {day.count === 0
               ? t('calendar.nothingMarked')
@@ -84,6 +87,6 @@ function WeekRow({ day, isToday }: { day: DayGlance; isToday: boolean }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Space.md, padding: Space.md },
-  date: { alignItems: 'center', minWidth: Size.target },
+  holiday: { flexShrink: 1 },
   name: { flex: 1 },
 });

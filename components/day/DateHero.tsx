@@ -13,7 +13,9 @@ import { useSecondDate } from '@/hooks/useSecondDate';
 import { MARKET_DAYS, type CivilDate } from '@/types/date.types';
 import { t } from '@/utils/i18n';
 
-/** A date with its market day, at the head of a day's list. */
+import { HomeHoliday } from './HomeHoliday';
+
+/** A date with its market day and home holiday, at the head of a day's list. */
 export function DateHero({ date, children }: { date: CivilDate; children?: ReactNode }) {
   const market = useMarketLabel()(date);
   const second = useSecondDate(date);
@@ -40,6 +42,7 @@ export function DateHero({ date, children }: { date: CivilDate; children?: React
           </Column>
         )}
       </Row>
+      <HomeHoliday date={date} />
       {children}
     </Hero>
   );

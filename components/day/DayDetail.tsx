@@ -1,27 +1,40 @@
 import { router } from 'expo-router';
 
+import { HolidaySection } from '@/components/holidays/HolidaySection';
+import { MissingHolidays } from '@/components/holidays/MissingHolidays';
 import { ObservanceGroups } from '@/components/observances/ObservanceGroups';
 import { RoundButton } from '@/components/ui/Button';
 import { Screen, Sections } from '@/components/ui/Screen';
 import { addDays, FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
 import { formatDate, relativeDay } from '@/core/dates/format';
 import { useDayListing } from '@/hooks/useDayListing';
+import { useHolidays } from '@/hooks/useHolidays';
+import { useFollowedYears } from '@/hooks/useHolidayYears';
 import { useToday } from '@/hooks/useToday';
 import type { CivilDate } from '@/types/date.types';
+import { DAY_GROUPS } from '@/types/observance.types';
 import { t } from '@/utils/i18n';
 
 import { DateHero } from './DateHero';
 import { FoldedObservances } from './FoldedObservances';
+import { HolidayEntry } from './HolidayEntry';
 import { ObservanceEntry } from './ObservanceEntry';
 
 interface Props {
   date: CivilDate;
-  /** The id of the observance that the user came for. */
+  /** The id of the observance, or the key of the holiday, that the user came for. */
   focus?: string;
 }
 
 export function DayDetail({ date, focus }: Props) {
   const listing = useDayListing()(date);
+  const fetching = useFollowedYears({ from: date, to: date });
+  // A holiday whose observance is listed shows in that row.
+  const listed = DAY_GROUPS.flatMap((group) => listing.groups[group]);
+  const apart = useHolidays()
+    .on(date)
+    .filter(({ key }) => listed.every(({ observance }) => observance.id !== key));
+  const foldedFocus = apart.some(({ key }) => key === focus) ? undefined : focus;
   const step = (days: number) => router.setParams({ date: addDays(date, days), focus: undefined });
   return (
     <Screen
@@ -47,22 +60,27 @@ export function DayDetail({ date, focus }: Props) {
     >
       <Sections key={`${date}/${focus}`}>
         <DateHero date={date} />
+        <HolidaySection
+          holidays={apart}
+          renderRow={(feast) => <HolidayEntry feast={feast} focus={focus} />}
+        />
         <ObservanceGroups
           whole
           listing={listing}
           renderRow={(occurrence) => <ObservanceEntry occurrence={occurrence} focus={focus} />}
         />
+        <MissingHolidays {...fetching} />
         <FoldedObservances
           title={t('observances.detail.running')}
           icon="date-range"
           occurrences={listing.running}
-          focus={focus}
+          focus={foldedFocus}
         />
         <FoldedObservances
           title={t('observances.detail.everythingElse')}
           icon="public"
           occurrences={listing.hidden}
-          focus={focus}
+          focus={foldedFocus}
         />
       </Sections>
     </Screen>

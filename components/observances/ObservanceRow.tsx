@@ -21,7 +21,7 @@ interface Props extends Omit<ListRowProps, 'title'> {
 }
 
 /** Opens Day detail, unless it is given another `onPress`. */
-export function ObservanceRow({ occurrence, when, ...row }: Props) {
+export function ObservanceRow({ occurrence, when, children, ...row }: Props) {
   const { observance, date, basis } = occurrence;
   return (
     <ListRow
@@ -35,6 +35,7 @@ export function ObservanceRow({ occurrence, when, ...row }: Props) {
       {...row}
     >
       {!!when && <AppText variant="chip">{when}</AppText>}
+      {children}
       <Row wrap gap="xs">
         <Badge label={t(`observances.kinds.${observance.kind}`)} tint={observance.kind} />
         {observance.moonDependent && <MoonBadge />}

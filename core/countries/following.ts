@@ -17,3 +17,20 @@ export function withHome(countries: readonly FollowedCountry[], code: string): F
   const others = countries.filter((country) => country !== home);
   return [home, ...others.slice(isFullFor(countries, code) ? 1 : 0)];
 }
+
+/** A full list, or one that has the country already, is left as it is. */
+export const withCountry = (
+  countries: FollowedCountry[],
+  added: FollowedCountry,
+  place = Infinity
+) =>
+  countries.length >= MAX_FOLLOWED || countries.some(({ code }) => code === added.code)
+    ? countries
+    : [...countries.slice(0, place), added, ...countries.slice(place)];
+
+/** Home cannot be unfollowed. */
+export const withoutCountry = (countries: readonly FollowedCountry[], code: string) =>
+  countries.filter((country, place) => place === 0 || country.code !== code);
+
+export const withRegion = (countries: readonly FollowedCountry[], changed: FollowedCountry) =>
+  countries.map((country) => (country.code === changed.code ? changed : country));

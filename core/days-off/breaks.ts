@@ -55,6 +55,7 @@ export function breakOver(calendar: WorkCalendar, opening: Rest, closing: Rest):
     names: [...new Set(days.flatMap(({ names }) => names))],
     midweek: !days.some(({ weekend }) => weekend),
     personal: days.some(({ reason }) => reason === 'ownDayOff'),
+    estimated: days.some(({ estimated }) => estimated),
     missingYear: calendar.missingYear({
       from: fromDayNumber(first - 1),
       to: fromDayNumber(first + length),

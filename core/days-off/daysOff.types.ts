@@ -39,6 +39,8 @@ export interface DayStatus {
   weekend: boolean;
   /** The names of the public holidays, or of the user's own day, that make it a day off. */
   names: readonly string[];
+  /** It is off only for a holiday whose date is an estimate. */
+  estimated?: boolean;
 }
 
 /** Who works when, in one place. */
@@ -46,6 +48,8 @@ export interface WorkCalendar {
   on(date: CivilDate): DayStatus;
   /** `on`, by day number, for loops. */
   at(day: number): DayStatus;
+  /** The weekend in force on a date. */
+  weekendOn(date: CivilDate): readonly Weekday[];
   /** The public holidays kept in this place; null while the year is not loaded. */
   publicHolidays(year: number): readonly KeptHoliday[] | null;
   /** The first year of a range that is not loaded. Its dates are judged by weekends alone. */
@@ -62,6 +66,7 @@ export interface Break extends DateRange {
   midweek: boolean;
   /** It includes a day that the user added. */
   personal: boolean;
+  estimated: boolean;
   /** A year that is not loaded, and whose holidays could lengthen the break. */
   missingYear: number | null;
 }

@@ -32,8 +32,24 @@ export function isKeptBy({ regions, exceptRegions }: KeptHoliday, region: string
 export const isDayOffIn = (holiday: KeptHoliday, region: string | null) =>
   holiday.type === 'public' && isKeptBy(holiday, region);
 
-/** A region sees only its own days. Without one, every region's days are listed. */
-export const listFor = (holidays: readonly KeptHoliday[], region: string | null): ListedHoliday[] =>
-  holidays
-    .filter((holiday) => region === null || isKeptBy(holiday, region))
-    .map((holiday) => ({ ...holiday, dayOff: isDayOffIn(holiday, region) }));
+/**
+ * A region sees only its own days. Without one, every region's days are listed. A feast has one
+ * row a date, whatever each place calls it: as a day off, or else as a public holiday if it can.
+ */
+export function listFor(holidays: readonly KeptHoliday[], region: string | null): ListedHoliday[] {
+  const rank = ({ dayOff, type }: ListedHoliday) => +dayOff + +(type === 'public');
+  const rows = new Map<string, ListedHoliday>();
+  for (const holiday of holidays) {
+    if (region !== null && !isKeptBy(holiday, region)) continue;
+    const row = { ...holiday, dayOff: isDayOffIn(holiday, region) };
+    const feast = row.date + row.key;
+    const twin = rows.get(feast);
+    if (!twin || rank(row) > rank(twin)) {
+      rows.set(feast, row);
+    } else if (rank(row) === rank(twin) && row.type === twin.type && twin.regions.length > 0) {
+      const regions = [...new Set([...twin.regions, ...row.regions])];
+      rows.set(feast, row.regions.length > 0 ? { ...twin, regions } : row);
+    }
+  }
+  return [...rows.values()];
+}

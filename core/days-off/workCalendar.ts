@@ -41,11 +41,12 @@ export function workCalendar({
 }: Place): WorkCalendar {
   const starts = weekends.map(({ from }) => toDayNumber(from));
 
-  function isWeekend(day: number) {
+  function weekendAt(day: number) {
     let period = starts.length - 1;
     while (period > 0 && starts[period]! > day) period--;
-    return (own.weekend ?? weekends[period]!.days).includes(weekdayOfDayNumber(day));
+    return own.weekend ?? weekends[period]!.days;
   }
+  const isWeekend = (day: number) => weekendAt(day).includes(weekdayOfDayNumber(day));
 
   const publicHolidays = memoize(
     (year: number) => holidaysIn(year)?.holidays.filter((day) => isDayOffIn(day, region)) ?? null,
@@ -55,8 +56,12 @@ export function workCalendar({
   /** The days of a year that its weekends do not decide. Later entries overrule earlier ones. */
   const exceptionsIn = memoize((year: number) => {
     const days = new Map<number, DayStatus>();
-    const giveOff = (day: number, reason: DayStatus['reason'], names: string[]) =>
-      days.set(day, { off: true, reason, weekend: isWeekend(day), names });
+    const giveOff = (
+      day: number,
+      reason: DayStatus['reason'],
+      names: string[],
+      estimated = false
+    ) => days.set(day, { off: true, reason, weekend: isWeekend(day), names, estimated });
 
     for (const holiday of holidaysIn(year)?.holidays ?? []) {
       if (holiday.workingDay && isKeptBy(holiday, region)) {
@@ -64,8 +69,9 @@ export function workCalendar({
       }
     }
     groupBy(publicHolidays(year) ?? [], ({ date }) => date).forEach((holidays, date) => {
-      const names = holidays.map(({ name }) => name);
-      giveOff(toDayNumber(date), 'holiday', names);
+      const names = [...groupBy(holidays, ({ key }) => key).values()].map(([first]) => first!.name);
+      const estimated = holidays.every((holiday) => holiday.estimated);
+      giveOff(toDayNumber(date), 'holiday', names, estimated);
     });
     for (const { date, off, name } of own.days) {
       if (yearOf(date) !== year) continue;
@@ -87,6 +93,7 @@ export function workCalendar({
   return {
     at,
     on: (date) => at(toDayNumber(date)),
+    weekendOn: (date) => weekendAt(toDayNumber(date)),
     publicHolidays,
     missingYear({ from, to }) {
       const last = yearOf(clampToCovered(to));

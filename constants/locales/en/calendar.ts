@@ -17,6 +17,17 @@ export const calendar = {
   openDay: 'Open this day',
   nothingMarked: 'Nothing in your interests',
   andMore: '+%{count} more',
+  heat: {
+    showList: 'List',
+    nothing: 'There are no public holidays to show for this year.',
+    showGrid: 'Grid',
+    abroad: 'Others off:',
+    levels: { one: '1', few: '2–3', many: '4+' },
+    count: {
+      one: '1 day with a public holiday',
+      other: '%{count} days with a public holiday',
+    },
+  },
   search: {
     label: 'Search days and countries',
     inView: {

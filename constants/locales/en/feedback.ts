@@ -1,1 +1,22 @@
-export const feedback = {};
+export const feedback = {
+  title: 'Feedback',
+  summary: 'Report a wrong date, or suggest something',
+  label: 'Your message',
+  placeholder: 'A wrong date, a missing day, an idea…',
+  length: '%{length} of %{max} characters',
+  privacy:
+    'Only your message, its time and a random number for it are sent. If you would like a reply, say how to reach you.',
+  send: 'Send',
+  mail: 'Send by email instead',
+  subject: 'Feedback on Emume %{version}',
+  noMailApp: 'No mail app could be opened. You can write to %{address}.',
+  full: '%{max} messages are waiting already. Connect to send them, or delete one.',
+  thanks: 'Sent. Thank you.',
+  kept: 'Saved. Emume will send it when it can.',
+  waiting: 'Waiting to be sent',
+  waitingNote: 'Emume tries again when you are back online, and each time it opens.',
+  sending: 'Sending',
+  sent: 'Sent',
+  remove: 'Delete this message',
+  removed: 'Message deleted',
+};

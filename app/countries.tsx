@@ -1,0 +1,1 @@
+export { CountriesScreen as default } from '@/components/countries/CountriesScreen';

@@ -1,0 +1,1 @@
+export { OwnDaysScreen as default } from '@/components/holidays/OwnDaysScreen';

@@ -1,0 +1,1 @@
+export { OwnDayForm as default } from '@/components/holidays/OwnDayForm';

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+
+import { HomeCountrySetting } from '@/components/settings/HomeCountrySetting';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { MAX_FOLLOWED } from '@/core/countries/following';
+import { regionsOf } from '@/data/countries/regions';
+import { useCountries } from '@/hooks/useCountries';
+import { t } from '@/utils/i18n';
+
+import { FollowedRow } from './FollowedRow';
+import { FollowSheet } from './FollowSheet';
+import { regionName } from './regionName';
+import { RegionSheet } from './RegionSheet';
+
+export function CountriesScreen() {
+  const [[home, ...others]] = useCountries();
+  const [following, setFollowing] = useState(false);
+  const [reordering, setReordering] = useState(false);
+  const [regionFor, setRegionFor] = useState<string | null>(null);
+  const canReorder = others.length > 1;
+
+  return (
+    <Screen
+      title={t('holidays.countries.title')}
+      subtitle={t('holidays.countries.count', { count: others.length + 1, max: MAX_FOLLOWED })}
+      footer={
+        <Button
+          icon="add"
+          label={t('holidays.countries.follow')}
+          onPress={() => setFollowing(true)}
+        />
+      }
+    >
+      <RowGroup>
+        <HomeCountrySetting />
+        {home && regionsOf(home.code).length > 0 && (
+          <ListRow
+            icon="place"
+            title={regionName(home.region)}
+            detail={t('holidays.regions.title')}
+            onPress={() => setRegionFor(home.code)}
+          />
+        )}
+      </RowGroup>
+      {others.length === 0 ? (
+        <EmptyState
+          icon="public"
+          title={t('holidays.countries.none')}
+          body={t('holidays.countries.noneBody')}
+        />
+      ) : (
+        <Section title={t('holidays.countries.others')}>
+          <RowGroup>
+            {others.map((country) => (
+              <FollowedRow
+                key={country.code}
+                country={country}
+                reordering={reordering && canReorder}
+                onChooseRegion={() => setRegionFor(country.code)}
+              />
+            ))}
+            {canReorder && (
+              <Button
+                inline
+                look="plain"
+                icon={reordering ? 'check' : 'swap-vert'}
+                label={t(reordering ? 'common.done' : 'holidays.countries.reorder')}
+                onPress={() => setReordering(!reordering)}
+              />
+            )}
+          </RowGroup>
+        </Section>
+      )}
+      {following && <FollowSheet onClose={() => setFollowing(false)} />}
+      {regionFor && <RegionSheet code={regionFor} onClose={() => setRegionFor(null)} />}
+    </Screen>
+  );
+}

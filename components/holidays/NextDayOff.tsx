@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Space } from '@/constants/theme/Metrics';
+import { relativeDay } from '@/core/dates/format';
+import type { WorkCalendar } from '@/core/days-off/daysOff.types';
+import { nextDayOff, nextPublicHoliday } from '@/core/days-off/upcoming';
+import { useDateLine } from '@/hooks/useMarketLabel';
+import type { CivilDate } from '@/types/date.types';
+import { dotted, spoken, t } from '@/utils/i18n';
+
+/** The next day off, with the next public holiday beneath it. */
+export function NextDayOff({ calendar, today }: { calendar: WorkCalendar; today: CivilDate }) {
+  const dateLine = useDateLine();
+  const dayOff = nextDayOff(calendar, today);
+  const { holiday, missingYear } = nextPublicHoliday(calendar, today);
+  const noHoliday = missingYear
+    ? t('holidays.next.notLoaded', { year: missingYear })
+    : t('holidays.next.none');
+
+  return (
+    <Card testID="next-day-off" style={styles.card}>
+      {dayOff && (
+        <Line
+          icon="weekend"
+          label={dotted(t('holidays.next.dayOff'), relativeDay(dayOff.date, today))}
+          text={dotted(
+            dateLine(dayOff.date, 'short'),
+            spoken(...dayOff.names) || t(`holidays.reasons.${dayOff.reason}`)
+          )}
+        />
+      )}
+      <Line
+        icon="flag"
+        label={dotted(t('holidays.next.holiday'), holiday && relativeDay(holiday.date, today))}
+        text={
+          holiday
+            ? dotted(
+                dateLine(holiday.date, 'short'),
+                holiday.estimated
+                  ? t('holidays.next.estimate', { name: holiday.name })
+                  : holiday.name
+              )
+            : noHoliday
+        }
+      />
+    </Card>
+  );
+}
+
+function Line({ icon, label, text }: { icon: IconName; label: string; text: string }) {
+  return (
+    <Row gap="md">
+      <Icon name={icon} ink="accent" />
+      <Column grow style={styles.texts}>
+        <AppText variant="meta" ink="muted">
+          {label}
+        </AppText>
+        <AppText variant="chip">{text}</AppText>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: Space.md, gap: Space.sm },
+  texts: { gap: 0 },
+});

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+
+import { Button, RoundButton } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { useToast } from '@/context/ToastContext';
+import { formatDate } from '@/core/dates/format';
+import { spellsOf, withoutSpell, withSpell, type OwnSpell } from '@/core/days-off/ownDays';
+import { countryName } from '@/data/countries/names';
+import { useMarketLabel } from '@/hooks/useMarketLabel';
+import { useViewer } from '@/hooks/useSetting';
+import { useStored } from '@/hooks/useStored';
+import { useToday } from '@/hooks/useToday';
+import { ownDaysOffRecord } from '@/services/holidays/holidays.records';
+import { dotted, spoken, t } from '@/utils/i18n';
+
+import { spanText } from './describe';
+import { OwnWeekend } from './OwnWeekend';
+
+export function OwnDaysScreen() {
+  const [own, update] = useStored(ownDaysOffRecord);
+  const country = countryName(useViewer().home ?? '');
+  const marketLabel = useMarketLabel();
+  const today = useToday();
+  const toast = useToast();
+  const spells = spellsOf(own.days);
+  const comingFirst = [
+    ...spells.filter(({ to }) => to >= today),
+    ...spells.filter(({ to }) => to < today).reverse(),
+  ];
+
+  function row(spell: OwnSpell) {
+    const kind = t(spell.off ? 'holidays.own.off' : 'holidays.own.working');
+    const name = spell.name || kind;
+    const dates = spanText(spell, (date) => formatDate(date, 'medium'));
+
+    function remove() {
+      void update((all) => withoutSpell(all, spell));
+      toast({
+        text: t('holidays.own.removed', { name }),
+        action: { label: t('common.undo'), onPress: () => update((all) => withSpell(all, spell)) },
+      });
+    }
+
+    return (
+      <ListRow
+        key={spell.from}
+        testID="own-day"
+        icon={spell.off ? 'beach-access' : 'work-outline'}
+        tint={spell.off ? 'success' : 'neutral'}
+        title={name}
+        detail={dotted(!!spell.name && kind, dates, spanText(spell, marketLabel))}
+        actions={
+          <RoundButton
+            look="plain"
+            icon="delete-outline"
+            label={t('holidays.own.remove', { name: spoken(name, dates) })}
+            onPress={remove}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={t('holidays.own.title')}
+      footer={
+        <Button
+          icon="add"
+          label={t('holidays.own.add')}
+          onPress={() => router.navigate('/own-day')}
+        />
+      }
+    >
+      <OwnWeekend />
+      <Section title={t('holidays.own.changes')} footnote={t('holidays.own.note', { country })}>
+        {spells.length > 0 ? (
+          <RowGroup>{comingFirst.map(row)}</RowGroup>
+        ) : (
+          <EmptyState
+            icon="edit-calendar"
+            title={t('holidays.own.none')}
+            body={t('holidays.own.noneBody')}
+          />
+        )}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { regionName } from '@/components/countries/regionName';
+import { formatDate } from '@/core/dates/format';
+import type { KeptHoliday } from '@/core/days-off/daysOff.types';
+import { countryName } from '@/data/countries/names';
+import type { CivilDate, DateRange } from '@/types/date.types';
+import { firstFew, spoken, t } from '@/utils/i18n';
+import { groupBy } from '@/utils/lists';
+
+const REGIONS_NAMED = 3;
+
+const named = (regions: readonly string[]) => firstFew(regions.map(regionName), REGIONS_NAMED);
+
+export const kindOf = ({ workingDay, type }: KeptHoliday) => (workingDay ? 'workingDay' : type);
+
+/** "Only Scotland", "Except Scotland"; null for a day that the whole country keeps. */
+export function reachOf({ regions, exceptRegions }: KeptHoliday): string | null {
+  if (regions.length > 0) return t('holidays.only', { regions: named(regions) });
+  return exceptRegions.length > 0 ? t('holidays.except', { regions: named(exceptRegions) }) : null;
+}
+
+function placeOf({ countryCode, regions, exceptRegions }: KeptHoliday) {
+  const country = countryName(countryCode);
+  if (regions.length > 0) return t('holidays.part', { country, regions: named(regions) });
+  if (exceptRegions.length === 0) return country;
+  return t('holidays.mostOf', { country, regions: named(exceptRegions) });
+}
+
+/** "Public holiday: Ghana, Kenya". A name that differs from the row's title is given too. */
+export function whereKept(holidays: readonly KeptHoliday[], title: string): string {
+  const alike = groupBy(holidays, (holiday) => kindOf(holiday) + holiday.name);
+  const lines = [...alike.values()].map((group) => {
+    const first = group[0]!;
+    const kept = t(`holidays.keptIn.${kindOf(first)}`, { places: spoken(...group.map(placeOf)) });
+    return first.name === title ? kept : t('holidays.keptAs', { kept, name: first.name });
+  });
+  return lines.join('\n');
+}
+
+/** Both ends of a range as `write` gives them: "Fri 26 Mar – Mon 29 Mar". Empty if it gives none. */
+export function spanText(
+  range: DateRange,
+  write = (date: CivilDate): string | null => formatDate(date, 'short')
+): string {
+  const [from, to] = [write(range.from), write(range.to)];
+  if (!from || !to) return '';
+  return range.from === range.to ? from : t('dates.range', { from, to });
+}
