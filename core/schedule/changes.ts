@@ -1,0 +1,41 @@
+import { DAY_MS } from '@/constants/Durations';
+import type { Instant } from '@/types/date.types';
+
+import { dueAt, type TrackFinder } from './fireIds';
+import { DELIVERY_MS } from './limits';
+import { isRefillNotice } from './refill';
+import type { PendingFire, PlannedFire } from './schedule.types';
+
+/** Fires whose time has just come. They are in no plan, but the system is about to deliver them. */
+export function beingDelivered(
+  pending: readonly PendingFire[],
+  { now, zone, trackOf }: { now: Instant; zone: string; trackOf: TrackFinder }
+) {
+  return pending.filter(({ id, at }) => {
+    if (at > now + 2 * DAY_MS) return false;
+    const late = now - dueAt(id, zone);
+    return late >= 0 && late < DELIVERY_MS && (isRefillNotice(id) || !!trackOf(id));
+  });
+}
+
+/** The fewest calls that turn what the phone holds into the plan. */
+export function changesFor(
+  fires: readonly PlannedFire[],
+  held: readonly PendingFire[],
+  spared: readonly PendingFire[]
+) {
+  const lanes = new Map(spared.map(({ id, lane }) => [id, lane]));
+  const wanted = fires.filter(({ id }) => !lanes.has(id));
+  for (const { id, details } of wanted) lanes.set(id, details.lane);
+
+  const cancels = new Set<string>();
+  const digests = new Map<string, string>();
+  for (const { id, lane, digest } of held) {
+    if (lanes.get(id) === lane) digests.set(id, digest);
+    else cancels.add(id);
+  }
+  const sends = wanted.filter(
+    ({ id, details }) => cancels.has(id) || digests.get(id) !== details.digest
+  );
+  return { cancels, sends };
+}

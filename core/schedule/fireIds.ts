@@ -1,0 +1,42 @@
+import { toInstant } from '@/core/dates/zones';
+import type { CivilDate, Instant, WallMoment, WallTime } from '@/types/date.types';
+import { lazy } from '@/utils/memoize';
+
+import type { Track } from './schedule.types';
+
+// An id is `<owner>@<stamp>@<wall moment or instant>`. The Kotlin and Swift make a snooze's id too.
+
+export const fireId = (
+  { owner, stamp }: Pick<Track, 'owner' | 'stamp'>,
+  when: WallMoment | Instant
+) => `${owner}@${stamp}@${typeof when === 'number' ? when : `${when.date}T${when.time}`}`;
+
+const withoutLastPart = (id: string) => id.slice(0, id.lastIndexOf('@'));
+
+export const snoozeId = (id: string, until: Instant) => `${withoutLastPart(id)}@${until}`;
+
+export const ownerOf = (id: string) => withoutLastPart(withoutLastPart(id));
+
+/** When a fire is due for someone in this zone. */
+export function dueAt(id: string, zone: string): Instant {
+  const [date, time] = id.slice(id.lastIndexOf('@') + 1).split('T');
+  return time ? toInstant({ date: date as CivilDate, time: time as WallTime }, zone) : Number(date);
+}
+
+/** Finds a fire's track, unless its owner has since been deleted or given another time. */
+export type TrackFinder = (id: string) => Track | undefined;
+
+export function trackFinder(tracks: readonly Track[]): TrackFinder {
+  const byOwner = lazy(() => {
+    const known = new Map<string, Track>();
+    for (const track of tracks) known.set(track.owner, track);
+    return known;
+  });
+  return (id) => {
+    const track = byOwner().get(ownerOf(id));
+    return track && withoutLastPart(id) === `${track.owner}@${track.stamp}` ? track : undefined;
+  };
+}
+
+/** For ids that come back from the system. */
+export const isFireId = (id: string) => /^.+@[\d.]+@([\d.]+|\d{4}-\d\d-\d\dT\d\d:\d\d)$/s.test(id);

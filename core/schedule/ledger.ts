@@ -1,0 +1,45 @@
+import * as v from 'valibot';
+
+const instantsById = v.record(v.string(), v.number());
+
+const missSchema = v.object({
+  id: v.string(),
+  at: v.number(),
+  /** `unanswered` rang out; `undelivered` never rang. */
+  cause: v.picklist(['unanswered', 'undelivered']),
+});
+
+/** What the scheduler must remember between runs. */
+export const ledgerSchema = v.object({
+  /** Notifications handed to the system, and when each is due. It reports no deliveries. */
+  sent: instantsById,
+  /** Fires that have gone off, and when that was noticed. */
+  spent: instantsById,
+  /** Alarms that arrived as notifications and await an answer, and when each arrived. */
+  ringing: instantsById,
+  /** The ids of the fires that snoozes will make. */
+  snoozes: v.array(v.string()),
+  /** Oldest first. */
+  missed: v.array(missSchema),
+  /** The keys of the latest events, so that none applies twice. */
+  handled: v.array(v.string()),
+  /** When to tell the user of notifications that never arrived. */
+  missedNoticeAt: v.nullable(v.number()),
+  testAt: v.nullable(v.number()),
+  hibernationOffered: v.boolean(),
+});
+
+export type Ledger = v.InferOutput<typeof ledgerSchema>;
+export type Miss = v.InferOutput<typeof missSchema>;
+
+export const EMPTY_LEDGER: Ledger = {
+  sent: {},
+  spent: {},
+  ringing: {},
+  snoozes: [],
+  missed: [],
+  handled: [],
+  missedNoticeAt: null,
+  testAt: null,
+  hibernationOffered: false,
+};

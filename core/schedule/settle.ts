@@ -1,0 +1,142 @@
+import { DAY_MS, SECOND_MS } from '@/constants/Durations';
+import type { Instant } from '@/types/date.types';
+
+import { dueAt, ownerOf, snoozeId, type TrackFinder } from './fireIds';
+import type { Ledger, Miss } from './ledger';
+import { DELIVERY_MS, RING_MS } from './limits';
+import type { FireEvent, PhoneReport } from './schedule.types';
+
+/** Longer than any journey west, together with any correction of the clock. */
+const SPENT_KEPT_MS = 3 * DAY_MS;
+/** A clock set back further than this was plainly wrong, and what it set off must ring again. */
+const CLOCK_CORRECTION_MS = DAY_MS;
+/** iOS drops a trigger's milliseconds. */
+const EARLY_MS = SECOND_MS;
+const MISSES_KEPT = 100;
+const EVENTS_KEPT = 50;
+
+interface Context {
+  now: Instant;
+  zone: string;
+  trackOf: TrackFinder;
+  notificationsAllowed: boolean;
+}
+
+/** The notifications that the system has let go of because their time came. */
+function released(sent: Ledger['sent'], { pending }: PhoneReport, now: Instant) {
+  const held = new Set(pending.map(({ id }) => id));
+  // One that is gone early went off before the clock was set back, unless the system lost them all.
+  const wentEarly = (at: Instant) =>
+    at <= now + CLOCK_CORRECTION_MS && pending.some((later) => later.at > at && later.id in sent);
+  return Object.entries(sent).filter(
+    ([id, at]) => !held.has(id) && (at <= now + EARLY_MS || wentEarly(at))
+  );
+}
+
+/**
+ * Brings the ledger up to date with what has happened on the phone, and gives the events that were
+ * new. Where it cannot tell whether a fire went off, the fire rings again.
+ */
+export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
+  const { now, zone, trackOf, notificationsAllowed } = context;
+  const sent = { ...ledger.sent };
+  const spent = new Map(Object.entries(ledger.spent));
+  const ringing = new Map(Object.entries(ledger.ringing));
+  const snoozes = new Set(ledger.snoozes);
+  const missed = new Map(ledger.missed.map((entry) => [entry.id, entry]));
+  const handled = new Set(ledger.handled);
+  const events = report.events.filter(({ key }) => !handled.has(key) && handled.add(key));
+  let { missedNoticeAt } = ledger;
+
+  function spend(id: string) {
+    spent.set(id, now);
+    snoozes.delete(id);
+  }
+
+  function miss(id: string, cause: Miss['cause']): boolean {
+    const track = trackOf(id);
+    const matters = !!track && (track.kind === 'personal' || track.alarm);
+    if (matters) missed.set(id, { id, cause, at: dueAt(id, zone) });
+    snoozes.delete(id);
+    return matters;
+  }
+
+  // The ringer tells the user of its own misses. Of these, nobody has.
+  function missUntold(id: string) {
+    if (!missed.has(id) && miss(id, 'undelivered')) missedNoticeAt = now;
+  }
+
+  function answer(id: string) {
+    spend(id);
+    ringing.delete(id);
+    missed.delete(id);
+    for (const earlier of missed.values()) {
+      if (earlier.cause === 'unanswered' && ownerOf(earlier.id) === ownerOf(id)) {
+        missed.delete(earlier.id);
+      }
+    }
+  }
+
+  const effects: Record<FireEvent['kind'], (event: FireEvent) => void> = {
+    dismissed: ({ id }) => answer(id),
+    opened: ({ id }) => ringing.has(id) || answer(id),
+    snoozed({ id, until }) {
+      answer(id);
+      if (until) snoozes.add(snoozeId(id, until));
+    },
+    unanswered({ id }) {
+      spend(id);
+      miss(id, 'unanswered');
+    },
+    skipped: ({ id }) => miss(id, 'undelivered'),
+    off() {},
+  };
+
+  const wasOff = (at: Instant) =>
+    events.some((event) => event.kind === 'off' && event.at < at && at <= (event.until ?? 0));
+
+  for (const [id, at] of released(sent, report, now)) {
+    delete sent[id];
+    if (!notificationsAllowed || wasOff(at)) {
+      missUntold(id);
+      continue;
+    }
+    spend(id);
+    missed.delete(id);
+    if (trackOf(id)?.alarm) ringing.set(id, Math.min(at, now));
+  }
+
+  for (const [id, since] of ringing) {
+    if (Math.abs(now - since) < RING_MS && trackOf(id)) continue;
+    ringing.delete(id);
+    miss(id, 'unanswered');
+  }
+
+  for (const event of events) effects[event.kind](event);
+  for (const { id } of report.ringing) if (!spent.has(id)) spend(id);
+  for (const { id, at } of report.pending) {
+    const isNear = at < now + SPENT_KEPT_MS;
+    if (isNear && dueAt(id, zone) <= now - DELIVERY_MS && !spent.has(id)) missUntold(id);
+  }
+  for (const id of snoozes) {
+    if (!trackOf(id)) snoozes.delete(id);
+    else if (dueAt(id, zone) <= now - DELIVERY_MS) missUntold(id);
+  }
+
+  const isRecent = (at: Instant) => at > now - SPENT_KEPT_MS && at <= now + CLOCK_CORRECTION_MS;
+  const settled: Ledger = {
+    ...ledger,
+    sent,
+    missedNoticeAt: missedNoticeAt !== null && isRecent(missedNoticeAt) ? missedNoticeAt : null,
+    spent: Object.fromEntries([...spent].filter(([, noticedAt]) => isRecent(noticedAt))),
+    ringing: Object.fromEntries(ringing),
+    snoozes: [...snoozes],
+    missed: [...missed.values()]
+      .filter(({ id }) => trackOf(id))
+      .sort((a, b) => a.at - b.at)
+      .filter(({ at }) => at <= now + CLOCK_CORRECTION_MS)
+      .slice(-MISSES_KEPT),
+    handled: [...handled].slice(-Math.max(EVENTS_KEPT, report.events.length)),
+  };
+  return { ledger: settled, events };
+}
