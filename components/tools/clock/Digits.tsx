@@ -8,4 +8,8 @@ export function Digits(props: Omit<ComponentProps<typeof AppText>, 'style'>) {
   return <AppText variant="digits" numberOfLines={1} style={styles.even} {...props} />;
 }
 
+/** From ten hours on, the largest figures would not fit a dial or a narrow phone. */
+export const variantFor = (digits: string) =>
+  digits.length > '9:59:59'.length ? 'display' : 'digits';
+
 const styles = StyleSheet.create({ even: { fontVariant: ['tabular-nums'] } });

@@ -14,7 +14,7 @@ import { t } from '@/utils/i18n';
 
 import { CardList } from '../CardList';
 import { ControlPair } from './ControlPair';
-import { Digits } from './Digits';
+import { Digits, variantFor } from './Digits';
 
 // Easy on a slow phone, and not a round number, so that the last digit takes every value.
 const TICK_MS = 70;
@@ -55,12 +55,13 @@ export function StopwatchView() {
 
 function Reading({ watch }: { watch: Stopwatch }) {
   const digits = stopwatchDigits(elapsed(watch, useTicks(TICK_MS, watch.since)));
+  const whole = digits.slice(0, digits.indexOf('.'));
   return (
     <View testID="dial" style={styles.reading}>
-      <Digits role="timer" center>
-        {digits.slice(0, -3)}
+      <Digits role="timer" center variant={variantFor(whole)}>
+        {whole}
         <Digits variant="title" ink="accent">
-          {digits.slice(-3)}
+          {digits.slice(whole.length)}
         </Digits>
       </Digits>
     </View>

@@ -7,7 +7,7 @@ import { countdownDigits } from '@/core/clocks/digits';
 import { timeLeft, type Timer } from '@/core/clocks/timer';
 import { useTicks } from '@/hooks/useTicks';
 
-import { Digits } from './Digits';
+import { Digits, variantFor } from './Digits';
 
 const SIZE = 272;
 const STROKE = 10;
@@ -25,6 +25,7 @@ export function TimerDial({ timer }: { timer: Timer }) {
   const { inset, tints } = usePalette();
   const running = timer.state === 'running';
   const left = timeLeft(timer, useTicks(SECOND_MS, running ? timer.endsAt : null));
+  const digits = countdownDigits(left);
   return (
     <View testID="dial" style={styles.dial}>
       <View aria-hidden style={styles.ring}>
@@ -40,7 +41,9 @@ export function TimerDial({ timer }: { timer: Timer }) {
           )}
         </Svg>
       </View>
-      <Digits role="timer">{countdownDigits(left)}</Digits>
+      <Digits role="timer" variant={variantFor(digits)}>
+        {digits}
+      </Digits>
     </View>
   );
 }

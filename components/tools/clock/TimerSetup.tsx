@@ -20,7 +20,7 @@ import {
 } from '@/core/clocks/length';
 import { t } from '@/utils/i18n';
 
-const PRESETS = [1, 3, 5, 10, 15, 20, 30, 45, 60].map((minutes) => minutes * MINUTE_MS);
+const PRESETS = [1, 3, 5, 10, 15, 30, 45, 60].map((minutes) => minutes * MINUTE_MS);
 
 export function TimerSetup({ lastMs, onStart }: { lastMs: number; onStart(ms: number): void }) {
   const [typed, setTyped] = useState(() => typedLength(lastMs));

@@ -44,12 +44,13 @@ export function CalculatorScreen() {
     <Screen
       ownScrolling
       title={t('tools.calculator.title')}
+      subtitle={t(`tools.calculator.modes.${name}`)}
       toolbar={
         <Segments
           label={t('tools.calculator.title')}
           options={(Object.keys(MODES) as ModeName[]).map((value) => ({
             value,
-            label: t(`tools.calculator.modes.${value}`),
+            label: t(`tools.calculator.tabs.${value}`),
           }))}
           value={name}
           onChange={(next) => setName(next)}

@@ -21,11 +21,6 @@ export function OffsetMode({ entries, change }: ModeProps) {
       ) : (
         <NoAnswer text={t('tools.offset.waiting')} />
       )}
-      <DateField
-        label={t('tools.offset.start')}
-        value={entries.from}
-        onChange={(from) => change({ from })}
-      />
       <Column gap="sm">
         <TextField
           label={t('tools.offset.amount')}
@@ -48,6 +43,11 @@ export function OffsetMode({ entries, change }: ModeProps) {
           onChange={(direction) => change({ direction })}
         />
       </Column>
+      <DateField
+        label={t('tools.offset.start')}
+        value={entries.from}
+        onChange={(from) => change({ from })}
+      />
     </Sections>
   );
 }

@@ -40,7 +40,9 @@ export function WorkingMode({ entries: { from, to, place, countFirst }, change }
         detail={dateLine(date)}
       >
         {holiday?.moonDependent && <MoonBadge />}
-        {holiday?.estimated && <Badge label={t('tools.working.estimated')} />}
+        {holiday?.estimated && !holiday.moonDependent && (
+          <Badge label={t('tools.working.estimated')} />
+        )}
       </DateRow>
     );
   }

@@ -1,7 +1,7 @@
 import { COUNTRY_NAMES } from '@/data/countries/names';
 
 import { zoneOnPhone } from '../olderZones';
-import { findCities } from '../search';
+import { findCities, suggestCities } from '../search';
 
 const ALL = findCities('', Infinity);
 
@@ -21,6 +21,16 @@ test.each([
   ['usa pacific', 'Los Angeles', 'America/Los_Angeles'],
 ])('%j finds %s first', (query, name, zone) => {
   expect(findCities(query)[0]).toMatchObject({ name, zone });
+});
+
+test('suggestions start with one city for each time of the given countries', () => {
+  const zones = suggestCities(['GB', 'US']).map(({ zone }) => zone);
+  expect(zones.slice(0, 4)).toEqual([
+    'Europe/London',
+    'America/New_York',
+    'America/Los_Angeles',
+    'America/Chicago',
+  ]);
 });
 
 test('what is no place finds nothing', () => {

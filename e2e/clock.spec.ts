@@ -1,0 +1,100 @@
+import { expect, following, test } from './support/app';
+
+const MINUTE = 60_000;
+const advance = (page, ms) => page.evaluate((by) => emume.clock.advance(by), ms);
+
+/** Where the page changes in the next while: in the dial, elsewhere, or nowhere. */
+const changesOver = (page, ms) =>
+  page.evaluate(async (wait) => {
+    const dial = document.querySelector('[data-testid="dial"]');
+    const places = new Set();
+    const observer = new MutationObserver((changes) =>
+      changes.forEach(({ target }) => places.add(dial.contains(target) ? 'dial' : 'elsewhere'))
+    );
+    observer.observe(document.body, { subtree: true, childList: true, characterData: true });
+    await new Promise((resolve) => setTimeout(resolve, wait));
+    observer.disconnect();
+    return [...places];
+  }, ms);
+
+test('the timer keeps its place through a restart, a pause and an undone Cancel', async ({
+  app,
+  page,
+}) => {
+  const digits = page.getByRole('timer');
+  await app.open('/clock');
+  await page.getByLabel('Hours').fill('25');
+  await app.button('Start').click();
+  await expect(app.text('Enter a length from 1 second to 24 hours.')).toBeVisible();
+  await page.getByRole('radio', { name: '10 min' }).click();
+  await app.button('Start').click();
+  await advance(page, 4 * MINUTE);
+  await page.reload();
+  await expect(digits).toHaveText(/^5:\d\d$/);
+  expect(await changesOver(page, 1200)).toEqual(['dial']);
+
+  await app.button('Pause').click();
+  const left = await digits.textContent();
+  await advance(page, 30 * MINUTE);
+  await app.button('Cancel').click();
+  await app.button('Undo').click();
+  await expect(digits).toHaveText(left);
+
+  await app.button('Resume').click();
+  await advance(page, -120 * MINUTE);
+  await expect(app.text(/Rings at 07:4\d/)).toBeVisible();
+});
+
+test('the stopwatch keeps its laps through a restart, and ticks only in view', async ({
+  app,
+  page,
+}) => {
+  await app.open('/clock?view=stopwatch');
+  await app.button('Start').click();
+  await advance(page, 2 * MINUTE);
+  await app.button('Lap').click();
+  await advance(page, MINUTE);
+  await page.reload();
+  await expect(page.getByRole('timer')).toHaveText(/^3:/);
+  await expect(app.part('lap')).toContainText(/Lap 1.*2:/);
+  expect(await changesOver(page, 400)).toEqual(['dial']);
+
+  await app.tab('Today');
+  await expect(app.part('date-hero')).toBeVisible();
+  expect(await changesOver(page, 400)).not.toContain('dial');
+  await app.tab('More');
+  await app.button('Pause').click();
+  await app.button('Reset').click();
+  await expect(page.getByRole('timer')).toHaveText('0:00.00');
+});
+
+test('world clocks are added, labelled, reordered and removed', async ({ app, page }) => {
+  const rows = app.part('city');
+  await app.open('/clock?view=world', {
+    now: '2027-01-25T20:00Z',
+    settings: { countries: following('NG', 'IN') },
+  });
+  for (const city of ['Houston', 'Mumbai', 'Houston']) {
+    await app.button('Add a city').click();
+    await page.getByRole('searchbox').fill(city);
+    await page.getByRole('checkbox', { name: new RegExp(`^${city}`) }).click();
+  }
+  await expect(rows).toHaveText([
+    /Houston.*Today · 7 hr behind.*14:0/,
+    /Mumbai.*Tomorrow · 4 hr 30 min ahead.*Holiday: Republic Day.*01:3/,
+  ]);
+
+  await app.button(/^Houston/).click();
+  await page.getByLabel('Label').fill(' Aunty Ngozi ');
+  await app.button('Save').click();
+  await app.button('Reorder').click();
+  await app.button('Move Mumbai up').click();
+  await page.reload();
+  await expect(rows).toHaveText([/^Mumbai/, /^Aunty Ngozi.*Houston/]);
+
+  await app.button(/^Mumbai/).click();
+  await app.button('Remove this clock').click();
+  await expect(rows).toHaveCount(1);
+  await app.button('Undo').click();
+  await expect(rows).toHaveText([/^Mumbai/, /^Aunty/]);
+});
