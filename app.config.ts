@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { playKeyOf } from './config/billing';
 import { variantOf } from './config/variants';
+import { widgetPlugins } from './config/widgets';
 import { version } from './package.json';
 
 const BRAND = '#DC2A48';
@@ -85,6 +86,7 @@ export default function appConfig(): ExpoConfig {
         'expo-build-properties',
         { android: { usesCleartextTraffic: allowsCleartext, enableMinifyInReleaseBuilds: true } },
       ],
+      ...widgetPlugins(variant),
     ],
   };
 }

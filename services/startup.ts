@@ -1,6 +1,7 @@
 import { allOf } from '@/utils/cell';
 
 import { startBilling } from './billing/entitlement';
+import { startFeedbackOutbox } from './feedback/outbox';
 import { startHolidayUpkeep } from './holidays/upkeep';
 import type { Services } from './services.types';
 import { startWidgets } from './widgets/feed';
@@ -11,6 +12,7 @@ export function startUpkeep(services: Services): () => void {
     // The user may have freed some space while away.
     services.clock.subscribe(services.vault.flush),
     startHolidayUpkeep(services),
+    startFeedbackOutbox(services),
     startBilling(services),
     startWidgets(services),
   ]);

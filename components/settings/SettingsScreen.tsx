@@ -10,6 +10,7 @@ import { t } from '@/utils/i18n';
 import { DisplaySettings } from './DisplaySettings';
 import { HomeCountrySetting } from './HomeCountrySetting';
 import { InterestsSheet } from './InterestsSheet';
+import { LinkSection } from './LinkSection';
 import { MarketDaysSwitch } from './MarketDaysSwitch';
 
 export function SettingsScreen() {
@@ -30,6 +31,8 @@ export function SettingsScreen() {
         </RowGroup>
       </Section>
       <DisplaySettings />
+      <LinkSection title={t('common.tabs.holidays')} pages={['/countries', '/my-days-off']} />
+      <LinkSection title={t('settings.more.help')} pages={['/feedback', '/support']} />
       {choosing && <InterestsSheet onClose={() => setChoosing(false)} />}
     </Screen>
   );

@@ -12,6 +12,7 @@ import { t } from '@/utils/i18n';
 const TABS = [
   { route: 'today', title: 'today', icon: 'wb-sunny' },
   { route: 'calendar', title: 'calendar', icon: 'calendar-month' },
+  { route: 'holidays', title: 'holidays', icon: 'flag' },
   { route: 'reminders', title: 'reminders', icon: 'notifications' },
   { route: '(more)', title: 'more', icon: 'pending' },
 ] as const;

@@ -33,7 +33,12 @@ export const settings = {
     hebrew: 'Hebrew',
     chinese: 'Chinese',
   },
-  more: { app: 'Emume' },
+  more: {
+    app: 'Emume',
+    help: 'Help',
+    countries: 'Follow other countries’ days',
+    support: 'Voluntary, with a perk for your posts',
+  },
   firstRun: {
     step: 'Step %{step} of %{count}',
     finish: 'Open Today',

@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+
+import { RowGroup } from '@/components/ui/Card';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { t, type TextKey } from '@/utils/i18n';
+
+const PAGES = {
+  '/calculator': ['calculate', 'tools.calculator.title', 'tools.calculator.summary'],
+  '/clock': ['timer', 'tools.clock.title', 'tools.clock.summary'],
+  '/countries': ['public', 'holidays.countries.title', 'settings.more.countries'],
+  '/feedback': ['feedback', 'feedback.title', 'feedback.summary'],
+  '/market-planner': ['storefront', 'tools.planner.title', 'tools.planner.summary'],
+  '/my-days-off': ['edit-calendar', 'holidays.own.title', 'holidays.own.summary'],
+  '/settings': ['settings', 'settings.title', 'settings.summary'],
+  '/support': ['volunteer-activism', 'support.title', 'settings.more.support'],
+} satisfies Record<string, [icon: IconName, title: TextKey, summary: TextKey]>;
+
+/** A labelled card of rows that each open a screen. */
+export function LinkSection({ title, pages }: { title: string; pages: (keyof typeof PAGES)[] }) {
+  return (
+    <Section title={title}>
+      <RowGroup>
+        {pages.map((page) => {
+          const [icon, name, summary] = PAGES[page];
+          return (
+            <ListRow
+              key={page}
+              icon={icon}
+              title={t(name)}
+              detail={t(summary)}
+              onPress={() => router.navigate(page)}
+            />
+          );
+        })}
+      </RowGroup>
+    </Section>
+  );
+}
