@@ -1,24 +1,21 @@
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 
 import { SECOND_MS } from '@/constants/Durations';
 
 import { feedbackRoute } from './feedback/route';
 import type { FeedbackStore } from './feedback/store';
 import { holidayRoute } from './holidays/route';
+import { logFault } from './log';
+import { refuse } from './refuse';
 import type { Settings } from './settings';
 
 export function buildApp(settings: Settings, store: FeedbackStore): FastifyInstance {
-  const app = Fastify({
-    trustProxy: settings.TRUST_PROXY,
-    requestTimeout: 30 * SECOND_MS,
-    logger: {
-      level: 'warn',
-      // The defaults would log the sender's address, and a database error's copy of the message.
-      serializers: {
-        req: ({ method }) => ({ method }),
-        err: ({ name, message, code, stack = '' }) => ({ type: name, message, code, stack }),
-      },
-    },
+  const app = Fastify({ trustProxy: settings.TRUST_PROXY, requestTimeout: 30 * SECOND_MS });
+  app.setErrorHandler<FastifyError>((error, _, reply) => {
+    const { statusCode = 500, message } = error;
+    if (statusCode < 500) return refuse(reply, statusCode, message);
+    logFault('A request failed', error);
+    return refuse(reply, statusCode, 'The server failed.');
   });
   app.register(holidayRoute);
   app.register(feedbackRoute, { store, perMinute: settings.FEEDBACK_PER_MINUTE });

@@ -1,44 +1,27 @@
-import { copyFileSync, existsSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+// `npm run holidays [-- FOLDER | --check]`: see docs/holidays.md.
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { basename, resolve } from 'node:path';
+import { parseArgs } from 'node:util';
 
-import { COUNTRY_NAMES } from '@/data/countries/names';
-import { holidayFile, readCountry, tableFile } from '@/server/holidays/files';
-import { KEYS_FILE } from '@/server/holidays/keys';
 import { runCommand } from '@/server/runCommand';
 
-import { collectCountry } from './collect';
-import { joinToCatalogue } from './join';
-import { redundantCorrections } from './redundant';
-import { tabulate } from './tabulate';
-import { openVacanza } from './vacanza';
-
-const USAGE = `Usage: npm run holidays -- FOLDER
-FOLDER holds the Python packages holidays, python-dateutil and six, unpacked.`;
-
-function writeNotice(folder: string, version: string) {
-  for (const name of ['LICENSE', 'CONTRIBUTORS']) {
-    const original = join(folder, `holidays-${version}.dist-info/licenses`, name);
-    copyFileSync(original, holidayFile('generated', name));
-  }
-  writeFileSync(
-    holidayFile('generated/README.md'),
-    `\`npm run holidays\` writes this folder from [Vacanza holidays](https://github.com/vacanza/holidays)
-${version}, used under the LICENSE beside this file. Make changes in ../corrections/.\n`
-  );
-}
+import { compile } from './compile';
+import { importRelease } from './import';
 
 runCommand(async () => {
-  const folder = resolve(process.argv[2] ?? '');
-  if (!existsSync(join(folder, 'holidays/__init__.py'))) throw new Error(USAGE);
-  const source = await openVacanza(folder);
-  writeNotice(folder, source.version);
-  for (const country of Object.keys(COUNTRY_NAMES)) {
-    const { lastYear } = source.describe(country);
-    writeFileSync(tableFile(country), tabulate(country, collectCountry(source, country), lastYear));
-    for (const line of redundantCorrections(readCountry(country))) {
-      console.log(`Redundant correction: ${line}`);
-    }
+  const { values, positionals } = parseArgs({
+    options: { check: { type: 'boolean' } },
+    allowPositionals: true,
+  });
+  if (positionals[0]) await importRelease(resolve(positionals[0]));
+
+  const stale = [...compile()].filter(
+    ([file, text]) => !existsSync(file) || readFileSync(file, 'utf8') !== text
+  );
+  if (values.check && stale.length > 0) {
+    const names = stale.map(([file]) => basename(file)).join(' ');
+    throw new Error(`Run \`npm run holidays\`. Out of date: ${names}`);
   }
-  writeFileSync(KEYS_FILE, joinToCatalogue());
-  console.log(`Imported holidays ${source.version}.`);
+  for (const [file, text] of stale) writeFileSync(file, text);
+  console.log(`Holidays are compiled. Files changed: ${stale.length}.`);
 });

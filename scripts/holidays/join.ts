@@ -1,19 +1,16 @@
 // Finds the catalogue's observance for each holiday, by country, date and name.
 import { ruleFor } from '@/data/calendars/rules';
-import { COUNTRY_NAMES } from '@/data/countries/names';
-import { ALL_YEARS, feastName, type HolidayDay } from '@/server/holidays/entries';
-import { readCountry } from '@/server/holidays/files';
-import { distanceTo, FURTHEST_MOVE, KEY_COLUMNS, type Join } from '@/server/holidays/keys';
-import { holidaysIn } from '@/server/holidays/year';
 import { memoize } from '@/utils/memoize';
 import { plainWords } from '@/utils/searchText';
-import { formatTsv } from '@/utils/tsv';
 
 import { readContents } from '../catalogue/contents';
 import type { Row } from '../catalogue/rows';
 import { readFiles, ROOT } from '../catalogue/tables';
-import { yearOfDay } from './fit';
+import { ALL_YEARS, feastName, yearOfDay, type HolidayDay } from './entries';
+import type { CountryEntries } from './files';
 import { groupsOf, type Group } from './groups';
+import { distanceTo, FURTHEST_MOVE, type Join } from './keys';
+import { holidaysIn } from './year';
 
 const COMPARED_YEARS = ALL_YEARS.filter((year) => year >= 2019 && year <= 2032);
 
@@ -68,7 +65,7 @@ function scoreOf(row: Row, country: string, days: Group<HolidayDay>): number {
   const within = (most: number) => distances.filter((far) => far <= most).length / distances.length;
   const matches =
     within(0) === 1 ||
-    (alike > 0.5 && within(0) >= 0.5) ||
+    (alike >= 0.4 && within(0) >= (alike > 0.5 ? 0.5 : 0.7)) ||
     (alike >= 0.8 && row.moonDependent && within(MOON_DAYS) >= 0.5) ||
     (alike === 1 && within(FURTHEST_MOVE) >= 0.5 && (within(0) > 0 || !row.worldwide));
   const namedSo = likeness(feastName(name), row.name);
@@ -76,8 +73,7 @@ function scoreOf(row: Row, country: string, days: Group<HolidayDay>): number {
   return matches ? alike * 2 + within(0) + opens + namedSo / 4 + row.priority / 8 : 0;
 }
 
-/** The contents of the keys file, for the catalogue and the holidays as they stand. */
-export function joinToCatalogue(): string {
+export function catalogueJoiner(): (entries: CountryEntries) => Join[] {
   const startingOn = new Map<number, Row[]>();
   for (const row of readContents(readFiles(ROOT)).rows) {
     for (const { start } of COMPARED_YEARS.flatMap((year) => ruleFor(row.rule).inYear(year))) {
@@ -107,14 +103,12 @@ export function joinToCatalogue(): string {
     ];
   }
 
-  const joins = Object.keys(COUNTRY_NAMES).flatMap((country) => {
-    const entries = readCountry(country);
+  return (entries) => {
     const days = COMPARED_YEARS.flatMap((year) => holidaysIn(entries, year)).filter(
       ({ traits }) => !traits.flags.includes('workingDay')
     );
     return groupsOf(days, ({ traits }) => feastName(traits.name)).flatMap((feast) =>
-      joinsOf(country, feast)
+      joinsOf(entries.country, feast)
     );
-  });
-  return formatTsv(KEY_COLUMNS, joins);
+  };
 }

@@ -6,6 +6,7 @@ import * as v from 'valibot';
 import { MINUTE_MS } from '@/constants/Durations';
 import { FEEDBACK_MAX_CODE_UNITS, feedbackMessageSchema } from '@/core/feedback/message';
 
+import { logFault } from '../log';
 import { refuse } from '../refuse';
 import type { FeedbackStore } from './store';
 
@@ -35,13 +36,13 @@ export async function feedbackRoute(app: FastifyInstance, { store, perMinute }: 
     try {
       await store.save(parsed.output);
     } catch (error) {
-      request.log.error({ err: error }, 'Feedback was not stored');
+      logFault('Feedback was not stored', error);
       return refuse(reply.header('retry-after', 60), 503, 'Feedback cannot be stored just now.');
     }
     return reply.code(204).send();
   });
 
   // Not awaited: holidays are served however slow the database is.
-  store.prepare().catch((err: unknown) => app.log.warn({ err }, 'The database is not ready'));
+  store.prepare().catch((error: unknown) => logFault('The database is not ready', error));
   app.addHook('onClose', () => store.close());
 }

@@ -1,0 +1,68 @@
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Coverage, Holiday } from '@/types/holiday.types';
+import { memoize } from '@/utils/memoize';
+import { pad2 } from '@/utils/numbers';
+
+/** A country's file as `npm run holidays` compiles it. */
+export interface ServedCountry {
+  /** No regions means the whole country. */
+  holidays: (Omit<Holiday, 'countryCode' | 'date' | 'region'> & { regions?: string[] })[];
+  /**
+   * Years that are alike share an entry, and years without records have none. A day is a place in
+   * `holidays`, a month and a day: 31001 is the holiday at place 3, on 1 October.
+   */
+  lists: { years: number[]; coverage: Coverage; days: number[] }[];
+}
+
+export const PLACE_VALUE = 10_000;
+
+export const servedFile = (country: string) =>
+  join(__dirname, '../../data/holidays/generated/served', `${country}.json`);
+
+const NO_RECORDS = { coverage: 'none', days: [] } as const;
+
+const MONTH_DAYS = Array.from(
+  { length: 1232 },
+  (_, number) => `-${pad2(Math.floor(number / 100))}-${pad2(number % 100)}",`
+);
+
+/** One character past ASCII would double the size of every string that it is joined to. */
+const asciiJson = (value: object) =>
+  Buffer.from(
+    JSON.stringify(value).replace(
+      /[^ -~]/g,
+      (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`
+    )
+  ).toString('ascii');
+
+/** Whole, the lists would take 100 MB, so each reply is joined from JSON that years share. */
+export const tableOf = memoize((countryCode: string) => {
+  const text = readFileSync(servedFile(countryCode), 'utf8');
+  const { holidays, lists }: ServedCountry = JSON.parse(text);
+  const byYear = new Map(lists.flatMap((list) => list.years.map((year) => [year, list])));
+  const endings = holidays.map(({ name, type, regions = [null], ...rest }) =>
+    regions.map((region) => asciiJson({ name, type, region, ...rest }).slice(1))
+  );
+  const listOf = (year: number) => byYear.get(year) ?? NO_RECORDS;
+
+  return {
+    version: createHash('sha1').update(text).digest('base64url').slice(0, 12),
+    coverage: (year: number): Coverage => listOf(year).coverage,
+    json(year: number): string {
+      const first = `{"countryCode":"${countryCode}","date":"${year}`;
+      const later = `,${first}`;
+      let list = '[';
+      let opening = first;
+      for (const day of listOf(year).days) {
+        for (const ending of endings[Math.floor(day / PLACE_VALUE)] ?? []) {
+          list = list + opening + MONTH_DAYS[day % PLACE_VALUE] + ending;
+          opening = later;
+        }
+      }
+      return `${list}]`;
+    },
+  };
+}, Infinity);
