@@ -45,6 +45,7 @@ export const THEME_NAMES = [
   'marigold',
   'clay',
   'forest',
+  'holly',
   'lagoon',
   'indigo',
   'royal',

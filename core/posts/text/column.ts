@@ -1,0 +1,69 @@
+import { contrast, standingOut } from '../colour';
+import type { Column, PostContent } from '../scene.types';
+import { fitText } from './fit';
+import { linesOf } from './lines';
+import { fontThatSpells } from './measure';
+import { fitSignature } from './signature';
+
+/** Above 4.5, which leaves room for the faint patterns that some templates put under text. */
+const TEXT_CONTRAST = 5.4;
+const STORY_SCALE = 1.2;
+const BODY_SHARE = 0.58;
+const COMFORTABLE = { title: 70, body: 30 };
+
+function inksOn(surface: string, { deep, mid, bright, paper }: PostContent['theme']) {
+  const isDark = contrast(paper, surface) > contrast(deep, surface);
+  return {
+    ink: standingOut(isDark ? paper : deep, surface, TEXT_CONTRAST),
+    accent: standingOut(isDark ? bright : mid, surface, TEXT_CONTRAST),
+  };
+}
+
+/** Stacks the date line, title, body and signature in a template's column. */
+export function setColumn(content: PostContent, column: Column) {
+  const { width, align, anchor = 0.5 } = column;
+  const scale = content.size === 'story' ? STORY_SCALE : 1;
+  const gapFor = (present: boolean, gap: number) => (present ? gap * scale : 0);
+
+  const date = fitText(
+    content.dateLine.toUpperCase(),
+    { font: 'strong', size: 25 * scale, leading: 1.4, tracking: 0.12 },
+    { width, height: 56 * scale }
+  );
+  const signature = fitSignature(content.brand, column, scale);
+  const gaps = {
+    title: gapFor(content.title.trim() !== '', 14),
+    body: gapFor(content.body.trim() !== '', 24),
+    signature: gapFor(signature.height > 0, 36),
+  };
+  const fixed = date.height + signature.height + gaps.title + gaps.body + gaps.signature;
+  const room = column.bottom - column.top - fixed;
+  const body = fitText(
+    content.body,
+    { font: 'plain', size: 34 * scale, leading: 1.42 },
+    { width, height: room * BODY_SHARE }
+  );
+  const title = fitText(
+    content.title,
+    { font: fontThatSpells(content.title, column.font), size: 124 * scale, leading: 1.12 },
+    { width, height: Math.min(room - body.height, 350 * scale * scale) }
+  );
+
+  const { ink, accent } = inksOn(column.surface, content.theme);
+  const x = column.left + (align === 'center' ? width / 2 : 0);
+  const top = column.top + (room - title.height - body.height) * anchor;
+  const titleTop = top + date.height + gaps.title;
+  const bodyTop = titleTop + title.height + gaps.body;
+  const signed = signature.draw(bodyTop + body.height + gaps.signature, ink);
+  return {
+    ...signed,
+    top,
+    isCramped: title.size < COMFORTABLE.title * scale || body.size < COMFORTABLE.body * scale,
+    lines: [
+      ...linesOf(date, { x, y: top, align, colour: accent }),
+      ...linesOf(title, { x, y: titleTop, align, colour: ink }),
+      ...linesOf(body, { x, y: bodyTop, align, colour: ink }),
+      ...signed.lines,
+    ],
+  };
+}
