@@ -1,8 +1,8 @@
 import { addDays, isCovered } from '@/core/dates/civil';
+import type { ListedHoliday } from '@/core/days-off/daysOff.types';
 import { interestsNeededBy } from '@/core/observances/interests';
 import { groupOf } from '@/core/observances/listing';
 import type { CivilDate } from '@/types/date.types';
-import type { Holiday } from '@/types/holiday.types';
 import type { Catalogue, Observance, Viewer } from '@/types/observance.types';
 import type { Audience, Subject } from '@/types/post.types';
 import { compareText } from '@/utils/lists';
@@ -19,7 +19,7 @@ export interface IdeaSources {
   viewer: Viewer;
   audience: Audience | null;
   /** The holidays of the home and followed countries. */
-  holidaysOn(date: CivilDate): readonly Holiday[];
+  holidaysOn(date: CivilDate): readonly ListedHoliday[];
 }
 
 export interface Idea extends Subject {
@@ -67,7 +67,7 @@ function rank(dates: readonly CivilDate[], count: number, sources: IdeaSources):
 
   for (const date of dates.filter(isCovered)) {
     for (const holiday of holidaysOn(date)) {
-      if (holiday.type === 'public' && !holiday.substitute) {
+      if (holiday.dayOff && !holiday.substitute) {
         consider(holidaySubject(holiday, catalogue));
       }
     }

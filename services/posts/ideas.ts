@@ -1,6 +1,7 @@
 import { ideasOn, type IdeaSources } from '@/core/post-ideas/ideas';
 import { nameWithPlace } from '@/data/countries/places';
 import { catalogue } from '@/data/observances/catalogue';
+import { watchHolidays } from '@/services/holidays/book';
 import { watchViewer } from '@/services/settings/viewer';
 import type { Vault } from '@/services/storage/vault';
 import type { CivilDate } from '@/types/date.types';
@@ -14,10 +15,11 @@ import { audienceRecord } from './posts.records';
 export const watchIdeaSources = memoize((vault: Vault) => {
   const viewers = watchViewer(vault);
   const audiences = vault.open(audienceRecord);
+  const books = watchHolidays(vault);
   return derive(
-    [viewers, audiences],
-    () => [viewers.get(), audiences.get()],
-    (viewer, audience): IdeaSources => ({ catalogue, viewer, audience, holidaysOn: () => [] })
+    [viewers, audiences, books],
+    () => [viewers.get(), audiences.get(), books.get()],
+    (viewer, audience, book): IdeaSources => ({ catalogue, viewer, audience, holidaysOn: book.on })
   );
 }, 1);
 

@@ -1,13 +1,12 @@
 import * as v from 'valibot';
 
 import { StorageKeys } from '@/constants/StorageKeys';
-import { civilDateSchema } from '@/core/dates/schemas';
+import { sourceSchema } from '@/core/post-ideas/source';
 import { defineCollection, defineValue } from '@/services/storage/records';
 import {
   AUDIENCES,
   type BrandKit,
   POST_SIZES,
-  SOURCE_TYPES,
   TEMPLATE_NAMES,
   THEME_NAMES,
 } from '@/types/post.types';
@@ -21,11 +20,9 @@ export const audienceRecord = defineValue({
 // Lengths are not checked here: a draft keeps text that is still too long to share.
 const draftSchema = v.object({
   id: v.string(),
-  sourceType: v.picklist(SOURCE_TYPES),
-  sourceId: v.string(),
+  ...sourceSchema.entries,
   /** The day's name, so that a holiday's draft outlives the cache of its year. */
   sourceName: v.string(),
-  date: civilDateSchema,
   title: v.string(),
   body: v.string(),
   template: v.picklist(TEMPLATE_NAMES),

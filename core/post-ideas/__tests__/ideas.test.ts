@@ -15,8 +15,7 @@ const holiday = (key, rest) => ({
   countryCode: 'NG',
   date: DAY,
   name: key,
-  type: 'public',
-  region: null,
+  dayOff: true,
   key,
   ...rest,
 });
@@ -57,7 +56,7 @@ test('a public holiday has priority 5 and counts once with its observance', () =
   const holidays = [
     holiday('ng-day'),
     holiday('lieu', { substitute: true }),
-    holiday('banks', { type: 'bank' }),
+    holiday('banks', { dayOff: false }),
     holiday('grief', { name: 'National Day of Mourning', countryCode: 'GH' }),
   ];
   const ideas = ideasOn(DAY, sourcesOf([{ id: 'ng-day', countries: 'NG' }], { holidays }));

@@ -1,0 +1,1 @@
+export { BrandKitScreen as default } from '@/components/posts/BrandKitScreen';

@@ -1,0 +1,1 @@
+export { PostIdeasScreen as default } from '@/components/posts/PostIdeasScreen';

@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { RoundButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen, useContentPadding } from '@/components/ui/Screen';
+import { Links } from '@/constants/Links';
+import { Space } from '@/constants/theme/Metrics';
+import { useDateLine } from '@/hooks/useMarketLabel';
+import { useDeleteDraft } from '@/hooks/usePost';
+import { useStored } from '@/hooks/useStored';
+import { type PostDraft, postDraftsRecord } from '@/services/posts/posts.records';
+import { dotted, t } from '@/utils/i18n';
+
+import { PostThumbnail } from './PostFrames';
+
+function DraftRow({ draft }: { draft: PostDraft }) {
+  const { sourceType, sourceId, date, size } = draft;
+  const name = draft.title.trim() || draft.sourceName;
+  const dateLine = useDateLine();
+  const deleteDraft = useDeleteDraft();
+  return (
+    <Card bare style={styles.row}>
+      <ListRow
+        testID="draft"
+        leading={<PostThumbnail source={draft} />}
+        title={name}
+        detail={dotted(dateLine(date), t(`posts.editor.sizes.${size}`))}
+        onPress={() => router.navigate(Links.post({ sourceType, sourceId, date }))}
+        actions={
+          <RoundButton
+            look="plain"
+            icon="delete-outline"
+            label={t('posts.drafts.delete', { name })}
+            onPress={() => deleteDraft(draft)}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+export function DraftsScreen() {
+  const [drafts] = useStored(postDraftsRecord);
+  return (
+    <Screen title={t('posts.drafts.title')} ownScrolling>
+      <FlashList
+        data={[...drafts].sort((a, b) => b.editedAt - a.editedAt)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DraftRow draft={item} />}
+        contentContainerStyle={useContentPadding()}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="edit-note"
+            title={t('posts.drafts.empty.title')}
+            body={t('posts.drafts.empty.body')}
+            action={{
+              label: t('posts.drafts.empty.action'),
+              onPress: () => router.dismissTo('/post-ideas'),
+            }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ row: { marginBottom: Space.row } });

@@ -1,0 +1,31 @@
+import type { BaseServices } from '@/services/base.types';
+import { newId } from '@/services/storage/ids';
+import type { KeptPicture, PictureUse } from '@/types/post.types';
+
+import type { PostServices } from './ports';
+import { brandKitRecord } from './posts.records';
+
+type Needs = BaseServices & PostServices;
+
+/** The old file goes only once the stored kit no longer names it. */
+export async function setBrandPicture(
+  { vault, pictures }: Needs,
+  use: PictureUse,
+  picture: KeptPicture | null
+) {
+  const store = vault.open(brandKitRecord);
+  if (!(await store.update((kit) => ({ ...kit, [use]: picture })))) return;
+  const { logo, photo } = store.get();
+  await pictures.eraseAll([logo, photo].flatMap((kept) => kept?.name ?? []));
+}
+
+/** False if the user cancelled. It rejects if the picture cannot be read or kept. */
+export async function pickBrandPicture(services: Needs, use: PictureUse): Promise<boolean> {
+  const picked = await services.imaging.pick(use);
+  if (!picked) return false;
+  const { uri, format, width, height } = picked;
+  const name = `${use}-${newId()}.${format}`;
+  await services.pictures.keep(name, uri);
+  await setBrandPicture(services, use, { name, width, height });
+  return true;
+}
