@@ -16,8 +16,9 @@ import { t } from '@/utils/i18n';
 
 import { CountryStep } from './CountryStep';
 import { MarketDaysStep } from './MarketDaysStep';
+import { PermissionsStep } from './PermissionsStep';
 
-const STEPS = ['country', 'interests', 'marketDays'] as const;
+const STEPS = ['country', 'interests', 'marketDays', 'permissions'] as const;
 
 /** The home country is saved last, since having one is what ends first run. */
 export function FirstRun() {
@@ -28,6 +29,7 @@ export function FirstRun() {
   const [interests, setInterests] = useSetting('interests');
   const [, setCountries] = useSetting('countries');
   const step = STEPS[index] ?? 'country';
+  const words = step === 'permissions' ? 'alarms.firstRun' : (`settings.firstRun.${step}` as const);
   const isLast = index === STEPS.length - 1;
 
   useEffect(() => {
@@ -73,13 +75,14 @@ export function FirstRun() {
         )}
         <Column gap="sm">
           <AppText variant="display" role="heading">
-            {t(`settings.firstRun.${step}.title`)}
+            {t(`${words}.title`)}
           </AppText>
-          <AppText ink="muted">{t(`settings.firstRun.${step}.body`)}</AppText>
+          <AppText ink="muted">{t(`${words}.body`)}</AppText>
         </Column>
         {step === 'country' && <CountryStep home={home} demanded={demanded} onChange={setHome} />}
         {step === 'interests' && <InterestChips values={interests} onChange={setInterests} />}
         {step === 'marketDays' && <MarketDaysStep />}
+        {step === 'permissions' && <PermissionsStep />}
       </Sections>
       <PinnedFooter>
         <Button

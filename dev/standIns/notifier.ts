@@ -15,6 +15,7 @@ import {
   type PhoneSetup,
   type PhoneState,
 } from './notifierPhone';
+import { watchedSpeaker } from './notifierSpeaker';
 import type { Rig } from './rig.types';
 
 const DEFAULT_SETUP: PhoneSetup = {
@@ -151,4 +152,7 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
   });
 }
 
-export const notifierStandIns = (rig: Rig) => ({ notifier: recordingNotifier(rig) });
+export const notifierStandIns = (rig: Rig) => ({
+  notifier: recordingNotifier(rig),
+  speaker: watchedSpeaker(rig.inBrowser),
+});

@@ -8,6 +8,7 @@ import { createSignal } from '@/utils/cell';
 import { notificationLane } from './notifications.device';
 import type { Grant, Notifier, NotifierServices, RingPermissions } from './ports';
 import { putInRinger, ringerConditions, ringerReport } from './ringer.device';
+import { deviceSpeaker } from './speaker.device';
 
 const NONE_AVAILABLE = {
   fullScreen: 'unavailable',
@@ -86,4 +87,5 @@ function deviceNotifier({ clock, device }: BaseServices): Notifier {
 
 export const deviceNotifierServices = (base: BaseServices): NotifierServices => ({
   notifier: deviceNotifier(base),
+  speaker: deviceSpeaker,
 });

@@ -50,6 +50,13 @@ export interface Notifier {
   subscribe(listener: () => void): () => void;
 }
 
+/** For the app's own alarm screen, where no native alarm makes the sound. */
+export interface Speaker {
+  /** Returns the function that stops it. */
+  loopAlarm(): () => void;
+}
+
 export interface NotifierServices {
   notifier: Notifier;
+  speaker: Speaker;
 }

@@ -20,7 +20,8 @@ export const alarms = {
     detail: 'The day’s top observances, each morning',
     time: 'Morning note time',
     quietDay: 'A quiet day for your interests. Open Emume to see what it marks elsewhere.',
-    crowdedOut: 'Your reminders fill this phone’s notification slots, so the note is paused.',
+    denied: 'Notifications are off, so the morning note cannot appear.',
+    unscheduled: 'This phone has no slot for the morning note just now. Your reminders come first.',
   },
   badges: {
     snoozed: 'Snoozed until %{time}',
@@ -55,7 +56,7 @@ export const alarms = {
     ready: 'Ready to ring',
     readyBody: 'No setting that Emume can read is in the way.',
     problems: { one: '1 thing could stop a ring', other: '%{count} things could stop a ring' },
-    problemsBody: 'Tap each one below to put it right.',
+    problemsBody: 'They are marked below. Tap one to open its setting.',
     phone: 'This phone',
     fine: 'Fine',
     needsAttention: 'Needs attention',
@@ -99,7 +100,6 @@ export const alarms = {
   },
   makers: {
     title: 'Your phone maker’s settings',
-    yours: 'Your phone',
     note: 'Emume cannot read these settings, and their names vary from model to model.',
     transsion: {
       name: 'Tecno, Infinix and itel',

@@ -1,0 +1,1 @@
+export { AlarmCheckScreen as default } from '@/components/alarms/AlarmCheckScreen';
