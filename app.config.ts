@@ -86,6 +86,7 @@ export default function appConfig(): ExpoConfig {
         'expo-build-properties',
         { android: { usesCleartextTraffic: allowsCleartext, enableMinifyInReleaseBuilds: true } },
       ],
+      ['./config/alarms.ts', { color: BRAND }],
       ...widgetPlugins(variant),
     ],
   };

@@ -1,6 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AlarmHost } from '@/components/alarms/AlarmHost';
 import { AppTheme } from '@/components/shell/AppTheme';
 import { RootStack } from '@/components/shell/RootStack';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -16,6 +17,7 @@ export default function RootLayout() {
         <AppTheme>
           <ToastHost>
             <RootStack />
+            <AlarmHost />
           </ToastHost>
         </AppTheme>
       </KeyboardProvider>

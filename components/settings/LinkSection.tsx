@@ -7,12 +7,14 @@ import { Section } from '@/components/ui/Section';
 import { t, type TextKey } from '@/utils/i18n';
 
 const PAGES = {
+  '/alarm-check': ['alarm-on', 'alarms.check.title', 'alarms.check.summary'],
   '/calculator': ['calculate', 'tools.calculator.title', 'tools.calculator.summary'],
   '/clock': ['timer', 'tools.clock.title', 'tools.clock.summary'],
   '/countries': ['public', 'holidays.countries.title', 'settings.more.countries'],
   '/feedback': ['feedback', 'feedback.title', 'feedback.summary'],
   '/market-planner': ['storefront', 'tools.planner.title', 'tools.planner.summary'],
   '/my-days-off': ['edit-calendar', 'holidays.own.title', 'holidays.own.summary'],
+  '/post-ideas': ['campaign', 'posts.ideas.title', 'settings.more.posts'],
   '/settings': ['settings', 'settings.title', 'settings.summary'],
   '/support': ['volunteer-activism', 'support.title', 'settings.more.support'],
 } satisfies Record<string, [icon: IconName, title: TextKey, summary: TextKey]>;

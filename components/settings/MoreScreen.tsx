@@ -12,8 +12,14 @@ export function MoreScreen() {
   return (
     <Screen kind="tab" title={t('common.tabs.more')}>
       <DueTodayTiles />
-      <LinkSection title={t('tools.title')} pages={['/clock', '/calculator', '/market-planner']} />
-      <LinkSection title={t('settings.more.app')} pages={['/settings', '/feedback']} />
+      <LinkSection
+        title={t('tools.title')}
+        pages={['/post-ideas', '/clock', '/calculator', '/market-planner']}
+      />
+      <LinkSection
+        title={t('settings.more.app')}
+        pages={['/settings', '/alarm-check', '/feedback']}
+      />
       <SupportHero />
       <AppText variant="meta" ink="muted" center>
         {t('settings.version', { version: device.appVersion })}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { MorningNoteSettings } from '@/components/alarms/MorningNoteSettings';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -31,6 +32,7 @@ export function SettingsScreen() {
         </RowGroup>
       </Section>
       <DisplaySettings />
+      <MorningNoteSettings />
       <LinkSection title={t('common.tabs.holidays')} pages={['/countries', '/my-days-off']} />
       <LinkSection title={t('settings.more.help')} pages={['/feedback', '/support']} />
       {choosing && <InterestsSheet onClose={() => setChoosing(false)} />}

@@ -36,6 +36,7 @@ export const settings = {
   more: {
     app: 'Emume',
     help: 'Help',
+    posts: 'Days to post about, drafts, brand kit',
     countries: 'Follow other countries’ days',
     support: 'Voluntary, with a perk for your posts',
   },
