@@ -97,6 +97,7 @@ export function readYears(text: string, religious: boolean): Years {
   const firstYear = Number(first) || null;
   const lastYear = Number(last) || null;
   const shownTo = Math.min(lastYear ?? LAST_YEAR, LAST_YEAR);
-  const assumed = religious || first === 'old' ? FIRST_YEAR : Math.min(MODERN_YEAR, shownTo);
+  const isOld = first === 'old' || (religious && first !== 'modern');
+  const assumed = isOld ? FIRST_YEAR : Math.min(MODERN_YEAR, shownTo);
   return { firstYear, lastYear, shownFrom: Math.max(firstYear ?? assumed, FIRST_YEAR), shownTo };
 }
