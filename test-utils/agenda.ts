@@ -1,6 +1,7 @@
 import { REMINDER_DEFAULTS } from '@/core/reminders/reminder';
+import { almanacFor } from '@/data/almanac';
 
-const momentOf = (text) => {
+export const momentOf = (text) => {
   const [date, time = null] = text.split(' ');
   return { date, time };
 };
@@ -30,3 +31,5 @@ export const aTodo = (title, due, fields = {}) => ({
   timingEditedAt: 0,
   ...fields,
 });
+
+export const almanac = almanacFor({ home: 'NG', sightings: {} });

@@ -1,4 +1,4 @@
-import { toDayNumber } from '@/core/dates/civil';
+import { addDays, toDayNumber } from '@/core/dates/civil';
 import { datesIn } from '@/core/dates/ranges';
 import { seriesOf, type Almanac } from '@/core/repeats/series';
 import type { CivilDate, DateRange, WallMoment } from '@/types/date.types';
@@ -16,13 +16,26 @@ const byTimeOfDay = memoize(
   1
 );
 
-/** Each reminder under the date that it next falls on, soonest first, and those with none left. */
+/**
+ * Each reminder under the date that it next falls on, soonest first, and those with none left.
+ * A snoozed one stands where its snooze ends.
+ */
 export function byNextOccurrence(
   reminders: readonly Reminder[],
   now: WallMoment,
-  almanac: Almanac
+  almanac: Almanac,
+  snoozeEnd: (id: string) => WallMoment | undefined
 ) {
-  const byDate = groupBy(byTimeOfDay(reminders), (one) => nextOccurrence(one, now, almanac));
+  const byDate = groupBy(
+    byTimeOfDay(reminders),
+    (one) => snoozeEnd(one.id)?.date ?? nextOccurrence(one, now, almanac)
+  );
+  const timeOf = (one: Reminder) => (snoozeEnd(one.id) ?? one.startAt).time;
+  for (const date of [now.date, addDays(now.date, 1)]) {
+    byDate
+      .get(date)
+      ?.sort((a, b) => compareText(timeOf(a), timeOf(b)) || compareText(a.title, b.title));
+  }
   return {
     groups: [...byDate]
       .flatMap(([heading, items]) => (heading ? { heading, items } : []))
