@@ -22,6 +22,7 @@ import { t } from '@/utils/i18n';
 import { withThousands } from '@/utils/typedNumbers';
 
 import { useAlmanac } from './useReminders';
+import { useScheduler } from './useSchedule';
 import { useViewer } from './useSetting';
 import { useWallMinute } from './useWallMinute';
 
@@ -46,6 +47,8 @@ export type ReminderFormState = ReturnType<typeof useReminderForm>;
 
 export function useReminderForm(saved: Reminder | undefined, prefill: Prefill) {
   const services = useServices();
+  const book = reminderBook(services);
+  const scheduler = useScheduler();
   const toast = useToast();
   const almanac = useAlmanac();
   const viewer = useViewer();
@@ -53,6 +56,11 @@ export function useReminderForm(saved: Reminder | undefined, prefill: Prefill) {
   const [opened] = useState(() => (saved ? draftOf(saved) : prefilled(prefill, now, viewer)));
   const [draft, setDraft] = useState(opened);
   const [refused, setRefused] = useState(false);
+  const [noRoom] = useState(() =>
+    !saved && book.isFull()
+      ? t('reminders.errors.full', { max: withThousands(MAX_REMINDERS) })
+      : null
+  );
 
   const reminder = useMemo(() => reminderOf(draft, almanac), [draft, almanac]);
   const fires = nextFires(reminder, now, almanac, PREVIEWED);
@@ -66,10 +74,8 @@ export function useReminderForm(saved: Reminder | undefined, prefill: Prefill) {
       setRefused(true);
       return problems;
     }
-    if (!reminderBook(services).save(reminder, { retimed: changesTiming(draft, saved, almanac) })) {
-      toast({ text: t('reminders.errors.full', { max: withThousands(MAX_REMINDERS) }) });
-      return problems;
-    }
+    if (!book.save(reminder, { retimed: changesTiming(draft, saved, almanac) })) return problems;
+    void scheduler.askIfUnasked();
     if (fires[0]) {
       const date = formatDate(fires[0].at.date, 'medium');
       const time = formatTime(fires[0].at.time, services.device.uses24Hours);
@@ -81,5 +87,5 @@ export function useReminderForm(saved: Reminder | undefined, prefill: Prefill) {
   // Nothing is marked wrong before the first try at saving; after it, marks follow each edit.
   const problems: Problems = refused ? check() : {};
   const edited = JSON.stringify(draft) !== JSON.stringify(opened);
-  return { draft, setDraft, reminder, fires, now, problems, edited, save };
+  return { draft, setDraft, reminder, fires, now, problems, noRoom, edited, save };
 }

@@ -26,7 +26,7 @@ export function useTodoLists() {
 }
 
 /** A to-do's tick, which shows at once. Lists reuse rows, so it notes whose tick is settling. */
-export function useTick(todo: Todo) {
+export function useTodoCheckbox(todo: Todo) {
   const book = useTodoBook();
   const toast = useToast();
   const offerUndo = useUndoToast();

@@ -14,6 +14,8 @@ import { t } from '@/utils/i18n';
 interface Props<Item, Heading> {
   groups: readonly { heading: Heading; items: readonly Item[] }[];
   done: readonly Item[];
+  /** They are sorted only while unfolded. */
+  doneOrder(a: Item, b: Item): number;
   /** These three should be stable: a row is drawn again only when its item or one of them changes. */
   renderHeading(heading: Heading): ReactElement;
   renderRow(item: Item): ReactElement;
@@ -32,6 +34,7 @@ interface Fold<Item> {
 export function GroupedList<Item extends { id: string }, Heading extends string>({
   groups,
   done,
+  doneOrder,
   renderHeading,
   renderRow,
   remove,
@@ -45,8 +48,8 @@ export function GroupedList<Item extends { id: string }, Heading extends string>
     const all: Line[] = [];
     for (const { heading, items } of groups) all.push(heading, ...items);
     if (done.length > 0) all.push({ folded: done, open });
-    return open ? all.concat(done) : all;
-  }, [groups, done, open]);
+    return open ? all.concat([...done].sort(doneOrder)) : all;
+  }, [groups, done, doneOrder, open]);
 
   const renderLine: ListRenderItem<Line> = useCallback(
     ({ item: line }) => {

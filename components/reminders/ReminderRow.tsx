@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo } from 'react';
 
+import { RingBadges } from '@/components/alarms/RingBadges';
 import { MoonBadge } from '@/components/observances/MoonBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -29,11 +30,19 @@ const TILES = {
 interface Props extends DatedReminder {
   /** Writes the date, for a list that has no heading to say it. */
   dated?: boolean;
+  /** Says if it is snoozed, missed or at risk, which is of today and not of any `date`. */
+  withStatus?: boolean;
   /** In place of opening the reminder's form. */
   onPress?(): void;
 }
 
-export const ReminderRow = memo(function ReminderRow({ reminder, date, dated, onPress }: Props) {
+export const ReminderRow = memo(function ReminderRow({
+  reminder,
+  date,
+  dated,
+  withStatus,
+  onPress,
+}: Props) {
   const { startAt, repeat, observanceId } = reminder;
   const { device } = useServices();
   const dateLine = useDateLine();
@@ -57,6 +66,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder, date, dated, on
         {reminder.style === 'alarm' && <Badge icon="alarm" label={t('reminders.style.alarm')} />}
         {!!notices && <Badge icon="notifications" label={notices} />}
         {followed?.moonDependent && <MoonBadge />}
+        {withStatus && <RingBadges kind="reminder" id={reminder.id} />}
       </Row>
     </ListRow>
   );

@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 
+import { AlarmBanner } from '@/components/alarms/AlarmBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
 import { Links } from '@/constants/Links';
 import { useServices } from '@/context/ServicesContext';
 import { relativeDay } from '@/core/dates/format';
+import { toWall } from '@/core/dates/zones';
 import { nextOccurrence } from '@/core/reminders/fires';
-import { byNextOccurrence } from '@/core/reminders/listing';
+import { byNextOccurrence, lastBegunFirst } from '@/core/reminders/listing';
 import type { Reminder } from '@/core/reminders/reminder';
 import { useNearDateLine } from '@/hooks/useNearDateLine';
 import { useAlmanac } from '@/hooks/useReminders';
+import { useSnoozes } from '@/hooks/useSchedule';
 import { useStored } from '@/hooks/useStored';
 import { useToday } from '@/hooks/useToday';
 import { useWallMinute } from '@/hooks/useWallMinute';
@@ -28,18 +32,32 @@ function DayHeading({ date }: { date: CivilDate }) {
 const renderHeading = (date: CivilDate) => <DayHeading date={date} />;
 
 export function RemindersView() {
+  const services = useServices();
   const [reminders] = useStored(remindersRecord);
   const now = useWallMinute();
   const almanac = useAlmanac();
+  const snoozedUntil = useSnoozes();
+
   const listed = useMemo(
-    () => byNextOccurrence(reminders, now, almanac),
-    [reminders, now, almanac]
+    () =>
+      byNextOccurrence(reminders, now, almanac, (id) => {
+        const until = snoozedUntil(id);
+        return until === undefined ? undefined : toWall(until, services.clock.zone());
+      }),
+    [reminders, now, almanac, snoozedUntil, services]
   );
 
   const renderRow = useCallback(
     (reminder: Reminder) => {
       const next = nextOccurrence(reminder, now, almanac);
-      return <ReminderRow reminder={reminder} date={next ?? reminder.startAt.date} dated={!next} />;
+      return (
+        <ReminderRow
+          withStatus
+          reminder={reminder}
+          date={next ?? reminder.startAt.date}
+          dated={!next}
+        />
+      );
     },
     [now, almanac]
   );
@@ -49,7 +67,13 @@ export function RemindersView() {
       {...listed}
       renderHeading={renderHeading}
       renderRow={renderRow}
-      remove={reminderBook(useServices()).remove}
+      doneOrder={lastBegunFirst}
+      remove={reminderBook(services).remove}
+      top={
+        <Column gap="sm">
+          <AlarmBanner />
+        </Column>
+      }
       empty={
         <EmptyState
           icon="notifications-none"

@@ -11,6 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { suggestedTime } from '@/core/reminders/draft';
 import type { TodoFields } from '@/core/todos/changes';
 import { TODO_REPEATS, todoSchema, type Todo } from '@/core/todos/todo';
+import { useScheduler } from '@/hooks/useSchedule';
 import { noRoomForTodos, useTodoBook, useTodoLists } from '@/hooks/useTodos';
 import { useWallMinute } from '@/hooks/useWallMinute';
 import { newId } from '@/services/storage/ids';
@@ -25,6 +26,7 @@ interface Props {
 
 export function TodoForm({ saved, listId = '' }: Props) {
   const book = useTodoBook();
+  const scheduler = useScheduler();
   const lists = useTodoLists();
   const [opened] = useState<TodoFields>(
     () => saved ?? { id: newId(), listId, title: '', dueAt: null, repeat: 'none' }
@@ -37,6 +39,7 @@ export function TodoForm({ saved, listId = '' }: Props) {
       problemWith(todoSchema.entries.title, draft.title) ??
       (book.save(draft) ? undefined : noRoomForTodos());
     setError(problem);
+    if (!problem && draft.dueAt?.time) void scheduler.askIfUnasked();
     return problem ? 0 : null;
   }
 

@@ -2,16 +2,18 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RingBadges } from '@/components/alarms/RingBadges';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Size, Space } from '@/constants/theme/Metrics';
 import { useServices } from '@/context/ServicesContext';
 import { formatTime } from '@/core/dates/format';
-import type { Todo } from '@/core/todos/todo';
+import { todoRingsAt, type Todo } from '@/core/todos/todo';
 import { useNearDateLine } from '@/hooks/useNearDateLine';
-import { useTick, useTodoBook } from '@/hooks/useTodos';
+import { useTodoCheckbox, useTodoBook } from '@/hooks/useTodos';
 import { useUndoToast } from '@/hooks/useUndoToast';
 import { dotted, spoken, t } from '@/utils/i18n';
 
@@ -32,7 +34,7 @@ export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underIts
   const book = useTodoBook();
   const offerUndo = useUndoToast();
   const dateLine = useNearDateLine();
-  const { checked, toggle } = useTick(todo);
+  const { checked, toggle } = useTodoCheckbox(todo);
   const details = [
     dueAt && !underItsDate && dateLine(dueAt.date),
     dueAt?.time && formatTime(dueAt.time, device.uses24Hours),
@@ -57,7 +59,7 @@ export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underIts
           />
         </Tappable>
         <Tappable
-          aria-label={spoken(t('todos.editNamed', { title }), ...details)}
+          accessibilityHint={t('todos.form.edit')}
           onPress={() => router.navigate(todoLink(id))}
           style={styles.texts}
         >
@@ -68,6 +70,11 @@ export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underIts
             <AppText variant="meta" ink={overdue && !checked ? 'danger' : 'muted'}>
               {dotted(...details)}
             </AppText>
+          )}
+          {todoRingsAt(todo) && (
+            <Row wrap gap="xs">
+              <RingBadges kind="todo" id={id} />
+            </Row>
           )}
         </Tappable>
       </View>

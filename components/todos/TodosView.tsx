@@ -2,12 +2,13 @@ import { router } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { ScrollView } from 'react-native';
 
+import { AlarmBanner } from '@/components/alarms/AlarmBanner';
 import { GroupedList, GroupHeading } from '@/components/reminders/GroupedList';
 import { ChoiceChips } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
-import { inSections, type OpenSection } from '@/core/todos/sections';
-import { isPast, type Todo } from '@/core/todos/todo';
+import { inSections, lastDoneFirst, type OpenSection } from '@/core/todos/sections';
+import { isPast, todoRingsAt, type Todo } from '@/core/todos/todo';
 import { useStored } from '@/hooks/useStored';
 import { useTodoBook, useTodoLists } from '@/hooks/useTodos';
 import { useWallMinute } from '@/hooks/useWallMinute';
@@ -42,6 +43,8 @@ export function TodosView({ listId, typed }: Props) {
     [todos, list, now]
   );
 
+  const anyRings = useMemo(() => todos.some(todoRingsAt), [todos]);
+
   const renderRow = useCallback(
     (todo: Todo) => (
       <TodoRow
@@ -56,11 +59,13 @@ export function TodosView({ listId, typed }: Props) {
   return (
     <GroupedList
       {...listed}
+      doneOrder={lastDoneFirst}
       renderHeading={renderHeading}
       renderRow={renderRow}
       remove={useTodoBook().remove}
       top={
         <Column gap="sm">
+          {anyRings && <AlarmBanner />}
           {several && (
             <ScrollView
               horizontal

@@ -40,9 +40,12 @@ export function byNextOccurrence(
     groups: [...byDate]
       .flatMap(([heading, items]) => (heading ? { heading, items } : []))
       .sort((a, b) => compareText(a.heading, b.heading)),
-    done: (byDate.get(null) ?? []).sort((a, b) => compareText(b.startAt.date, a.startAt.date)),
+    done: byDate.get(null) ?? [],
   };
 }
+
+export const lastBegunFirst = (a: Reminder, b: Reminder) =>
+  compareText(b.startAt.date, a.startAt.date);
 
 /** For each date of a range, the reminders that fall on it, by time. Notices are not counted. */
 export function remindersByDate(

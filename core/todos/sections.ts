@@ -22,7 +22,9 @@ export const soonestFirst = (a: Todo, b: Todo) =>
   b.createdAt - a.createdAt ||
   compareText(a.title, b.title);
 
-/** The sections that have open to-dos, in order, and the done ones, latest first. */
+export const lastDoneFirst = (a: Todo, b: Todo) => (b.completedAt ?? 0) - (a.completedAt ?? 0);
+
+/** The sections that have open to-dos, in order, and the done ones. */
 export function inSections(todos: readonly Todo[], now: WallMoment) {
   const bySection = groupBy(todos, (todo) => sectionOf(todo, now));
   return {
@@ -30,7 +32,7 @@ export function inSections(todos: readonly Todo[], now: WallMoment) {
       const items = bySection.get(heading);
       return items ? { heading, items: items.sort(soonestFirst) } : [];
     }),
-    done: (bySection.get('done') ?? []).sort((a, b) => (b.completedAt ?? 0) - (a.completedAt ?? 0)),
+    done: bySection.get('done') ?? [],
   };
 }
 

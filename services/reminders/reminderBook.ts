@@ -9,6 +9,7 @@ import { remindersRecord } from './reminders.records';
 export const reminderBook = memoize(({ vault, clock }: BaseServices) => {
   const store = vault.open(remindersRecord);
   return {
+    isFull: () => store.get().length >= MAX_REMINDERS,
     /** False, with nothing changed, when there is no room for another. */
     save(reminder: Reminder, { retimed }: { retimed: boolean }): boolean {
       const stamped = retimed ? { ...reminder, timingEditedAt: clock.now() } : reminder;

@@ -1,10 +1,12 @@
 import { useRef } from 'react';
 
+import { AlarmStyleNotice } from '@/components/alarms/AlarmStyleNotice';
 import { ItemForm } from '@/components/reminders/ItemForm';
 import { RowGroup } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/context/ServicesContext';
 import { withKind } from '@/core/reminders/draft';
@@ -32,7 +34,7 @@ export function ReminderForm({ saved, prefill }: Props) {
   function save() {
     const problems = form.save();
     if (!problems) return null;
-    return problems.title ? 0 : titleHeight.current;
+    return problems.title || form.noRoom ? 0 : titleHeight.current;
   }
 
   return (
@@ -43,6 +45,7 @@ export function ReminderForm({ saved, prefill }: Props) {
       onSave={save}
       remove={reminderBook(useServices()).remove}
     >
+      {!!form.noRoom && <Notice text={form.noRoom} />}
       <Column
         gap="sm"
         onLayout={({ nativeEvent }) => (titleHeight.current = nativeEvent.layout.height)}
@@ -77,6 +80,7 @@ export function ReminderForm({ saved, prefill }: Props) {
           onChange={(style) => setDraft({ ...draft, style })}
         />
       </Field>
+      {draft.style === 'alarm' && <AlarmStyleNotice />}
       <RowGroup>
         <RepeatChoice {...form} />
         <NoticeChoice {...form} />

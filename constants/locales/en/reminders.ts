@@ -15,7 +15,7 @@ export const reminders = {
     cleared: { one: 'Cleared 1 item', other: 'Cleared %{count} items' },
   },
   deleted: 'Deleted “%{title}”',
-  saved: 'Saved. It rings on %{date} at %{time}.',
+  saved: 'Saved for %{date} at %{time}',
   day: { title: 'Reminders and to-dos', more: 'Show more' },
   counts: {
     reminders: { one: 'Reminder today', other: 'Reminders today' },

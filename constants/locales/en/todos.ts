@@ -5,7 +5,6 @@ export const todos = {
   added: 'Added “%{title}”',
   ticked: 'Done: %{title}',
   tickedAndNext: 'Done. The next is due on %{date}.',
-  editNamed: 'Edit %{title}',
   skipMissed: 'Skip missed',
   skipped: 'Moved “%{title}” to its next date',
   empty: {
