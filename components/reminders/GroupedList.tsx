@@ -47,7 +47,8 @@ export function GroupedList<Item extends { id: string }, Heading extends string>
   const lines = useMemo(() => {
     const all: Line[] = [];
     for (const { heading, items } of groups) all.push(heading, ...items);
-    if (done.length > 0) all.push({ folded: done, open });
+    // This line is always there, since a FlashList that has been emptied can stay blank.
+    all.push({ folded: done, open });
     return open ? all.concat([...done].sort(doneOrder)) : all;
   }, [groups, done, doneOrder, open]);
 
@@ -75,7 +76,7 @@ export function GroupedList<Item extends { id: string }, Heading extends string>
       keyboardDismissMode="on-drag"
       contentContainerStyle={useContentPadding()}
       ListHeaderComponent={top}
-      ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
+      ListFooterComponent={groups.length + done.length === 0 ? empty : null}
     />
   );
 }
@@ -117,6 +118,7 @@ interface DoneProps<Item> extends Fold<Item>, Pick<Props<Item, string>, 'remove'
 function DoneHeading<Item>({ folded, open, onOpen, remove }: DoneProps<Item>) {
   const offerUndo = useUndoToast();
   const count = folded.length;
+  if (count === 0) return <View style={styles.line} />;
   return (
     <Row wrap style={styles.heading}>
       <Button
@@ -142,5 +144,4 @@ function DoneHeading<Item>({ folded, open, onOpen, remove }: DoneProps<Item>) {
 const styles = StyleSheet.create({
   line: { paddingBottom: Space.sm },
   heading: { justifyContent: 'space-between', paddingTop: Space.md, paddingBottom: Space.sm },
-  empty: { paddingTop: Space.lg },
 });
