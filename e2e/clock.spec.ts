@@ -98,3 +98,17 @@ test('world clocks are added, labelled, reordered and removed', async ({ app, pa
   await app.button('Undo').click();
   await expect(rows).toHaveText([/^Mumbai/, /^Aunty/]);
 });
+
+test('a timer that cannot alert says so, and still shows when time is up', async ({
+  app,
+  page,
+}) => {
+  const permissions = { notifications: 'denied' };
+  await app.open('/clock', { standIns: { notifier: { platform: 'oldIos', permissions } } });
+  await app.button('Start').click();
+  await expect(app.text('Notifications are off, so the timer cannot alert you.')).toBeVisible();
+  await advance(page, 30 * MINUTE);
+  await expect(app.text('5 min · Time is up')).toBeVisible();
+  await app.button('Stop').click();
+  await expect(app.button('Start')).toBeVisible();
+});

@@ -7,11 +7,13 @@ import { pauseTimer, resetTimer, runTimer } from '@/core/clocks/timer';
 import { timerRecord } from '@/services/tools/timer.records';
 import { t } from '@/utils/i18n';
 
+import { useScheduler } from './useSchedule';
 import { useStored } from './useStored';
 import { useTicks } from './useTicks';
 
 export function useTimer() {
   const { clock } = useServices();
+  const { askIfUnasked } = useScheduler();
   const toast = useToast();
   const [timer, update] = useStored(timerRecord);
   const endsAt = timer.state === 'running' ? timer.endsAt : null;
@@ -26,7 +28,10 @@ export function useTimer() {
   return {
     timer,
     isOver: endsAt !== null && now >= endsAt,
-    start: (lengthMs: number) => void update(() => runTimer(resetTimer({ lengthMs }), clock.now())),
+    start(lengthMs: number) {
+      void update(() => runTimer(resetTimer({ lengthMs }), clock.now()));
+      void askIfUnasked();
+    },
     pause: () => void update((old) => pauseTimer(old, clock.now())),
     resume: () => void update((old) => runTimer(old, clock.now())),
     stop: () => void update(resetTimer),

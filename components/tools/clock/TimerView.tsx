@@ -1,3 +1,5 @@
+import { AlarmStyleNotice } from '@/components/alarms/AlarmStyleNotice';
+import { ConditionNotice, FailureNotice } from '@/components/alarms/ScheduleNotices';
 import { AppText } from '@/components/ui/AppText';
 import { Sections } from '@/components/ui/Screen';
 import { useServices } from '@/context/ServicesContext';
@@ -16,11 +18,15 @@ export function TimerView() {
   const { timer, start } = controls;
   return (
     <Sections>
+      <ConditionNotice condition="notifications" text={t('tools.timer.denied')} />
+      <ConditionNotice condition="exact" text={t('tools.timer.inexact')} />
+      <FailureNotice />
       {timer.state === 'idle' ? (
         <TimerSetup lastMs={timer.lengthMs} onStart={start} />
       ) : (
         <Countdown {...controls} />
       )}
+      <AlarmStyleNotice />
     </Sections>
   );
 }

@@ -17,6 +17,8 @@ export const tools = {
     notWhole: 'Use whole numbers, such as 30.',
     outOfRange: 'Enter a length from 1 second to %{hours} hours.',
     rings: 'It rings as an alarm, even with Emume closed.',
+    denied: 'Notifications are off, so the timer cannot alert you.',
+    inexact: 'Exact alarms are off, so the timer may ring late.',
     ringsAt: 'Rings at %{time}',
     paused: 'Paused',
     over: 'Time is up',
