@@ -127,7 +127,10 @@ test('search filters the view, knows other names, and jumps to a result', async 
 
   await app.tab('Year');
   await page.getByRole('searchbox').fill('eid al-fitr');
-  const eids = app.part('found-in-view').getByText('Eid al-Fitr', { exact: true });
+  const eids = app
+    .part('found-in-view')
+    .getByTestId('observance')
+    .getByText('Eid al-Fitr', { exact: true });
   await expect(eids).toHaveCount(2);
   await eids.last().click();
   await expect(app.part('date-hero')).toContainText('23 December 2033');

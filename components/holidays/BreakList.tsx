@@ -32,8 +32,10 @@ export function BreakList({ breaks }: { breaks: readonly Break[] }) {
 function BreakRow({ run }: { run: Break }) {
   const styles = useStyles();
   const marketLabel = useMarketLabel();
-  const { length, leave, missingYear } = run;
+  const { length, leave, names, missingYear } = run;
   const booked = spellsOf(leave.map((date) => ({ date, off: true, name: '' })));
+  // "Eid al-Adha" stands for "Eid al-Adha Holiday" and "Eid al-Adha (observed)" too.
+  const feasts = names.filter((name) => !names.some((other) => name.startsWith(`${other} `)));
   const badges = [
     run.midweek && t('holidays.breaks.midweek'),
     run.personal && t('holidays.breaks.personal'),
@@ -45,7 +47,7 @@ function BreakRow({ run }: { run: Break }) {
     <ListRow
       testID="break"
       title={spanText(run)}
-      detail={dotted(spanText(run, marketLabel), firstFew(run.names, HOLIDAYS_NAMED))}
+      detail={dotted(spanText(run, marketLabel), firstFew(feasts, HOLIDAYS_NAMED))}
       leading={
         <View style={styles.tile}>
           <AppText variant="figure" ink="accent">
@@ -56,6 +58,7 @@ function BreakRow({ run }: { run: Break }) {
           </AppText>
         </View>
       }
+      mark={null}
       onPress={() => router.navigate(Links.calendar(clampToCovered(run.from)))}
     >
       {leave.length > 0 && (

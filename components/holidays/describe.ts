@@ -5,8 +5,9 @@ import { countryName } from '@/data/countries/names';
 import type { CivilDate, DateRange } from '@/types/date.types';
 import { firstFew, spoken, t } from '@/utils/i18n';
 import { groupBy } from '@/utils/lists';
+import { plainWords } from '@/utils/searchText';
 
-const REGIONS_NAMED = 3;
+const REGIONS_NAMED = 2;
 
 const named = (regions: readonly string[]) => firstFew(regions.map(regionName), REGIONS_NAMED);
 
@@ -25,15 +26,18 @@ function placeOf({ countryCode, regions, exceptRegions }: KeptHoliday) {
   return t('holidays.mostOf', { country, regions: named(exceptRegions) });
 }
 
-/** "Public holiday: Ghana, Kenya". A name that differs from the row's title is given too. */
+/** "Public holiday: Ghana, Kenya". A name that shares no word with the row's title is given too. */
 export function whereKept(holidays: readonly KeptHoliday[], title: string): string {
-  const alike = groupBy(holidays, (holiday) => kindOf(holiday) + holiday.name);
-  const lines = [...alike.values()].map((group) => {
-    const first = group[0]!;
-    const kept = t(`holidays.keptIn.${kindOf(first)}`, { places: spoken(...group.map(placeOf)) });
-    return first.name === title ? kept : t('holidays.keptAs', { kept, name: first.name });
-  });
-  return lines.join('\n');
+  function keeper(holiday: KeptHoliday) {
+    const { name } = holiday;
+    const alike =
+      name === title ||
+      plainWords(name).some((word) => word !== 'day' && plainWords(title).includes(word));
+    return alike ? placeOf(holiday) : t('holidays.keptAs', { place: placeOf(holiday), name });
+  }
+  return [...groupBy(holidays, kindOf)]
+    .map(([kind, group]) => t(`holidays.keptIn.${kind}`, { places: spoken(...group.map(keeper)) }))
+    .join('\n');
 }
 
 /** Both ends of a range as `write` gives them: "Fri 26 Mar – Mon 29 Mar". Empty if it gives none. */

@@ -24,7 +24,7 @@ export function readReply(country: string, year: number, reply: HolidayReply): H
     name: text,
     type: v.picklist(HOLIDAY_TYPES),
     region: v.nullable(region),
-    key: text,
+    key: v.exactOptional(text),
     moonDependent: flag,
     estimated: flag,
     substitute: flag,
@@ -39,5 +39,6 @@ export function readReply(country: string, year: number, reply: HolidayReply): H
   if ((records.length === 0) !== (coverage === 'none')) {
     throw new Error('The list does not match its coverage');
   }
-  return { coverage, holidays: mergeRegions(records) };
+  const keyed = records.map((holiday) => ({ key: `${country} ${holiday.name}`, ...holiday }));
+  return { coverage, holidays: mergeRegions(keyed) };
 }

@@ -14,7 +14,7 @@ export const holidays = {
     observance: 'Marked, with no day off: %{places}',
     workingDay: 'Declared working day: %{places}',
   },
-  keptAs: '%{kept}, as %{name}',
+  keptAs: '%{place} (as %{name})',
   part: '%{country} (%{regions})',
   mostOf: '%{country} (except %{regions})',
   only: 'Only %{regions}',
@@ -26,6 +26,7 @@ export const holidays = {
     extra: 'An extra day for %{name}, which falls on %{date}.',
     moon: 'The calendar has %{name} on %{date}. Each country dates it by its own reckoning of the moon.',
     moved: 'Kept on a different date from %{name}, which falls on %{date}.',
+    inCountries: '%{countries}: %{why}',
     homeDate: '%{country} takes the day off on %{date}',
   },
   reasons: {
