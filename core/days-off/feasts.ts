@@ -10,7 +10,7 @@ import type { ListedHoliday } from './daysOff.types';
 /** One holiday on one date, in each country that keeps it. */
 export type Feast = [ListedHoliday, ...ListedHoliday[]];
 
-/** The server joins a holiday to an observance no further away than this. */
+/** A holiday shares the key of an observance no more than this many days away. */
 const FURTHEST_MOVE = 7;
 
 const isNear = (a: CivilDate, b: CivilDate) => Math.abs(daysBetween(a, b)) <= FURTHEST_MOVE;

@@ -2,7 +2,7 @@ import type { CachedYear } from './holidays.records';
 
 /** In characters, nearly all of one byte. Android gives all of the app's records 6 MB. */
 export const CACHE_LIMIT = 1_000_000;
-/** The largest real list is under a quarter of this, and the lists that are never dropped fit. */
+/** The largest real list is under a third of this, and the lists that are never dropped fit. */
 export const LIST_LIMIT = 60_000;
 
 const sizes = new WeakMap<CachedYear, number>();
