@@ -117,7 +117,9 @@ test('a one-off moves to Done as its time passes, and a link to a deleted one sa
 test('with 2,000 reminders only a screenful is drawn, and another is refused', async ({ app }) => {
   await app.open('/reminders', withReminders(...sampleReminders(1, 2000)));
   await expect(app.part('reminder').first()).toBeVisible();
-  expect(await app.part('reminder').count()).toBeLessThan(60);
   await app.button('New reminder').click();
   await expect(app.text(/holds up to 2,000 reminders/)).toBeVisible();
+  await app.button('Close').click();
+  await expect(app.part('reminder').first()).toBeVisible();
+  expect(await app.part('reminder').count()).toBeLessThan(60);
 });

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { useContentPadding } from '@/components/ui/Screen';
 import { Space } from '@/constants/theme/Metrics';
+import { useHasLayout } from '@/hooks/useHasLayout';
 import { useUndoToast } from '@/hooks/useUndoToast';
 import { t } from '@/utils/i18n';
 
@@ -43,6 +44,7 @@ export function GroupedList<Item extends { id: string }, Heading extends string>
 }: Props<Item, Heading>) {
   type Line = Item | Heading | Fold<Item>;
   const [open, setOpen] = useState(false);
+  const padding = useContentPadding();
 
   const lines = useMemo(() => {
     const all: Line[] = [];
@@ -65,6 +67,7 @@ export function GroupedList<Item extends { id: string }, Heading extends string>
     [renderHeading, renderRow, remove]
   );
 
+  if (!useHasLayout()) return null;
   return (
     <FlashList
       data={lines}
@@ -74,7 +77,7 @@ export function GroupedList<Item extends { id: string }, Heading extends string>
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={useContentPadding()}
+      contentContainerStyle={padding}
       ListHeaderComponent={top}
       ListFooterComponent={groups.length + done.length === 0 ? empty : null}
     />

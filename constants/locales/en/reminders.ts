@@ -20,7 +20,7 @@ export const reminders = {
   counts: {
     reminders: { one: 'Reminder today', other: 'Reminders today' },
     todos: { one: 'To-do due today', other: 'To-dos due today' },
-    overdue: '%{count} from earlier days',
+    overdue: '%{count}\u00a0older',
   },
   kinds: { birthday: 'Birthday', meeting: 'Meeting', observance: 'Observance', other: 'Other' },
   form: {
@@ -58,7 +58,7 @@ export const reminders = {
     search: 'Search observances',
     prompt:
       'Search by name or country. A yearly reminder follows the observance, even when its date moves.',
-    followed: 'The date follows the observance. Next: %{date}',
+    followed: 'The date follows the observance. The next is %{date}.',
     remove: 'Unlink the observance',
   },
   repeat: {
