@@ -17,10 +17,7 @@ const changesOver = (page, ms) =>
     return [...places];
   }, ms);
 
-test('the timer keeps its place through a restart, a pause and an undone Cancel', async ({
-  app,
-  page,
-}) => {
+test('the timer rings after a restart, a pause and an undone Cancel', async ({ app, page }) => {
   const digits = page.getByRole('timer');
   await app.open('/clock');
   await page.getByLabel('Hours').fill('25');
@@ -43,6 +40,9 @@ test('the timer keeps its place through a restart, a pause and an undone Cancel'
   await app.button('Resume').click();
   await advance(page, -120 * MINUTE);
   await expect(app.text(/Rings at 07:4\d/)).toBeVisible();
+
+  await advance(page, 6 * MINUTE);
+  await expect(page.getByTestId('alarm-screen')).toContainText('Timer');
 });
 
 test('the stopwatch keeps its laps through a restart, and ticks only in view', async ({

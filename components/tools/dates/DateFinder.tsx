@@ -1,3 +1,4 @@
+import { marketDayOptions, weekdayOptions } from '@/components/day/dayOptions';
 import { ToggleChips } from '@/components/ui/Chip';
 import { Emblem } from '@/components/ui/Emblem';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,8 +11,7 @@ import { periodBetween } from '@/core/calculator/periods';
 import { counted } from '@/core/calculator/words';
 import type { FollowedCountry } from '@/core/countries/following';
 import { fromDayNumber } from '@/core/dates/civil';
-import { formatDate, weekdayName } from '@/core/dates/format';
-import { weekdaysFrom } from '@/core/dates/ranges';
+import { formatDate } from '@/core/dates/format';
 import { fittingDays, type Wishes } from '@/core/market-days/planner';
 import { marketCycle, marketDayName } from '@/data/marketCycle';
 import { usePlaceHolidays } from '@/hooks/usePlaceHolidays';
@@ -66,11 +66,7 @@ export function DateFinder({
       <Field label={t('tools.planner.weekdays')}>
         <ToggleChips
           label={t('tools.planner.weekdays')}
-          options={weekdaysFrom(weekStart).map((value) => ({
-            value,
-            label: weekdayName(value, 'weekdayShort'),
-            spokenLabel: weekdayName(value),
-          }))}
+          options={weekdayOptions(weekStart)}
           values={weekdays}
           onToggle={(day) => change({ weekdays: toggled(weekdays, day) })}
         />
@@ -78,7 +74,7 @@ export function DateFinder({
       <Field label={t('tools.planner.marketDays')}>
         <ToggleChips
           label={t('tools.planner.marketDays')}
-          options={MARKET_DAYS.map((value) => ({ value, label: t(`dates.market.${value}`) }))}
+          options={marketDayOptions()}
           values={marketDays}
           onToggle={(day) => change({ marketDays: toggled(marketDays, day) })}
         />

@@ -1,21 +1,18 @@
+import { marketDayOptions, nthName, nthOptions } from '@/components/day/dayOptions';
 import { Button } from '@/components/ui/Button';
 import { ChoiceChips } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Sections } from '@/components/ui/Screen';
 import { YearStepper } from '@/components/ui/YearStepper';
 import { civil } from '@/core/dates/civil';
-import { formatDate, ordinal } from '@/core/dates/format';
+import { formatDate } from '@/core/dates/format';
 import { monthsOf } from '@/core/dates/ranges';
 import { nthMarketDay } from '@/core/market-days/nth';
 import { marketCycle } from '@/data/marketCycle';
-import { MARKET_DAYS } from '@/types/date.types';
-import { MARKET_NTHS, type MarketNth } from '@/types/repeat.types';
 import { t } from '@/utils/i18n';
 
 import { DateAnswer, NoAnswer } from './Answer';
 import type { ModeProps } from './calculator.types';
-
-const nthName = (nth: MarketNth) => (nth === 'last' ? t('tools.nth.last') : ordinal(nth));
 
 export function NthMode({ entries: { nth, marketDay, year, month }, change }: ModeProps) {
   const date = nthMarketDay(marketCycle, year, month, marketDay, nth);
@@ -36,7 +33,7 @@ export function NthMode({ entries: { nth, marketDay, year, month }, change }: Mo
       <Field label={t('tools.nth.marketDay')}>
         <ChoiceChips
           label={t('tools.nth.marketDay')}
-          options={MARKET_DAYS.map((value) => ({ value, label: t(`dates.market.${value}`) }))}
+          options={marketDayOptions()}
           value={marketDay}
           onChange={(next) => change({ marketDay: next })}
         />
@@ -44,7 +41,7 @@ export function NthMode({ entries: { nth, marketDay, year, month }, change }: Mo
       <Field label={t('tools.nth.place')}>
         <ChoiceChips
           label={t('tools.nth.place')}
-          options={MARKET_NTHS.map((value) => ({ value, label: nthName(value) }))}
+          options={nthOptions()}
           value={nth}
           onChange={(next) => change({ nth: next })}
         />

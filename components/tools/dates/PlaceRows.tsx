@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 
 import { CountryRow } from '@/components/countries/CountryRow';
 import { CountrySheet } from '@/components/countries/CountrySheet';
+import { regionName } from '@/components/countries/regionName';
+import { RegionPicker } from '@/components/countries/RegionPicker';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { PickerSheet } from '@/components/ui/PickerSheet';
 import type { FollowedCountry } from '@/core/countries/following';
 import { regionMatters, regionsOf } from '@/data/countries/regions';
 import { useSetting } from '@/hooks/useSetting';
@@ -21,10 +22,6 @@ interface Props {
 export function PlaceRows({ place: { code, region }, onChange, children }: Props) {
   const [followed] = useSetting('countries');
   const [picking, setPicking] = useState<'country' | 'region' | null>(null);
-  const regions = [
-    { value: '', title: t('tools.place.nationwide') },
-    ...regionsOf(code).map(({ code: value, name: title }) => ({ value, title })),
-  ];
 
   function pickCountry(picked: string) {
     const place = followed.find((country) => country.code === picked) ?? {
@@ -40,15 +37,13 @@ export function PlaceRows({ place: { code, region }, onChange, children }: Props
       <RowGroup>
         <CountryRow
           code={code}
-          detail={t('tools.place.country')}
+          detail={t('tools.dates.country')}
           onPress={() => setPicking('country')}
         />
-        {regions.length > 1 && (
+        {regionsOf(code).length > 0 && (
           <ListRow
-            title={
-              regions.find(({ value }) => value === region)?.title ?? t('tools.place.nationwide')
-            }
-            detail={t('tools.place.region')}
+            title={regionName(region)}
+            detail={t('holidays.regions.title')}
             onPress={() => setPicking('region')}
           />
         )}
@@ -56,24 +51,14 @@ export function PlaceRows({ place: { code, region }, onChange, children }: Props
       </RowGroup>
       {picking === 'country' && (
         <CountrySheet
-          title={t('tools.place.country')}
+          title={t('tools.dates.country')}
           chosen={[code]}
           onPick={pickCountry}
           onClose={() => setPicking(null)}
         />
       )}
       {picking === 'region' && (
-        <PickerSheet
-          title={t('tools.place.region')}
-          searchLabel={t('tools.place.searchRegions')}
-          items={regions}
-          chosen={[region ?? '']}
-          onPick={(picked) => {
-            onChange({ code, region: picked || null });
-            setPicking(null);
-          }}
-          onClose={() => setPicking(null)}
-        />
+        <RegionPicker place={{ code, region }} onPick={onChange} onClose={() => setPicking(null)} />
       )}
     </>
   );

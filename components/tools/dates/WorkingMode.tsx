@@ -1,6 +1,5 @@
-import { MoonBadge } from '@/components/observances/MoonBadge';
+import { HolidayBadges } from '@/components/holidays/HolidayBadges';
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { CountTile } from '@/components/ui/CountTile';
 import { Row } from '@/components/ui/Layout';
 import { SectionLabel } from '@/components/ui/Section';
@@ -30,7 +29,7 @@ export function WorkingMode({ entries: { from, to, place, countFirst }, change }
   const { working, weekend, holidays, exceptions } = countWorkingDays(calendar, weekends, period);
 
   function row({ date, off, names }: (typeof exceptions)[number]) {
-    const holiday = calendar.publicHolidays(yearOf(date))?.find((day) => day.date === date);
+    const kept = calendar.publicHolidays(yearOf(date)) ?? [];
     return (
       <DateRow
         date={date}
@@ -39,10 +38,7 @@ export function WorkingMode({ entries: { from, to, place, countFirst }, change }
         title={off ? spoken(...names) : t('tools.working.workedWeekend')}
         detail={dateLine(date)}
       >
-        {holiday?.moonDependent && <MoonBadge />}
-        {holiday?.estimated && !holiday.moonDependent && (
-          <Badge label={t('tools.working.estimated')} />
-        )}
+        <HolidayBadges holidays={kept.filter((day) => day.date === date)} />
       </DateRow>
     );
   }

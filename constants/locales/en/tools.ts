@@ -61,6 +61,7 @@ export const tools = {
   dates: {
     from: 'From',
     to: 'To',
+    country: 'Country',
     openInCalendar: 'Open in calendar',
     leapYear: '%{year} is a leap year',
     commonYear: '%{year} is not a leap year',
@@ -105,18 +106,11 @@ export const tools = {
     count: { one: '1 working day', other: '%{figure} working days' },
     outOf: 'Out of %{span}',
     countFirst: 'Count the first date',
-    estimated: 'Estimated',
     weekendsOnly: 'Weekends only for %{years}: holidays are not loaded.',
     weekendDays: 'Weekend days',
     holidays: 'Weekday holidays',
     leftOut: 'Left out',
     workedWeekend: 'Counted: a weekend day made a working day',
-  },
-  place: {
-    country: 'Country',
-    region: 'Region',
-    nationwide: 'Nationwide holidays only',
-    searchRegions: 'Search regions',
   },
   years: {
     load: 'Load %{years}',
