@@ -26,6 +26,8 @@ import { PlaceRows } from './PlaceRows';
 import { RangeFields } from './RangeFields';
 import { YearNotices } from './YearNotices';
 
+const MOST_LISTED = 500;
+
 export interface Search extends Wishes {
   place: FollowedCountry;
   avoidHolidays: boolean;
@@ -61,7 +63,7 @@ export function DateFinder({
   }
 
   return (
-    <CardList items={days} keyOf={String} row={row}>
+    <CardList items={days.slice(0, MOST_LISTED)} keyOf={String} row={row}>
       <RangeFields from={search.from} to={search.to} onChange={change} />
       <Field label={t('tools.planner.weekdays')}>
         <ToggleChips
@@ -89,7 +91,12 @@ export function DateFinder({
       <YearNotices holidays={known} effect="tools.planner.unchecked" />
       <Column aria-live="polite">
         {days.length > 0 ? (
-          <SectionLabel title={counted('tools.planner.found', days.length)} />
+          <SectionLabel
+            title={dotted(
+              counted('tools.planner.found', days.length),
+              days.length > MOST_LISTED && t('tools.planner.firstShown', { most: MOST_LISTED })
+            )}
+          />
         ) : (
           <EmptyState
             icon="event-busy"

@@ -137,6 +137,7 @@ export const tools = {
     avoidHolidays: 'Leave out public holidays',
     unchecked: 'Dates in %{years} are not checked: holidays are not loaded.',
     found: { one: '1 date', other: '%{figure} dates' },
+    firstShown: 'First %{most} shown',
     noneTitle: 'No date fits',
     noneBody: 'Choose a longer period, or allow more days.',
     birthDate: 'Date of birth',
