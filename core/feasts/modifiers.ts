@@ -1,6 +1,7 @@
 import { fromDayNumber, weekdayOfDayNumber, yearOf } from '@/core/dates/civil';
 import { mod } from '@/utils/numbers';
 
+import { EASTERS } from './easter';
 import type { Recurrence } from './rule.types';
 import { fieldsOf, named, numberIn, weekdayNamed, wholeNumberUpTo } from './syntax';
 
@@ -12,18 +13,18 @@ const WEEKDAY_MOVE = /^([a-z]+)([+-]\d+)$/;
 
 const moveOf = (text: string | undefined) => numberIn(text, -LONGEST, LONGEST, 'move');
 
-/** `by` gives the move for a weekday, which is never under `least` or over `most`. */
+/** `by` gives the move for a day, which is never under `least` or over `most`. */
 function moved(
   inner: Recurrence,
   least: number,
   most: number,
-  by: (weekday: number) => number
+  by: (day: number) => number
 ): Recurrence {
   return {
     moonDependent: inner.moonDependent,
     around: (from, to) =>
       inner.around(from - most, to - least).map(({ start, end, estimated }) => {
-        const days = by(weekdayOfDayNumber(start));
+        const days = by(start);
         return { start: start + days, end: end + days, estimated };
       }),
   };
@@ -37,18 +38,28 @@ function movedOffWeekdays(inner: Recurrence, texts: readonly string[]): Recurren
     if (!moves.has(weekday)) moves.set(weekday, moveOf(fields[2]));
   }
   const all = [0, ...moves.values()];
-  return moved(inner, Math.min(...all), Math.max(...all), (weekday) => moves.get(weekday) ?? 0);
+  const by = (day: number) => moves.get(weekdayOfDayNumber(day)) ?? 0;
+  return moved(inner, Math.min(...all), Math.max(...all), by);
 }
 
 const NAMED_MODIFIERS: Record<string, (inner: Recurrence, argument: string) => Recurrence> = {
   next(inner, argument) {
     const target = weekdayNamed(argument);
-    return moved(inner, 0, 6, (weekday) => mod(target - weekday, 7));
+    return moved(inner, 0, 6, (day) => mod(target - weekdayOfDayNumber(day), 7));
   },
   prev(inner, argument) {
     const target = weekdayNamed(argument);
-    return moved(inner, -6, 0, (weekday) => -mod(weekday - target, 7));
+    return moved(inner, -6, 0, (day) => -mod(weekdayOfDayNumber(day) - target, 7));
   },
+  avoid(inner, argument) {
+    const fields = fieldsOf(argument, /^([a-z-]*easter)([+-]\d+):([+-]\d+)$/, 'easter+49:+7');
+    const easters = named(EASTERS, fields[1] ?? '', 'base');
+    const [offset, days] = [moveOf(fields[2]), moveOf(fields[3])];
+    const isEaster = (day: number) => easters.around(day, day).some(({ start }) => start === day);
+    const by = (day: number) => (isEaster(day - offset) ? days : 0);
+    return moved(inner, Math.min(0, days), Math.max(0, days), by);
+  },
+  local: (inner) => ({ moonDependent: true, around: inner.around }),
   every(inner, argument) {
     const fields = fieldsOf(argument, /^(\d+):(\d{4})$/, '4:2024');
     const period = numberIn(fields[1], 1, 200, 'period');

@@ -31,6 +31,8 @@ const EPAGOMENAL: CalendarShape = { months: 13, days: 30, moonDependent: false }
 const FEASTS = {
   holi: listed(indian.holi, { moonDependent: true }),
   'raksha-bandhan': listed(indian.rakshaBandhan, { moonDependent: true }),
+  'naraka-chaturdashi': listed(indian.narakaChaturdashi, { moonDependent: true }),
+  thaipusam: listed(indian.thaipusam, { moonDependent: true }),
   vaisakhi: listed(indian.vaisakhi),
   'birth-of-the-bab': listed(bahai.birthOfTheBab),
   'ayyam-i-ha': listed(bahai.ayyamIHa),

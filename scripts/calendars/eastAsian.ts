@@ -11,14 +11,17 @@ import { fromJulianDay, TABLE_START, TABLE_YEARS, wholeRuns } from './years';
 const SOLSTICE_SIGN = 9;
 const SOLSTICE_MONTH = 11;
 
+/** This new moon is seconds from midnight. The Hong Kong Observatory has it a day before tyme4ts. */
+const asPublished = (start: number) => (start === dayNumberOf(2057, 9, 29) ? start - 1 : start);
+
 const chineseMonths = (year: number): MonthPlan[] =>
   LunarYear.fromYear(year)
     .getMonths()
-    .map((month) => ({
-      start: fromJulianDay(month.getFirstJulianDay().getDay()),
-      length: month.getDayCount(),
-      leap: month.isLeap(),
-    }));
+    .map((month) => {
+      const first = fromJulianDay(month.getFirstJulianDay().getDay());
+      const [start, next] = [asPublished(first), asPublished(first + month.getDayCount())];
+      return { start, length: next - start, leap: month.isLeap() };
+    });
 
 /** China's rules on another clock. `hoursAt` is its offset from UTC on a day. */
 function onMeridian(hoursAt: (day: number) => number) {

@@ -23,7 +23,13 @@ const NAKSHATRAS = 27;
 const CIRCUITS_A_ROW = 13;
 const DEGREES_PER_TITHI = 12;
 const SHRAVANA = 5;
+const ASHVINA = 7;
 const PHALGUNA = 12;
+const THAI = 10;
+const PURNIMA = 15;
+const DARK_CHATURDASHI = 29;
+const PUSHYA = 8;
+const TWO_MUHURTAS = 96 / 1440;
 const THREE_MUHURTAS = 144 / 1440;
 
 interface Lunation {
@@ -75,44 +81,60 @@ function solarMonthStart(entry: number): number {
   return entry < sunset(day) ? day : day + 1;
 }
 
-function starTable() {
+/** The moon's passes through the 27 nakshatras. */
+function starCircuits() {
   const [from, to] = [dayNumberOf(TABLE_START, 1, 1), dayNumberOf(TABLE_END + 3, 1, 1)];
   const periods = pairs(entries(Body.Moon, NAKSHATRAS, from, to));
-  const circuits = wholeGroups(periods, NAKSHATRAS).map((circuit) => ({ periods: circuit }));
-  return datedTable(wholeGroups(circuits, CIRCUITS_A_ROW), DAY_BY_WINDOW.sunrise);
+  return wholeGroups(periods, NAKSHATRAS).map((circuit) => ({ periods: circuit }));
 }
 
-const purnima = (year: Lunation[], month: number) =>
-  year.find(({ number, leap }) => number === month && !leap)?.periods[14] as Period;
+const tithiOf = (year: Lunation[], month: number, tithi: number) =>
+  year.find(({ number, leap }) => number === month && !leap)?.periods[tithi - 1] as Period;
 
 /** The day after the bonfire, which is lit at dusk unless the full moon lasts most of next day. */
 function holi(year: Lunation[]): number {
-  const tithi = purnima(year, PHALGUNA);
+  const tithi = tithiOf(year, PHALGUNA, PURNIMA);
   const day = DAY_BY_WINDOW.sunrise(tithi);
   return (tithi[1] > intoDaylight(day, 3 / 4) ? day : DAY_BY_WINDOW.dusk(tithi)) + 1;
 }
 
 function rakshaBandhan(year: Lunation[]): number {
-  const tithi = purnima(year, SHRAVANA);
+  const tithi = tithiOf(year, SHRAVANA, PURNIMA);
   const day = DAY_BY_WINDOW.sunrise(tithi);
   return tithi[1] > sunrise(day) + THREE_MUHURTAS ? day : almanacDay(tithi[0]);
 }
 
+/** The first day that the tithi has begun by dawn, when the oil bath is taken. */
+const narakaChaturdashi = (year: Lunation[]) =>
+  almanacDay(tithiOf(year, ASHVINA, DARK_CHATURDASHI)[0] + TWO_MUHURTAS) + 1;
+
+/** In each month of Thai, the last day whose midday Pushya holds. */
+function thaipusam(solarYears: MonthPlan[][], circuits: { periods: Period[] }[]): number[] {
+  const days = circuits.map(({ periods }) => DAY_BY_WINDOW.midday(periods[PUSHYA - 1] as Period));
+  return solarYears.map((months) => {
+    const { start, length } = months[THAI - 1] as MonthPlan;
+    return days.findLast((day) => day < start + length) as number;
+  });
+}
+
 export function indianTables() {
   const years = lunarYears();
+  const circuits = starCircuits();
   const [from, to] = [dayNumberOf(TABLE_START, 1, 1), dayNumberOf(TABLE_END + 1, 6, 1)];
   const sankrantis = entries(Body.Sun, SIGNS, from, to);
-  const solarMonths = monthsFromStarts(sankrantis.map(solarMonthStart));
+  const solarYears = wholeGroups(monthsFromStarts(sankrantis.map(solarMonthStart)), SIGNS);
   const lunar = TITHI_WINDOWS.map((window) => [window, datedTable(years, DAY_BY_WINDOW[window])]);
   const hindu: HinduTables = {
     lunar: Object.fromEntries(lunar),
-    solar: encodeTable(TABLE_START, wholeGroups(solarMonths, SIGNS)),
-    stars: starTable(),
+    solar: encodeTable(TABLE_START, solarYears),
+    stars: datedTable(wholeGroups(circuits, CIRCUITS_A_ROW), DAY_BY_WINDOW.sunrise),
   };
   return {
     hindu,
     holi: years.map(holi),
     rakshaBandhan: years.map(rakshaBandhan),
+    narakaChaturdashi: years.map(narakaChaturdashi),
+    thaipusam: thaipusam(solarYears, circuits),
     vaisakhi: sankrantis.filter((_, i) => i % SIGNS === 0).map(civilDay),
   };
 }

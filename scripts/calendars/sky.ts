@@ -1,6 +1,7 @@
 import { SolarTerm } from 'tyme4ts';
 
 import { DAY_MS, MINUTE_MS } from '@/constants/Durations';
+import { dayNumberOf } from '@/core/dates/civil';
 import { DEGREES_PER_TERM } from '@/core/feasts/sky';
 import type { SkyTables } from '@/core/feasts/tables.types';
 
@@ -13,11 +14,15 @@ const BEIJING = 8 / 24;
 
 const inMinutes = (moment: number) => Math.floor((moment * DAY_MS) / MINUTE_MS);
 
+/** Dahan 1979 is seconds from midnight. The Hong Kong Observatory has it a day after tyme4ts. */
+const asPublished = (local: number) =>
+  Math.floor(local) === dayNumberOf(1979, 1, 20) ? local + MINUTE_MS / DAY_MS : local;
+
 function termMoment(year: number, term: number): number {
   const julianDate = SolarTerm.fromIndex(year, MARCH_EQUINOX_INDEX + term)
     .getJulianDay()
     .getDay();
-  return fromJulianDay(julianDate + 0.5) - BEIJING;
+  return asPublished(fromJulianDay(julianDate + 0.5)) - BEIJING;
 }
 
 export function skyTables(): { sky: SkyTables } {

@@ -12,6 +12,8 @@ test.each([
   ["the computus's exceptions", 'easter', '1954-04-18 1981-04-19 2049-04-18 2076-04-19'],
   ['the years that ICU gets wrong', 'chinese:1-1', '1954-02-03 2027-02-06 2030-02-03'],
   ["the year after 2033's leap month", 'chinese:1-1', '2034-02-19'],
+  ['a new moon seconds from midnight', 'chinese:9-1', '2057-09-28'],
+  ['a solar term seconds from midnight', 'sun:300@+8', '1979-01-21'],
   ["Seollal a day after China's feast", 'korean:1-1', '2027-02-07 2028-01-27'],
   [
     "Tết before China's feast",
@@ -34,6 +36,12 @@ test.each([
   ['Kason', 'burmese:2-15', '2023-05-03 2026-04-30'],
   ['Vesak Poya', 'hindu:2-15@afternoon', '2018-04-29 2022-05-15 2023-05-05'],
   ['Onam, on the second Thiruvonam of two', 'hindu-solar-star:5-22', '2024-09-15 2025-09-05'],
+  [
+    'Deepavali in Singapore, decided before dawn',
+    'feast:naraka-chaturdashi',
+    '2005-11-01 2006-10-21 2016-10-29 2018-11-06 2026-11-08 2027-10-28',
+  ],
+  ['Thaipusam in Malaysia', 'feast:thaipusam', '2017-02-09 2024-01-25 2025-02-11 2027-01-22'],
   ['Pongal', 'hindu-solar:10-1', '2024-01-15 2025-01-14'],
   ['Matariki', 'feast:matariki', '2022-06-24 2027-06-25 2052-06-21'],
   // By the calendars' definitions.
@@ -51,6 +59,23 @@ test('a feast can fall twice in a year', () => {
   expect(twice('hijri:10-1')).toEqual([2000, 2033, 2065, 2098]);
   expect(twice('hijri:12-10')).toEqual([2006, 2039, 2071]);
   expect(twice('hijri:9-1')).toContain(2030);
+});
+
+test('a Hijri month has 29 or 30 days, except where the published table says otherwise', () => {
+  const starts = YEARS.flatMap((year) =>
+    Array.from({ length: 12 }, (_, i) => ruleDates(`hijri:${i + 1}-1`, year)).flat()
+  ).sort();
+  const lengthAt = (i) => (Date.parse(starts[i + 1]) - Date.parse(starts[i])) / 86_400_000;
+  const odd = starts.slice(0, -1).filter((_, i) => ![29, 30].includes(lengthAt(i)));
+  expect(odd.join(' ')).toBe(
+    '1925-03-27 1926-11-06 1927-02-04 1930-03-30 1930-04-30 1931-02-19 1931-03-19 1945-07-11'
+  );
+});
+
+test('`local` makes a rule moon-dependent and leaves its dates', () => {
+  expect(ruleFor('chinese:4-15').moonDependent).toBe(false);
+  expect(ruleFor('chinese:4-15|local').moonDependent).toBe(true);
+  expectOnly('chinese:4-15|local', '2027-05-20');
 });
 
 test('day 30 of a 29-day month is its last day', () => {
