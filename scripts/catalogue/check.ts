@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 
 import { readContents } from './contents';
+import { filingFaults } from './filing';
 import { outputFaults } from './output';
 import { readFiles, ROOT } from './tables';
 
@@ -8,7 +9,11 @@ import { readFiles, ROOT } from './tables';
 const { values } = parseArgs({ options: { rows: { type: 'boolean' } } });
 
 const contents = readContents(readFiles(ROOT));
-const faults = [...contents.faults, ...(values.rows ? [] : outputFaults(ROOT, contents))];
+const faults = [
+  ...contents.faults,
+  ...filingFaults(contents.rows),
+  ...(values.rows ? [] : outputFaults(ROOT, contents)),
+];
 
 if (faults.length > 0) {
   console.error(`${faults.join('\n')}\nFaults: ${faults.length}.`);

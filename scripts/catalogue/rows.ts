@@ -66,8 +66,9 @@ function* placeFaults({ countries, region }: Line<'days'>) {
 
 function* dateFaults({ rule, years, origin, kind }: Line<'days'>) {
   const { shownFrom, shownTo } = readYears(years, kind === 'religious');
-  const soundYears = /^(|old|\d{1,4}-|(old|\d{1,4})?-\d{4})$/.test(years) && shownFrom <= shownTo;
-  if (!soundYears) yield `bad years "${years}": write 1960-, 1971-2018, -1990 or old`;
+  const soundYears =
+    /^(|old|modern|\d{1,4}-|(old|\d{1,4})?-\d{4})$/.test(years) && shownFrom <= shownTo;
+  if (!soundYears) yield `bad years "${years}": write 1960-, 1971-2018, -1990, old or modern`;
   if (!/^\d{0,4}$/.test(origin) || +origin > LAST_YEAR) yield `bad origin "${origin}"`;
   try {
     const falls = everyDateOf(rule).some(({ year }) => year >= shownFrom && year <= shownTo);

@@ -23,7 +23,8 @@ const viewer = viewerIn('NG');
 
 function isKept({ years, kind }, year) {
   const [first, last] = years.split('-');
-  const assumed = kind === 'religious' || first === 'old' ? 1900 : Math.min(2020, last || 2020);
+  const isOld = first === 'old' || (kind === 'religious' && first !== 'modern');
+  const assumed = isOld ? 1900 : Math.min(2020, last || 2020);
   return year >= Math.max(Number(first) || assumed, 1900) && year <= (last || 2100);
 }
 
