@@ -49,7 +49,10 @@ export function useSupportShop() {
     shelf,
     busy,
     /** What the user should know of a payment that has given no perk. */
-    caution: unsettled?.outcome ?? (pending.length > 0 ? ('pending' as const) : null),
+    cautionFor({ id }: Product) {
+      if (pending.includes(id)) return 'pending';
+      return unsettled?.id === id ? unsettled.outcome : null;
+    },
     reload: () => setShelf('loading'),
     buy: ({ id }: Product) =>
       alone(async () => {

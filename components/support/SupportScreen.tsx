@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useServices } from '@/context/ServicesContext';
@@ -28,12 +27,7 @@ export function SupportScreen() {
   });
 
   return (
-    <Screen
-      title={t('support.title')}
-      toolbar={
-        shop.caution && <Notice testID="caution" text={t(`support.outcome.${shop.caution}`)} />
-      }
-    >
+    <Screen title={t('support.title')}>
       <SupportPitch title={t('support.heading')} />
       <PerkStatus />
       <TierShelf shop={shop} />

@@ -5,8 +5,10 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { IconTile, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
 import { Size, Space } from '@/constants/theme/Metrics';
 import { useStored } from '@/hooks/useStored';
+import type { SupportShop } from '@/hooks/useSupportShop';
 import { entitlementRecord } from '@/services/billing/billing.records';
 import type { Product } from '@/services/billing/ports';
 import { spoken, t } from '@/utils/i18n';
@@ -21,13 +23,14 @@ const ICONS: Record<Product['name'], IconName> = {
 
 interface Props {
   product: Product;
-  disabled: boolean;
-  onBuy(product: Product): void;
+  shop: SupportShop;
+  closed: boolean;
 }
 
-export function TierRow({ product, disabled, onBuy }: Props) {
+export function TierRow({ product, shop, closed }: Props) {
   const [{ owned, pending }] = useStored(entitlementRecord);
   const { id, price, renewal } = product;
+  const caution = shop.cautionFor(product);
   const name = t(`support.tiers.${product.name}`);
   const terms = renewal
     ? t(`support.renews.${renewal.unit}`, { count: renewal.count })
@@ -47,30 +50,34 @@ export function TierRow({ product, disabled, onBuy }: Props) {
         look="outline"
         label={price}
         aria-label={spoken(name, price, terms)}
-        disabled={disabled}
-        onPress={() => onBuy(product)}
+        disabled={shop.busy || closed}
+        onPress={() => shop.buy(product)}
       />
     );
   }
 
   return (
-    <Row gap="md" style={styles.row} testID={`tier-${product.name}`}>
-      <IconTile name={ICONS[product.name]} tint="accent" size="small" />
-      <Row grow wrap style={styles.body}>
-        <Column gap="xxs" style={styles.part}>
-          <AppText variant="row">{name}</AppText>
-          <AppText variant="meta" ink="muted">
-            {terms}
-          </AppText>
-        </Column>
-        <View style={styles.part}>{offer()}</View>
+    <Column style={styles.row} testID={`tier-${product.name}`}>
+      <Row gap="md">
+        <IconTile name={ICONS[product.name]} tint="accent" size="small" />
+        <Row grow wrap style={styles.body}>
+          <Column gap="xxs" style={styles.texts}>
+            <AppText variant="row">{name}</AppText>
+            <AppText variant="meta" ink="muted">
+              {terms}
+            </AppText>
+          </Column>
+          <View style={styles.offer}>{offer()}</View>
+        </Row>
       </Row>
-    </Row>
+      {caution && <Notice testID="caution" text={t(`support.outcome.${caution}`)} />}
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   row: { padding: Space.md },
-  body: { justifyContent: 'space-between', alignContent: 'center', minHeight: Size.target },
-  part: { flexShrink: 1 },
+  body: { alignContent: 'center', minHeight: Size.target },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '48%' },
+  offer: { flexShrink: 1 },
 });

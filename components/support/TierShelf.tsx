@@ -14,7 +14,8 @@ import { STOREFRONT } from './storefront';
 import { TierRow } from './TierRow';
 
 /** The tiers that the store sells, or why there are none. */
-export function TierShelf({ shop: { shelf, busy, reload, buy } }: { shop: SupportShop }) {
+export function TierShelf({ shop }: { shop: SupportShop }) {
+  const { shelf, reload } = shop;
   const [{ owned, pending }] = useStored(entitlementRecord);
   const store = t(STOREFRONT.name);
 
@@ -44,7 +45,7 @@ export function TierShelf({ shop: { shelf, busy, reload, buy } }: { shop: Suppor
       >
         <RowGroup>
           {products.map((product) => (
-            <TierRow key={product.id} product={product} disabled={busy || closed} onBuy={buy} />
+            <TierRow key={product.id} product={product} shop={shop} closed={closed} />
           ))}
         </RowGroup>
         {closed && <Notice tint="neutral" text={t('support.oneSubscription')} />}
