@@ -7,9 +7,11 @@ import {
 } from 'react';
 import {
   FlexWidget,
+  OverlapWidget,
   SvgWidget,
   TextWidget,
   type FlexWidgetProps,
+  type OverlapWidgetProps,
   type SvgWidgetProps,
   type TextWidgetProps,
 } from 'react-native-android-widget';
@@ -19,8 +21,11 @@ import { FONT_PADDING, LINE } from '@/widgets/android/fit';
 const lengthOf = (length: string | number | undefined) =>
   length === 'match_parent' ? '100%' : length;
 
+const branches = (children: ReactNode) =>
+  Children.map(children, (child) => <TreeView tree={child} />);
+
 /** As in Android's LinearLayout, children neither stretch nor shrink unless they have a weight. */
-function FlexView({ style = {}, accessibilityLabel, clickActionData, children }: FlexWidgetProps) {
+function FlexView({ style = {}, children }: FlexWidgetProps) {
   const {
     flex,
     flexGap,
@@ -34,7 +39,7 @@ function FlexView({ style = {}, accessibilityLabel, clickActionData, children }:
     flexDirection: 'column',
     alignItems: 'flex-start',
     boxSizing: 'border-box',
-    textDecoration: 'none',
+    gridArea: '1 / 1',
     ...same,
     flex: `${flex ?? 0} 0 auto`,
     width: lengthOf(style.width),
@@ -44,13 +49,22 @@ function FlexView({ style = {}, accessibilityLabel, clickActionData, children }:
     paddingBlock: paddingVertical,
     backgroundImage: wash && `linear-gradient(to bottom right, ${wash.from}, ${wash.to})`,
   };
-  const inner = Children.map(children, (child) => <TreeView tree={child} />);
-  return clickActionData ? (
-    <a href={String(clickActionData.uri)} aria-label={accessibilityLabel} style={css}>
-      {inner}
+  return <div style={css}>{branches(children)}</div>;
+}
+
+function OverlapView({ style, accessibilityLabel, clickActionData, children }: OverlapWidgetProps) {
+  const css: CSSProperties = {
+    ...style,
+    display: 'grid',
+    gridTemplate: '100% / 100%',
+    width: lengthOf(style?.width),
+    height: lengthOf(style?.height),
+    textDecoration: 'none',
+  };
+  return (
+    <a href={String(clickActionData?.uri)} aria-label={accessibilityLabel} style={css}>
+      {branches(children)}
     </a>
-  ) : (
-    <div style={css}>{inner}</div>
   );
 }
 
@@ -82,6 +96,7 @@ export function TreeView({ tree }: { tree: ReactNode }) {
   if (!isValidElement(tree)) return null;
   const { type, props } = tree;
   if (type === FlexWidget) return <FlexView {...(props as FlexWidgetProps)} />;
+  if (type === OverlapWidget) return <OverlapView {...(props as OverlapWidgetProps)} />;
   if (type === TextWidget) return <TextView {...(props as TextWidgetProps)} />;
   if (type === SvgWidget) return <SvgView {...(props as SvgWidgetProps)} />;
   return <TreeView tree={(type as (props: unknown) => ReactElement)(props)} />;

@@ -52,7 +52,7 @@ export function FaceLayout(props: Props, environment: WidgetEnvironment) {
           font({ size, weight: size > 20 ? 'heavy' : 'semibold' }),
           foregroundStyle(color),
           lineLimit(lines),
-          minimumScaleFactor(0.85),
+          minimumScaleFactor(0.75),
         ]}
       >
         {text}
@@ -97,7 +97,7 @@ export function FaceLayout(props: Props, environment: WidgetEnvironment) {
       <HStack spacing={0}>
         <VStack alignment="leading" spacing={0}>
           {words(face.eyebrow.toUpperCase(), 11, inks.accent, 1)}
-          {words(small ? face.shortHeadline : face.headline, 24, inks.text, 1)}
+          {words(small ? face.shortHeadline : face.headline, face.title ? 28 : 24, inks.text, 1)}
         </VStack>
         <Spacer minLength={0} />
         {!small || face.market ? (

@@ -1,0 +1,31 @@
+import { chromium } from '@playwright/test';
+
+import { pickerPictureOf } from '@/config/widgets';
+import { WIDGET_NAMES } from '@/core/widgets/sizes';
+import { DEFAULT_SETTINGS, settingsRecord } from '@/services/settings/settings.records';
+
+import { chromiumOptions } from '../browser';
+
+const SETTINGS = { ...DEFAULT_SETTINGS, countries: [{ code: 'NG', region: null }] };
+
+/** Takes the pictures for Android's widget picker from the preview of a running `npm run dev`. */
+async function draw(address: string) {
+  const browser = await chromium.launch(chromiumOptions());
+  const page = await browser.newPage({ deviceScaleFactor: 2, timezoneId: 'Africa/Lagos' });
+  await page.clock.setFixedTime('2027-09-21T08:00Z');
+  await page.addInitScript(
+    (stored) => stored.forEach(([key, text = '']) => localStorage.setItem(`emume/${key}`, text)),
+    settingsRecord.encode(SETTINGS, DEFAULT_SETTINGS)
+  );
+  await page.goto(`${address}/dev/widgets`);
+  await page.getByText('Fri 1 Oct').first().waitFor();
+  await page.addStyleTag({ content: 'section { background: none !important }' });
+  for (const name of WIDGET_NAMES) {
+    await page
+      .getByTestId(`${name}-usual-light`)
+      .screenshot({ path: pickerPictureOf(name), omitBackground: true });
+  }
+  await browser.close();
+}
+
+void draw(process.argv[2] ?? 'http://localhost:8081');

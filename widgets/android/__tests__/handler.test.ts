@@ -1,0 +1,93 @@
+import { main } from '@/package.json';
+import { DEFAULT_SETTINGS, settingsRecord } from '@/services/settings/settings.records';
+
+// The libraries' native halves, where jest-expo has no answer or not the one that a test needs.
+jest.mock('expo-audio', () => ({}));
+jest.mock('@expo/metro-runtime', () => ({}));
+jest.mock('expo-linking', () => ({ createURL: (path) => `emume://${path}` }));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: () => [{ timeZone: 'Africa/Lagos' }],
+  getLocales: () => [{ regionCode: 'NG' }],
+}));
+
+const textsOf = ({ props, children }) => [props.text ?? [], ...children.map(textsOf)].flat();
+
+beforeEach(() => {
+  jest.resetModules();
+  jest.useFakeTimers({ now: Date.parse('2027-01-07T23:59+01:00') });
+});
+afterEach(() => jest.useRealTimers());
+
+/** Starts the bundle as Android does for a widget: the entry runs, and no screen is mounted. */
+async function startHeadless(settings) {
+  const { AppRegistry, NativeModules } = jest.requireActual('react-native');
+  const storage = jest.requireMock('@react-native-async-storage/async-storage');
+  if (settings) {
+    const [[key, text]] = settingsRecord.encode({
+      ...DEFAULT_SETTINGS,
+      countries: [{ code: 'NG', region: null }],
+      ...settings,
+    });
+    await storage.setItem(`emume/${key}`, text);
+  }
+  const native = { drawWidgetById: jest.fn(), getWidgetInfo: jest.fn(async () => []) };
+  NativeModules.AndroidWidget = native;
+  const register = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+
+  jest.requireActual(`@/${main}`);
+
+  const [, provide] = register.mock.calls.find(([name]) => name === 'RNWidgetBackgroundTask');
+  async function send(
+    widgetAction,
+    widgetName = 'TodayWidget',
+    size = { width: 330, height: 170 }
+  ) {
+    native.drawWidgetById.mockClear();
+    await provide()({ widgetAction, widgetName, widgetId: 7, ...size });
+    return native.drawWidgetById.mock.lastCall?.[0];
+  }
+  return { send, storage };
+}
+
+test('the entry alone answers added, update and resized, also before first run', async () => {
+  const { send } = await startHeadless();
+  for (const action of ['WIDGET_ADDED', 'WIDGET_UPDATE', 'WIDGET_RESIZED']) {
+    const [today, holiday] = [await send(action), await send(action, 'HolidayWidget')];
+    expect(textsOf(today.light).slice(0, 3)).toEqual(['THURSDAY', '7 January', 'Eke']);
+    expect(textsOf(holiday.light)).toContain('Open Emume to choose your country');
+  }
+  const unmeasured = await send('WIDGET_ADDED', 'TodayWidget', { width: 0, height: 0 });
+  expect(textsOf(unmeasured.light)).toContain('7 Jan');
+  expect(await send('WIDGET_DELETED')).toBeUndefined();
+});
+
+test('date, market day and observances turn over at midnight with the app closed', async () => {
+  const { send } = await startHeadless({});
+  const before = textsOf((await send('WIDGET_UPDATE')).light);
+  jest.setSystemTime(Date.parse('2027-01-08T00:01+01:00'));
+  const { light, dark } = await send('WIDGET_UPDATE');
+  const after = textsOf(light);
+
+  expect(before.slice(0, 3)).toEqual(['THURSDAY', '7 January', 'Eke']);
+  expect(after.slice(0, 3)).toEqual(['FRIDAY', '8 January', 'Orie']);
+  expect(after).toHaveLength(6);
+  expect(after.filter((text) => before.includes(text))).toEqual([]);
+  expect(light.props).toMatchObject({
+    clickAction: 'OPEN_URI',
+    clickActionData: { uri: 'emume://today' },
+    accessibilityLabel: `Friday 8 January 2027, Orie market day, ${after.slice(3).join(', ')}`,
+  });
+  expect([light.props.backgroundColor, dark.props.backgroundColor]).toEqual(['#FFFFFF', '#1E1E2D']);
+});
+
+test('unreadable storage asks for the app, and stored settings apply once it reads', async () => {
+  const { send, storage } = await startHeadless({ theme: 'dark', showMarketDays: false });
+  storage.getAllKeys.mockRejectedValueOnce(new Error('database is locked'));
+  expect(textsOf((await send('WIDGET_UPDATE')).light)).toEqual(['TODAY', 'Open Emume to refresh']);
+
+  const { light } = await send('WIDGET_UPDATE');
+  expect(light.props.backgroundColor).toBe('#1E1E2D');
+  expect(textsOf(light)).toContain('7 January');
+  expect(JSON.stringify(light)).not.toContain('Eke');
+});
