@@ -2,7 +2,13 @@ import { main } from '@/package.json';
 import { DEFAULT_SETTINGS, settingsRecord } from '@/services/settings/settings.records';
 
 // The libraries' native halves, where jest-expo has no answer or not the one that a test needs.
-jest.mock('expo-audio', () => ({}));
+const mockIdle = () =>
+  new Proxy({ __esModule: true }, { get: (calls, name) => (calls[name] ??= jest.fn()) });
+jest.mock('expo-audio', () => mockIdle());
+jest.mock('expo-background-task', () => mockIdle());
+jest.mock('expo-image-manipulator', () => mockIdle());
+jest.mock('expo-notifications', () => mockIdle());
+jest.mock('expo-task-manager', () => mockIdle());
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('expo-linking', () => ({ createURL: (path) => `emume://${path}` }));
 jest.mock('expo-localization', () => ({
