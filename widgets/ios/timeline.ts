@@ -4,7 +4,7 @@ import { staleFace } from '@/core/widgets/faces';
 import type { WidgetName } from '@/core/widgets/sizes';
 import type { WidgetFeed } from '@/services/widgets/ports';
 
-const DAYS_STORED = 30;
+export const DAYS_STORED = 30;
 
 /** iOS replays stored entries and stays on the last, so that one must not be a date. */
 export const timelineOf = (name: WidgetName, { today, zone, faceOn }: WidgetFeed) =>

@@ -27,7 +27,8 @@ afterEach(() => jest.useRealTimers());
 
 /** Starts the bundle as Android does for a widget: the entry runs, and no screen is mounted. */
 async function startHeadless(settings) {
-  const { AppRegistry, NativeModules } = jest.requireActual('react-native');
+  const { AppRegistry, NativeModules, Platform } = jest.requireActual('react-native');
+  Platform.constants.Manufacturer = 'TECNO';
   const storage = jest.requireMock('@react-native-async-storage/async-storage');
   if (settings) {
     const [[key, text]] = settingsRecord.encode({
