@@ -32,7 +32,11 @@ function Shelves({ services }: Props) {
             {SIZES.map((sizeName) => {
               const size = WIDGET_SIZES[name][sizeName];
               return (
-                <div key={sizeName} data-testid={`${name}-${sizeName}-${mode}`} style={size}>
+                <div
+                  key={sizeName}
+                  data-testid={`${name}-${sizeName}-${mode}`}
+                  style={{ ...size, flex: 'none' }}
+                >
                   <TreeView
                     tree={drawWidget(feed, { name, size, fontScale, link: '/today' })[mode]}
                   />
