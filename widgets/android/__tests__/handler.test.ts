@@ -5,7 +5,10 @@ import { DEFAULT_SETTINGS, settingsRecord } from '@/services/settings/settings.r
 const mockIdle = () =>
   new Proxy({ __esModule: true }, { get: (calls, name) => (calls[name] ??= jest.fn()) });
 jest.mock('expo-audio', () => mockIdle());
-jest.mock('expo-background-task', () => mockIdle());
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: {},
+  registerTaskAsync: async () => {},
+}));
 jest.mock('expo-image-manipulator', () => mockIdle());
 jest.mock('expo-notifications', () => mockIdle());
 jest.mock('expo-task-manager', () => mockIdle());
@@ -44,17 +47,17 @@ async function startHeadless(settings) {
 
   jest.requireActual(`@/${main}`);
 
-  const [, provide] = register.mock.calls.find(([name]) => name === 'RNWidgetBackgroundTask');
+  const tasks = Object.fromEntries(register.mock.calls);
   async function send(
     widgetAction,
     widgetName = 'TodayWidget',
     size = { width: 330, height: 170 }
   ) {
     native.drawWidgetById.mockClear();
-    await provide()({ widgetAction, widgetName, widgetId: 7, ...size });
+    await tasks.RNWidgetBackgroundTask()({ widgetAction, widgetName, widgetId: 7, ...size });
     return native.drawWidgetById.mock.lastCall?.[0];
   }
-  return { send, storage };
+  return { send, storage, native, tasks };
 }
 
 test('the entry alone answers added, update and resized, also before first run', async () => {
@@ -101,4 +104,29 @@ test('unreadable storage asks for the app, and stored settings apply once it rea
   expect(light.props.backgroundColor).toBe('#1E1E2D');
   expect(textsOf(light)).toContain('7 January');
   expect(JSON.stringify(light)).not.toContain('Eke');
+});
+
+test('the midnight wake-up redraws each placed widget, even when replanning fails', async () => {
+  const { native, tasks } = await startHeadless({});
+  jest
+    .requireMock('expo-notifications')
+    .getPermissionsAsync.mockRejectedValue(new Error('No answer'));
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  native.getWidgetInfo.mockImplementation(async (widgetName) =>
+    widgetName === 'TodayWidget'
+      ? [1, 2].map((widgetId) => ({ widgetName, widgetId, width: 330, height: 170 }))
+      : []
+  );
+
+  jest.setSystemTime(Date.parse('2027-01-08T00:00+01:00'));
+  await Promise.all([tasks.EmumeWake()(), jest.advanceTimersByTimeAsync(1000)]);
+
+  const drawn = native.drawWidgetById.mock.calls.map(([{ light }, , id]) => [
+    id,
+    ...textsOf(light).slice(1, 3),
+  ]);
+  expect(drawn).toEqual([
+    [1, '8 January', 'Orie'],
+    [2, '8 January', 'Orie'],
+  ]);
 });
