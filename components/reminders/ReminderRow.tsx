@@ -5,7 +5,6 @@ import { RingBadges } from '@/components/alarms/RingBadges';
 import { MoonBadge } from '@/components/observances/MoonBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { IconTile } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Links } from '@/constants/Links';
@@ -21,10 +20,10 @@ import { useDateLine } from '@/hooks/useMarketLabel';
 import { dotted, t } from '@/utils/i18n';
 
 const TILES = {
-  birthday: { name: 'cake', tint: 'fun' },
-  meeting: { name: 'groups', tint: 'international' },
-  observance: { name: 'auto-awesome', tint: 'religious' },
-  other: { name: 'notifications', tint: 'awareness' },
+  birthday: { icon: 'cake', tint: 'fun' },
+  meeting: { icon: 'groups', tint: 'international' },
+  observance: { icon: 'auto-awesome', tint: 'religious' },
+  other: { icon: 'notifications', tint: 'awareness' },
 } as const;
 
 interface Props extends DatedReminder {
@@ -57,7 +56,7 @@ export const ReminderRow = memo(function ReminderRow({
         formatTime(startAt.time, device.uses24Hours),
         repeat !== 'none' && repeatInWords(startAt.date, reminder)
       )}
-      leading={<IconTile {...TILES[reminder.kind]} />}
+      {...TILES[reminder.kind]}
       onPress={() => (onPress ? onPress() : router.navigate(Links.reminder(reminder.id)))}
     >
       {dated && <AppText variant="chip">{dateLine(date)}</AppText>}

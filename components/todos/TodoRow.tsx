@@ -93,9 +93,12 @@ export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underIts
   );
 });
 
+// As wide as a list row's tile and its margins, so that titles line up beside reminders.
+const TICK_WIDTH = 58;
+
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  tick: { width: Size.button, alignItems: 'center' },
+  tick: { width: TICK_WIDTH, alignItems: 'center' },
   texts: {
     flex: 1,
     gap: Space.xxs,
@@ -104,5 +107,5 @@ const styles = StyleSheet.create({
     paddingRight: Space.md,
   },
   struck: { textDecorationLine: 'line-through' },
-  skip: { alignSelf: 'flex-start', marginLeft: Size.button, marginBottom: Space.row },
+  skip: { alignSelf: 'flex-start', marginLeft: TICK_WIDTH, marginBottom: Space.row },
 });
