@@ -11,7 +11,7 @@ import { holidayLoader } from './loader';
 import type { HolidayServices } from './ports';
 
 /** All that is fetched unasked: this year for each followed country, and home's next when due. */
-export async function fetchDueHolidays(services: BaseServices & HolidayServices): Promise<void> {
+async function fetchDueHolidays(services: BaseServices & HolidayServices): Promise<void> {
   const { ensure } = holidayLoader(services);
   const book = watchHolidays(services.vault);
   const today = todayOn(services.clock);
