@@ -58,11 +58,17 @@ export function listDay(catalogue: Catalogue, date: CivilDate, viewer: Viewer): 
 /** At equal priority the earlier wins, which keeps a place for a priority-5 day at home. */
 const CONTENDERS = ['home', 'world', 'followed'] as const;
 
+/** Others see a widget or a note, so a minor adult or disputed day stays off it. */
+const isFitToHeadline = ({ observance }: Occurrence) =>
+  observance.tone !== 'contested' || observance.priority >= 3;
+
 /**
  * The most notable of a day, in group order. Countries that the viewer does not follow only fill
  * places that are left over.
  */
-export function topOf({ groups }: DayListing, count: number): Occurrence[] {
+export function topOf(listing: DayListing, count: number): Occurrence[] {
+  const groups = { ...listing.groups };
+  for (const group of DAY_GROUPS) groups[group] = groups[group].filter(isFitToHeadline);
   const taken: Record<DayGroup, number> = { world: 0, home: 0, followed: 0, interests: 0 };
   for (let place = 0; place < count; place++) {
     let best: DayGroup = 'interests';

@@ -116,4 +116,10 @@ describe('the top of a day', () => {
   ])('%s', (_, ids, count, expected) => {
     expect(idsOf(topOf(listingOf(ids.split(' ').map(rowOf)), count)).join(' ')).toBe(expected);
   });
+
+  it('passes over a contested day unless it is prominent', () => {
+    const contested = ['world-2', 'home-3'].map((id) => ({ ...rowOf(id), tone: 'contested' }));
+    const listing = listingOf([...contested, rowOf('other-1')]);
+    expect(idsOf(topOf(listing, 3))).toEqual(['home-3', 'other-1']);
+  });
 });
