@@ -1,5 +1,5 @@
 import { DAY_MS } from '@/constants/Durations';
-import { fromDayNumber, toDayNumber } from '@/core/dates/civil';
+import { fromDayNumber, LAST_DATE, toDayNumber } from '@/core/dates/civil';
 import { offsetAt, toInstant, toWall } from '@/core/dates/zones';
 import type { Instant, WallTime } from '@/types/date.types';
 import { compareText, groupBy } from '@/utils/lists';
@@ -104,12 +104,12 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
       cursors[kind].filter((cursor) => isWanted(cursor) && mayFit(cursor)),
       ({ day }) => day
     );
-    for (let day = today - 2; due.size > 0; day++) {
+    for (let day = today - 2; due.size > 0 && day <= lastDay; day++) {
       const group = due.get(day);
       if (!group) continue;
       due.delete(day);
       for (const cursor of group.filter(mayFit).sort(byTime)) {
-        if (!advance(cursor) || !isWanted(cursor) || cursor.day === Infinity) continue;
+        if (!advance(cursor) || !isWanted(cursor)) continue;
         if (!due.get(cursor.day)?.push(cursor)) due.set(cursor.day, [cursor]);
       }
     }
@@ -117,7 +117,7 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
 
   fill('personal', today + FLOOR_DAYS);
   fill('note', today + FIRST_NOTES_DAYS);
-  fill('personal', Infinity, 1);
+  fill('personal', toDayNumber(LAST_DATE), 1);
   fill('note', today + FLOOR_DAYS);
   fill('personal', today + SPARE_DAYS, depth);
 
