@@ -1,3 +1,6 @@
+import { remindersRecord } from '@/services/reminders/reminders.records';
+import { aReminder } from '@/test-utils/agenda';
+
 import { expect, test } from './support/app';
 
 for (const timezoneId of [
@@ -24,11 +27,50 @@ for (const timezoneId of [
   });
 }
 
-test('a month cell speaks its date, market day and what it marks', async ({ app }) => {
-  await app.open('/calendar?date=2027-10-15');
+const TWO_REMINDERS = [
+  [
+    remindersRecord,
+    [aReminder('Nkwọ meeting', '2027-10-01 09:00'), aReminder('Parade', '2027-10-01 11:00')],
+  ],
+];
+
+test('a month cell speaks its date, market day, what it marks and its reminders', async ({
+  app,
+}) => {
+  await app.open('/calendar?date=2027-10-15', { records: TWO_REMINDERS });
   await expect(app.part('cell-2027-10-01')).toHaveAccessibleName(
-    /^Friday 1 October 2027, Nkwọ, Independence Day/
+    /^Friday 1 October 2027, Nkwọ, Independence Day.*, 2 reminders$/
   );
+});
+
+test('search finds a reminder without its accents, and jumps to its date', async ({
+  app,
+  page,
+}) => {
+  await app.open('/calendar', { records: TWO_REMINDERS });
+  await page.getByRole('searchbox').fill('nkwo');
+  await app.part('found-elsewhere').getByText('Nkwọ meeting').click();
+  await expect(app.part('date-hero')).toContainText('1 October 2027');
+  await expect(app.part('day-reminders')).toContainText('Parade');
+});
+
+test('Day detail starts a reminder that follows its feast', async ({ app }) => {
+  await app.open('/day/2027-03-28?focus=easter-sunday');
+  await app.button('Remind me').click();
+  await expect(app.text(/16 Apr 2028/)).toBeVisible();
+  await app.button('Save').click();
+  await expect(app.part('day-reminders')).toContainText('Easter Sunday');
+});
+
+test('Today leads to a shared picture in two taps', async ({ app, page }) => {
+  await app.open('/today', { now: '2027-10-01T08:00Z' });
+  await app
+    .part('group-home')
+    .getByRole('button', { name: /^Post.*Independence Day/ })
+    .click();
+  const download = page.waitForEvent('download');
+  await app.button('Share').click();
+  expect((await download).suggestedFilename()).toMatch(/\.png$/);
 });
 
 test('Today turns over at midnight while open', async ({ app, page }) => {

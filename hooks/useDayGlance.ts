@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { formatDate } from '@/core/dates/format';
 import type { ListedHoliday } from '@/core/days-off/daysOff.types';
 import { topOf } from '@/core/observances/listing';
+import type { Reminder } from '@/core/reminders/reminder';
 import { countryName } from '@/data/countries/names';
 import { nameWithPlace } from '@/data/countries/places';
 import type { CivilDate, DateRange } from '@/types/date.types';
@@ -13,6 +14,7 @@ import { memoize } from '@/utils/memoize';
 import { useDayListing } from './useDayListing';
 import { useHolidays } from './useHolidays';
 import { useMarketLabel } from './useMarketLabel';
+import { useRemindersByDate } from './useReminders';
 import { useViewer } from './useSetting';
 
 /** What a calendar cell or row says of a date. */
@@ -26,6 +28,7 @@ export interface DayGlance {
   count: number;
   /** The followed countries' public holidays, home's first. */
   daysOff: readonly ListedHoliday[];
+  reminders: readonly Reminder[];
   /** The home holiday, or else the top observance. */
   headline: string | undefined;
   spokenLabel: string;
@@ -38,7 +41,8 @@ function whoIsOff(daysOff: readonly ListedHoliday[]) {
   return t('holidays.keptIn.public', { places: firstFew(names, COUNTRIES_SPOKEN) });
 }
 
-export function useDayGlance(_range: DateRange) {
+export function useDayGlance(range: DateRange) {
+  const remindersByDate = useRemindersByDate(range);
   const viewer = useViewer();
   const listingOf = useDayListing();
   const book = useHolidays();
@@ -53,11 +57,13 @@ export function useDayGlance(_range: DateRange) {
         const atHome = daysOff.find(({ countryCode }) => countryCode === viewer.home);
         const headline = atHome?.name ?? (first && nameWithPlace(first.observance, viewer));
         const top = topOf(listing, 3);
+        const reminders = remindersByDate.get(date) ?? [];
         return {
           date,
           market,
           headline,
           daysOff,
+          reminders,
           top,
           kinds: [...new Set(top.map(({ observance }) => observance.kind))],
           count: DAY_GROUPS.reduce((sum, group) => sum + listing.groups[group].length, 0),
@@ -65,10 +71,11 @@ export function useDayGlance(_range: DateRange) {
             formatDate(date, 'full'),
             market,
             headline,
-            daysOff.length > 0 && whoIsOff(daysOff)
+            daysOff.length > 0 && whoIsOff(daysOff),
+            reminders.length > 0 && t('reminders.count', { count: reminders.length })
           ),
         };
       }, 200),
-    [book, listingOf, marketLabel, viewer]
+    [book, listingOf, marketLabel, remindersByDate, viewer]
   );
 }

@@ -4,6 +4,7 @@ import { includes } from '@/core/dates/ranges';
 import type { HolidayBook } from '@/core/days-off/book';
 import { byFeast, type Feast } from '@/core/days-off/feasts';
 import { yearsIn } from '@/core/days-off/years';
+import type { Reminder } from '@/core/reminders/reminder';
 import { COUNTRY_OTHER_NAMES, countryName } from '@/data/countries/names';
 import { catalogue } from '@/data/observances/catalogue';
 import type { CivilDate, DateRange } from '@/types/date.types';
@@ -13,10 +14,11 @@ import { memoize } from '@/utils/memoize';
 import { plainWords } from '@/utils/searchText';
 
 import { useHolidays } from './useHolidays';
+import { useReminderSearch } from './useReminders';
 import { useViewer } from './useSetting';
 
-export type Match = { date: CivilDate; id: string } & (
-  { occurrence: Occurrence; feast?: undefined } | { occurrence?: undefined; feast: Feast }
+export type Match = { date: CivilDate; id?: string } & (
+  { occurrence: Occurrence } | { feast: Feast } | { reminder: Reminder }
 );
 
 const NAMES_KEPT = 1500;
@@ -46,11 +48,12 @@ function joined(occurrences: Occurrence[], holidays: Match[]): Match[] {
   return [...matches, ...holidays.filter(isNew)];
 }
 
-/** Observances and holidays that match, up to `limit` of each in each list. */
+/** Reminders, then observances and holidays, that match, up to `limit` of each in each list. */
 export function useMatches(query: string, { from, to }: DateRange, limit: number) {
   const viewer = useViewer();
   const book = useHolidays();
-  return useMemo(() => {
+  const own = useReminderSearch(query, { from, to }, limit);
+  const days = useMemo(() => {
     const range = { from, to };
     const found = catalogue.search(query, range, viewer, limit);
     const holidays = holidaysMatching(book, query, range);
@@ -67,4 +70,9 @@ export function useMatches(query: string, { from, to }: DateRange, limit: number
       more: found.more || Math.max(inside.length, outside.length) > limit,
     };
   }, [query, from, to, viewer, book, limit]);
+  return {
+    inRange: [...own.inRange, ...days.inRange],
+    elsewhere: [...own.elsewhere, ...days.elsewhere],
+    more: own.more || days.more,
+  };
 }

@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { DateHero } from '@/components/day/DateHero';
 import { MissingHolidays } from '@/components/holidays/MissingHolidays';
+import { DayReminders } from '@/components/reminders/DayReminders';
 import { InterestsSheet } from '@/components/settings/InterestsSheet';
 import { RoundButton } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
@@ -106,6 +107,7 @@ export function CalendarScreen() {
               {view === 'day' && (
                 <>
                   <DateHero date={date} />
+                  <DayReminders date={date} />
                   <DayAgenda date={date} underHero />
                 </>
               )}

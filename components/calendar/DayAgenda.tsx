@@ -1,6 +1,7 @@
 import { FeastRow } from '@/components/holidays/FeastRow';
 import { HolidaySection } from '@/components/holidays/HolidaySection';
 import { DayObservances } from '@/components/observances/DayObservances';
+import { PostButton } from '@/components/posts/PostButton';
 import { useHolidays } from '@/hooks/useHolidays';
 import type { CivilDate } from '@/types/date.types';
 
@@ -12,7 +13,10 @@ export function DayAgenda({ date, underHero }: { date: CivilDate; underHero?: bo
   // Only a day off goes above the observances: some region of India marks most days of the year.
   const leads = holidays.some(({ dayOff }) => dayOff);
   const section = (
-    <HolidaySection holidays={holidays} renderRow={(feast) => <FeastRow feast={feast} />} />
+    <HolidaySection
+      holidays={holidays}
+      renderRow={(feast) => <FeastRow feast={feast} actions={<PostButton slim day={feast[0]} />} />}
+    />
   );
   return (
     <>

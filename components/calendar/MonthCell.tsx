@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Flag } from '@/components/countries/Flag';
 import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Radius, Space } from '@/constants/theme/Metrics';
 import { dayOf } from '@/core/dates/civil';
@@ -69,6 +70,7 @@ export const MonthCell = memo(function MonthCell({
         {day.kinds.map((kind) => (
           <KindDot key={kind} kind={kind} />
         ))}
+        {day.reminders.length > 0 && <Icon name="notifications" size="xs" ink="text" />}
       </View>
     </Tappable>
   );

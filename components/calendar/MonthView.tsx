@@ -2,6 +2,7 @@ import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Flag } from '@/components/countries/Flag';
+import { DayReminders } from '@/components/reminders/DayReminders';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
 import { Space } from '@/constants/theme/Metrics';
@@ -79,6 +80,7 @@ export function MonthView({ date, today, onSelect }: SelectionProps) {
         </Row>
       </View>
       <DayLink date={date} />
+      <DayReminders date={listed} />
       <DayAgenda date={listed} />
     </>
   );

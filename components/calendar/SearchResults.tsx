@@ -4,6 +4,7 @@ import { memo, useState } from 'react';
 import { FeastRow } from '@/components/holidays/FeastRow';
 import { HolidayNote } from '@/components/holidays/HolidayNote';
 import { ObservanceRow } from '@/components/observances/ObservanceRow';
+import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
@@ -45,7 +46,8 @@ export const SearchResults = memo(function SearchResults({ query, view, from, to
 
   const rows = (found: Match[]) => (
     <RowGroup>
-      {found.map(({ date, id, occurrence, feast }, i) => {
+      {found.map((match, i) => {
+        const { date, id } = match;
         const row = {
           when: dateLine(date),
           onPress() {
@@ -53,12 +55,22 @@ export const SearchResults = memo(function SearchResults({ query, view, from, to
             router.navigate(Links.day(date, id));
           },
         };
-        return occurrence ? (
-          <ObservanceRow key={i} occurrence={occurrence} {...row}>
-            <HolidayNote occurrence={occurrence} />
+        if ('reminder' in match) {
+          return (
+            <ReminderRow
+              key={i}
+              reminder={match.reminder}
+              date={date}
+              dated
+              onPress={row.onPress}
+            />
+          );
+        }
+        if ('feast' in match) return <FeastRow key={i} feast={match.feast} {...row} />;
+        return (
+          <ObservanceRow key={i} occurrence={match.occurrence} {...row}>
+            <HolidayNote occurrence={match.occurrence} />
           </ObservanceRow>
-        ) : (
-          <FeastRow key={i} feast={feast} {...row} />
         );
       })}
     </RowGroup>

@@ -18,9 +18,11 @@ import { nameWithPlace } from '@/data/countries/places';
 import { useDayGlance, type DayGlance } from '@/hooks/useDayGlance';
 import { useViewer } from '@/hooks/useSetting';
 import type { CivilDate, DateRange } from '@/types/date.types';
-import { t } from '@/utils/i18n';
+import { firstFew, t } from '@/utils/i18n';
 
 import { KindDot } from './KindDot';
+
+const REMINDERS_NAMED = 2;
 
 export function WeekView({ range, today }: { range: DateRange; today: CivilDate }) {
   const glanceAt = useDayGlance(range);
@@ -64,6 +66,17 @@ function WeekRow({ day, isToday }: { day: DayGlance; isToday: boolean }) {
             </AppText>
           </Row>
         ))}
+        {day.reminders.length > 0 && (
+          <Row gap="xs">
+            <Icon name="notifications" size="xs" ink="text" />
+            <AppText variant="chip" style={styles.name}>
+              {firstFew(
+                day.reminders.map(({ title }) => title),
+                REMINDERS_NAMED
+              )}
+            </AppText>
+          </Row>
+        )}
         {others.map(({ observance }) => (
           <Row key={observance.id}>
             <KindDot kind={observance.kind} />

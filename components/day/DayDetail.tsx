@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { HolidaySection } from '@/components/holidays/HolidaySection';
 import { MissingHolidays } from '@/components/holidays/MissingHolidays';
 import { ObservanceGroups } from '@/components/observances/ObservanceGroups';
+import { DayReminders } from '@/components/reminders/DayReminders';
 import { RoundButton } from '@/components/ui/Button';
 import { Screen, Sections } from '@/components/ui/Screen';
 import { addDays, FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
@@ -60,6 +61,7 @@ export function DayDetail({ date, focus }: Props) {
     >
       <Sections key={`${date}/${focus}`}>
         <DateHero date={date} />
+        <DayReminders date={date} canAdd />
         <HolidaySection
           holidays={apart}
           renderRow={(feast) => <HolidayEntry feast={feast} focus={focus} />}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { FeastRow } from '@/components/holidays/FeastRow';
+import { PostButton } from '@/components/posts/PostButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -10,6 +11,7 @@ import { countryName } from '@/data/countries/names';
 import { t } from '@/utils/i18n';
 
 import { Entry } from './Entry';
+import { RemindButton } from './RemindButton';
 import { WhyApart } from './WhyApart';
 import { WorkButton } from './WorkButton';
 
@@ -31,6 +33,8 @@ export function HolidayEntry({ feast, focus }: { feast: Feast; focus?: string })
         <AppText variant="note">{t('observances.detail.moonAdvice')}</AppText>
       )}
       <Row wrap>
+        <PostButton day={holiday} />
+        <RemindButton date={date} title={holiday.name} />
         <WorkButton date={date} holidayKey={key} />
         <Button
           inline

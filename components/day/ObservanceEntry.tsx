@@ -1,10 +1,12 @@
 import { HolidayNote } from '@/components/holidays/HolidayNote';
 import { ObservanceRow } from '@/components/observances/ObservanceRow';
+import { PostButton } from '@/components/posts/PostButton';
 import { Row } from '@/components/ui/Layout';
 import type { Occurrence } from '@/types/observance.types';
 
 import { Entry } from './Entry';
 import { ObservanceFacts } from './ObservanceFacts';
+import { RemindButton } from './RemindButton';
 import { SightingButton } from './SightingButton';
 import { StarButton } from './StarButton';
 import { WorkButton } from './WorkButton';
@@ -24,6 +26,8 @@ export function ObservanceEntry({ occurrence, focus }: { occurrence: Occurrence;
     >
       <ObservanceFacts occurrence={occurrence} />
       <Row wrap>
+        <PostButton day={occurrence} />
+        <RemindButton date={date} observanceId={observance.id} />
         <StarButton observance={observance} />
         {observance.moonDependent && <SightingButton occurrence={occurrence} />}
         <WorkButton date={date} holidayKey={observance.id} />

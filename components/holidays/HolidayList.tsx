@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateBlock } from '@/components/day/DateBlock';
 import { RowGroup } from '@/components/ui/Card';
-import { useContentPadding } from '@/components/ui/Screen';
+import { LongList } from '@/components/ui/LongList';
 import { Section } from '@/components/ui/Section';
 import { Space } from '@/constants/theme/Metrics';
 import { formatDate } from '@/core/dates/format';
@@ -29,14 +28,11 @@ export function HolidayList({ head, holidays, calendar, today }: Props & { head:
     [holidays]
   );
   return (
-    <FlashList
+    <LongList
       data={months}
       ListHeaderComponent={head}
       renderItem={({ item }) => <Month holidays={item} calendar={calendar} today={today} />}
       drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useContentPadding()}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Space } from '@/constants/theme/Metrics';
+import { addDays } from '@/core/dates/civil';
 import { relativeDay } from '@/core/dates/format';
 import type { WorkCalendar } from '@/core/days-off/daysOff.types';
 import { nextDayOff, nextPublicHoliday } from '@/core/days-off/upcoming';
@@ -16,7 +17,9 @@ import { dotted, spoken, t } from '@/utils/i18n';
 export function NextDayOff({ calendar, today }: { calendar: WorkCalendar; today: CivilDate }) {
   const dateLine = useDateLine();
   const dayOff = nextDayOff(calendar, today);
-  const { holiday, missingYear } = nextPublicHoliday(calendar, today);
+  // On a holiday the first line names it, so the second looks further.
+  const from = calendar.on(today).reason === 'holiday' ? addDays(today, 1) : today;
+  const { holiday, missingYear } = nextPublicHoliday(calendar, from);
   const noHoliday = missingYear
     ? t('holidays.next.notLoaded', { year: missingYear })
     : t('holidays.next.none');

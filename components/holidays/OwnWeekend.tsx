@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
+import { weekdayOptions } from '@/components/day/dayOptions';
 import { Button } from '@/components/ui/Button';
 import { ToggleChips } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
-import { weekdayName } from '@/core/dates/format';
-import { weekdaysFrom } from '@/core/dates/ranges';
 import { OWN_LIMITS } from '@/core/days-off/ownDays';
 import { useHolidays } from '@/hooks/useHolidays';
 import { useWeekStart } from '@/hooks/useSetting';
@@ -31,11 +30,7 @@ export function OwnWeekend() {
     <Section title={t('holidays.own.weekend')}>
       <ToggleChips
         label={t('holidays.own.weekend')}
-        options={weekdaysFrom(useWeekStart()).map((value) => ({
-          value,
-          label: weekdayName(value, 'weekdayShort'),
-          spokenLabel: weekdayName(value),
-        }))}
+        options={weekdayOptions(useWeekStart())}
         values={days}
         onToggle={(day) => choose(toggled(days, day))}
       />

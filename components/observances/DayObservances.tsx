@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { PostButton } from '@/components/posts/PostButton';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Tappable } from '@/components/ui/Tappable';
@@ -27,7 +28,9 @@ export function DayObservances({ date }: { date: CivilDate }) {
       <ObservanceGroups
         key={date}
         listing={listing}
-        renderRow={(occurrence) => <ObservanceRow occurrence={occurrence} />}
+        renderRow={(occurrence) => (
+          <ObservanceRow occurrence={occurrence} actions={<PostButton slim day={occurrence} />} />
+        )}
       />
       {DAY_GROUPS.every((group) => listing.groups[group].length === 0) && (
         <EmptyState

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,9 +6,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { useContentPadding } from '@/components/ui/Screen';
+import { LongList } from '@/components/ui/LongList';
 import { Space } from '@/constants/theme/Metrics';
-import { useHasLayout } from '@/hooks/useHasLayout';
 import { useUndoToast } from '@/hooks/useUndoToast';
 import { t } from '@/utils/i18n';
 
@@ -44,7 +43,6 @@ export function GroupedList<Item extends { id: string }, Heading extends string>
 }: Props<Item, Heading>) {
   type Line = Item | Heading | Fold<Item>;
   const [open, setOpen] = useState(false);
-  const padding = useContentPadding();
 
   const lines = useMemo(() => {
     const all: Line[] = [];
@@ -67,25 +65,18 @@ export function GroupedList<Item extends { id: string }, Heading extends string>
     [renderHeading, renderRow, remove]
   );
 
-  if (!useHasLayout()) return null;
   return (
-    <FlashList
+    <LongList
       data={lines}
       renderItem={renderLine}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      maintainVisibleContentPosition={FROM_THE_TOP}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={padding}
       ListHeaderComponent={top}
       ListFooterComponent={groups.length + done.length === 0 ? empty : null}
     />
   );
 }
-
-// Otherwise the list keeps its first row in place, and one added above it arrives out of sight.
-const FROM_THE_TOP = { disabled: true };
 
 type AnyLine = string | { id: string } | Fold<unknown>;
 const keyOf = (line: AnyLine) =>

@@ -1,4 +1,4 @@
-import { DueTodayTiles } from '@/components/reminders/DueTodayTiles';
+import { DueTodayTiles } from '@/components/reminders/DueToday';
 import { SupportHero } from '@/components/support/SupportHero';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/Screen';

@@ -3,6 +3,9 @@ import { router } from 'expo-router';
 import { DayAgenda } from '@/components/calendar/DayAgenda';
 import { DateHero } from '@/components/day/DateHero';
 import { NextDayOff } from '@/components/holidays/NextDayOff';
+import { PostIdeasCard } from '@/components/posts/PostIdeasCard';
+import { DueTodayLine } from '@/components/reminders/DueToday';
+import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
@@ -14,7 +17,19 @@ export function TodayScreen() {
   const today = useToday();
   const { mine } = useHolidays();
   return (
-    <Screen kind="tab" title={t('common.tabs.today')}>
+    <Screen
+      kind="tab"
+      title={t('common.tabs.today')}
+      actions={
+        <Button
+          inline
+          look="outline"
+          icon="campaign"
+          label={t('posts.ideas.title')}
+          onPress={() => router.navigate('/post-ideas')}
+        />
+      }
+    >
       <Column>
         <DateHero date={today} />
         <Tappable
@@ -23,8 +38,10 @@ export function TodayScreen() {
         >
           <NextDayOff calendar={mine} today={today} />
         </Tappable>
+        <DueTodayLine />
       </Column>
       <DayAgenda date={today} underHero />
+      <PostIdeasCard />
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { useContentPadding } from '@/components/ui/Screen';
+import { LongList } from '@/components/ui/LongList';
 import { Space } from '@/constants/theme/Metrics';
 
 interface Props<Item> {
@@ -15,13 +14,10 @@ interface Props<Item> {
   children: ReactNode;
 }
 
-// Rows come and go as the controls change, and following them would scroll the controls away.
-const STAY_PUT = { disabled: true };
-
 /** A tool's controls over any number of results, each in a card. */
 export function CardList<Item>({ items, keyOf, row, children }: Props<Item>) {
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
@@ -34,9 +30,6 @@ export function CardList<Item>({ items, keyOf, row, children }: Props<Item>) {
           {children}
         </Column>
       }
-      contentContainerStyle={useContentPadding()}
-      maintainVisibleContentPosition={STAY_PUT}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

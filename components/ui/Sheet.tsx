@@ -38,6 +38,8 @@ export function Sheet({ title, onClose, toolbar, footer, ownScrolling, children 
           snapPoints={HEIGHTS}
           enableDynamicSizing={false}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           animationConfigs={slide}
           onClose={onClose}
           accessible={false}

@@ -25,6 +25,7 @@ test.describe('on a phone set to Ghana', () => {
       'Nigeria',
       'Your interests',
     ]);
+    await expect(app.part('due-today')).toContainText(/0 reminders today.*0 to-dos due today/);
     await expect(app.part('group-world')).toContainText('Older Persons');
     await expect(app.part('group-home').getByTestId('observance').first()).toContainText(
       /Independence Day.*67th.*National/

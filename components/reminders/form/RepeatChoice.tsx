@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { marketDayOptions, nthOptions, weekdayOptions } from '@/components/day/dayOptions';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChoiceChips, ToggleChips } from '@/components/ui/Chip';
@@ -10,13 +11,10 @@ import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { addMonths, clampToCovered, dayOf } from '@/core/dates/civil';
-import { ordinal, weekdayName } from '@/core/dates/format';
-import { weekdaysFrom } from '@/core/dates/ranges';
 import { repeatInWords } from '@/core/repeats/words';
 import type { ReminderFormState } from '@/hooks/useReminderForm';
 import { useSetting, useWeekStart } from '@/hooks/useSetting';
-import { MARKET_DAYS } from '@/types/date.types';
-import { MARKET_NTHS, REPEATS } from '@/types/repeat.types';
+import { REPEATS } from '@/types/repeat.types';
 import { t } from '@/utils/i18n';
 import { toggled } from '@/utils/lists';
 
@@ -68,11 +66,7 @@ function Weekdays({ draft, setDraft, reminder }: ReminderFormState) {
     <Field label={label}>
       <ToggleChips
         label={label}
-        options={weekdaysFrom(useWeekStart()).map((value) => ({
-          value,
-          label: weekdayName(value, 'weekdayShort'),
-          spokenLabel: weekdayName(value),
-        }))}
+        options={weekdayOptions(useWeekStart())}
         values={reminder.weekdays}
         onToggle={(day) => setDraft({ ...draft, weekdays: toggled(reminder.weekdays, day) })}
       />
@@ -86,7 +80,7 @@ function MarketDays({ draft, setDraft, reminder }: ReminderFormState) {
       <Field label={t('reminders.repeat.marketDay')}>
         <ChoiceChips
           label={t('reminders.repeat.marketDay')}
-          options={MARKET_DAYS.map((value) => ({ value, label: t(`dates.market.${value}`) }))}
+          options={marketDayOptions()}
           value={reminder.marketDay}
           onChange={(marketDay) => setDraft({ ...draft, marketDay })}
         />
@@ -98,10 +92,7 @@ function MarketDays({ draft, setDraft, reminder }: ReminderFormState) {
         >
           <ChoiceChips
             label={t('reminders.repeat.nth')}
-            options={MARKET_NTHS.map((value) => ({
-              value,
-              label: value === 'last' ? t('reminders.repeat.last') : ordinal(value),
-            }))}
+            options={nthOptions()}
             value={reminder.nth}
             onChange={(nth) => setDraft({ ...draft, nth })}
           />

@@ -29,7 +29,7 @@ export const calendar = {
     },
   },
   search: {
-    label: 'Search days and countries',
+    label: 'Search the calendar',
     inView: {
       day: 'On this day',
       week: 'In this week',

@@ -58,6 +58,7 @@ export const observances = {
     nextDate: 'Next',
     source: 'Source',
     moonAdvice: 'This date depends on the moon. Check it locally before you plan around it.',
+    remind: 'Remind me',
     star: 'Star: %{interest}',
     starred: 'Starred: %{interest}',
     starDone: 'Added to your interests: %{interest}',

@@ -18,8 +18,8 @@ export const reminders = {
   saved: 'Saved for %{date} at %{time}',
   day: { title: 'Reminders and to-dos', more: 'Show more' },
   counts: {
-    reminders: { one: 'Reminder today', other: 'Reminders today' },
-    todos: { one: 'To-do due today', other: 'To-dos due today' },
+    reminders: { one: 'reminder today', other: 'reminders today' },
+    todos: { one: 'to-do due today', other: 'to-dos due today' },
     overdue: '%{count}\u00a0older',
   },
   kinds: { birthday: 'Birthday', meeting: 'Meeting', observance: 'Observance', other: 'Other' },
