@@ -1,7 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
 import { contentOf } from '@/core/posts/content';
 import type { Occasion } from '@/core/posts/occasion';
 import { suggestPost, templatesFor } from '@/core/posts/suggest';
@@ -16,6 +15,7 @@ import { useHolidays } from './useHolidays';
 import { usePostAuthor } from './usePostAuthor';
 import { useViewer } from './useSetting';
 import { useStored } from './useStored';
+import { useUndoToast } from './useUndoToast';
 
 /** Edits to other drafts cause no render. */
 function useDraft(source: PostSource) {
@@ -79,10 +79,6 @@ export function usePost(occasion: Occasion) {
 /** Deletes a draft, and offers to undo that. */
 export function useDeleteDraft() {
   const { vault } = useServices();
-  const toast = useToast();
-  return (draft: PostDraft) =>
-    toast({
-      text: t('posts.drafts.deleted'),
-      action: { label: t('common.undo'), onPress: deleteDraft(vault, draft) },
-    });
+  const offerUndo = useUndoToast();
+  return (draft: PostDraft) => offerUndo(t('posts.drafts.deleted'), deleteDraft(vault, draft));
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import type { Author } from '@/core/posts/content';
@@ -13,7 +13,8 @@ import { useSupporter } from './useSupporter';
 /** A picture whose file has gone counts as none, so it cannot hold up a post. */
 export function usePostAuthor(date: CivilDate): Author {
   const { pictures } = useServices();
-  const [kit] = useStored(brandKitRecord);
+  // Every post on the screens behind redraws as the kit is typed in, which must not hold up typing.
+  const kit = useDeferredValue(useStored(brandKitRecord)[0]);
   const isSupporter = useSupporter();
   const marketDay = useMarketLabel()(date);
   return useMemo(() => {

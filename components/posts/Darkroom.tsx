@@ -39,13 +39,23 @@ export function Darkroom({ scene, onDrawn, onGiveUp }: Exposure) {
     return () => clearTimeout(timer);
   }, [isWhole]);
 
+  // Whole points, so that rounding can add a pixel, which is trimmed, but never lose one.
+  const density = PixelRatio.get();
+  const sheet = {
+    width: Math.ceil(scene.width / density),
+    height: Math.ceil(scene.height / density),
+    backgroundColor: scene.ground,
+  };
   return (
-    <View style={styles.offScreen}>
+    <View
+      ref={view}
+      collapsable={false}
+      onLayout={() => setLaidOut(true)}
+      style={[styles.offScreen, sheet]}
+    >
       <PostPicture
-        ref={view}
         scene={scene}
-        width={scene.width / PixelRatio.get()}
-        onLayout={() => setLaidOut(true)}
+        width={scene.width / density}
         onPictureShown={(name) => setShown((names) => [...names, name])}
       />
     </View>

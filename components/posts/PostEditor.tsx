@@ -9,11 +9,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Segments } from '@/components/ui/Segments';
 import { PostLimits } from '@/constants/posts/Picture';
+import { useServices } from '@/context/ServicesContext';
 import { altTextOf } from '@/core/posts/caption';
 import type { Occasion } from '@/core/posts/occasion';
 import { useCopyText } from '@/hooks/useCopyText';
 import { useDateLine } from '@/hooks/useMarketLabel';
 import { type Post, useDeleteDraft, useOccasion, usePost } from '@/hooks/usePost';
+import { useWatched } from '@/hooks/useStored';
 import type { PostSource } from '@/types/post.types';
 import { dotted, t } from '@/utils/i18n';
 
@@ -85,11 +87,15 @@ function MoreActions({ post: { author, content, draft, edit } }: { post: Post })
 function Editor({ occasion }: { occasion: Occasion }) {
   const post = usePost(occasion);
   const dateLine = useDateLine();
+  const isUnsaved = useWatched(useServices().vault.unsaved);
   const [panel, setPanel] = useState<Panel>('design');
   return (
     <FormScreen
       title={t('posts.editor.title')}
-      subtitle={dotted(dateLine(occasion.source.date), post.draft && t('posts.editor.saved'))}
+      subtitle={dotted(
+        dateLine(occasion.source.date),
+        post.draft && !isUnsaved && t('posts.editor.saved')
+      )}
       footer={<ShareBar post={post} />}
     >
       <Column gap="md">

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PostPixels } from '@/constants/posts/Picture';
@@ -55,10 +55,15 @@ function OccasionThumbnail({ occasion }: { occasion: Occasion }) {
   return <FramedPost content={small} width={THUMBNAIL_WIDTH} />;
 }
 
-/** A day's post in small, for a list. */
-export function PostThumbnail({ source }: { source: PostSource }) {
+function SourceThumbnail({ source }: { source: PostSource }) {
   const occasion = useOccasion(source);
   return occasion && <OccasionThumbnail occasion={occasion} />;
+}
+
+/** A day's post in small. Its list appears first, and the picture follows. */
+export function PostThumbnail({ source }: { source: PostSource }) {
+  const isDue = useDeferredValue(true, false);
+  return <View style={useStyles().thumbnail}>{isDue && <SourceThumbnail source={source} />}</View>;
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -67,6 +72,12 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: Radius.tile,
     borderWidth: 1,
     borderColor: palette.hairline,
+  },
+  thumbnail: {
+    width: THUMBNAIL_WIDTH + 2,
+    height: THUMBNAIL_WIDTH + 2,
+    borderRadius: Radius.tile,
+    backgroundColor: palette.inset,
   },
   preview: { alignSelf: 'center' },
 }));

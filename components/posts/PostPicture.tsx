@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import type { Ref } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { POST_WIDTH, PostFonts } from '@/constants/posts/Picture';
@@ -42,14 +41,12 @@ interface Props {
   scene: Scene;
   /** In points. */
   width: number;
-  ref?: Ref<View>;
-  onLayout?(): void;
   /** Called with the name of each kept picture as it appears. */
   onPictureShown?(name: string): void;
 }
 
 /** Draws a post at any width. The preview, the tiles and the shared file all come from it. */
-export function PostPicture({ scene, width, ref, onLayout, onPictureShown }: Props) {
+export function PostPicture({ scene, width, onPictureShown }: Props) {
   const { pictures } = useServices();
   const hasFonts = usePostFonts();
   const scale = width / scene.width;
@@ -77,10 +74,7 @@ export function PostPicture({ scene, width, ref, onLayout, onPictureShown }: Pro
 
   return (
     <View
-      ref={ref}
       aria-hidden
-      collapsable={false}
-      onLayout={onLayout}
       style={[
         styles.frame,
         { width, height: scene.height * scale, backgroundColor: scene.ground, direction: 'ltr' },

@@ -49,7 +49,7 @@ const LOOKS: Record<MotifName, [TemplateName, ThemeName]> = {
   hanukkiah: ['arch', 'indigo'],
   lantern: ['poster', 'hibiscus'],
   fireworks: ['sash', 'royal'],
-  ribbon: ['vigil', 'slate'],
+  ribbon: ['vigil', 'indigo'],
   water: ['adire', 'lagoon'],
   cup: ['uli', 'clay'],
   cake: ['sunrise', 'rose'],
@@ -62,15 +62,22 @@ const JOLLY: readonly TemplateName[] = ['sash', 'sunrise', 'bunting'];
 
 /** The templates on offer for a day, the most fitting first. */
 export function templatesFor(day: Observance, hasPhoto: boolean): TemplateName[] {
-  const [fitting] = LOOKS[motifOf(day)];
+  const fitting = day.tone === 'solemn' ? 'vigil' : LOOKS[motifOf(day)][0];
   const first: TemplateName[] = isSober(day) ? [fitting] : ['photo', fitting];
   return [...new Set([...first, ...TEMPLATE_NAMES])].filter((name) =>
     name === 'photo' ? hasPhoto : !(isSober(day) && JOLLY.includes(name))
   );
 }
 
-export function themeFor({ observance, nation }: Occasion, brand: BrandKit): ThemeName {
-  if (isSober(observance)) return 'slate';
+/** An illness's day is about the living, so its ribbon has a colour: the cause's own, if well known. */
+function soberTheme(day: Observance): ThemeName {
+  if (motifOf(day) !== 'ribbon') return 'slate';
+  if (day.name.includes('Breast Cancer')) return 'rose';
+  return /\b(AIDS|HIV)\b/.test(day.name) ? 'hibiscus' : LOOKS.ribbon[1];
+}
+
+function themeFor({ observance, nation }: Occasion, brand: BrandKit): ThemeName {
+  if (isSober(observance)) return soberTheme(observance);
   if (brand.mainColour ?? brand.secondColour) return 'brand';
   return nation?.flag ? 'flag' : LOOKS[motifOf(observance)][1];
 }

@@ -13,7 +13,7 @@ type Feast = keyof typeof postWording.feasts;
 const FEASTS: Record<Feast, RegExp> = {
   christmas: /^(christmas-day|orthodox-christmas)$/,
   christmasEve: /^(orthodox-)?christmas-eve$/,
-  easter: /^(easter-sunday|orthodox-easter)$/,
+  easter: /^(orthodox-)?easter(-sunday|-monday)?$/,
   goodFriday: /^(orthodox-)?good-friday$/,
   palmSunday: /^(orthodox-)?palm-sunday$/,
   eidAlFitr: /^eid-al-fitr$/,
@@ -43,6 +43,9 @@ const FEASTS: Record<Feast, RegExp> = {
 /** "Nigeria at 67" suits a young state. An old one is far older than its Independence Day. */
 const YOUNG_STATES_FROM = 1945;
 
+/** How long a body can be before it crowds the art. */
+const UNCROWDED = { greeting: 170, other: 200 };
+
 /** The catalogue's notes often leave out their subject: "Marks the…". */
 const BARE_VERB =
   /^(Marks|Celebrates|Promotes|Honours|Remembers|Draws|Recognises|Calls|Recalls|Encourages|Thanks|Supports|Stands|Teaches|Urges|Invites|Explains|Affirms|Reaffirms|Mourns|Highlights|Commemorates|Opposes|Defends|Asks|Acknowledges|Campaigns|Closes|Opens|Brings|Spreads|Speaks|Presses|Focuses|Restates|Joins|Works|Falls) /;
@@ -53,10 +56,11 @@ const UNGREETABLE = /^(?!International|World|Feast).* of |\b(Anniversary|Birthda
 const curled = (text: string) => text.replace(/(^|\s)'/g, '$1‘').replace(/'/g, '’');
 const plainName = ({ name }: Observance) => curled(name.replace(/ \(.*\)$/, ''));
 
-function factOf(about: string | null): string {
+/** The catalogue's note, or just its first sentence if the whole needs more than `room`. */
+function factOf(about: string | null, room: number): string {
   if (!about) return '';
-  const first = /^.*?[a-z\d)]{2}\.(?= [A-Z])/.exec(about)?.[0] ?? about;
-  return curled(first).replace(BARE_VERB, (verb) =>
+  const first = /^.*?[a-z\d)]{2}\.(?= [A-Z])/.exec(about)?.[0];
+  return curled(about.length > room && first ? first : about).replace(BARE_VERB, (verb) =>
     t('posts.wording.thisDay', { verb: verb.toLowerCase() })
   );
 }
@@ -109,11 +113,8 @@ export function wordingFor(occasion: Occasion, audience: Audience | null) {
   const isGreeted =
     day.tone === 'festive' && !day.topics.includes('remembrance') && !UNGREETABLE.test(name);
   const title = isGreeted ? t('posts.wording.happy', { name }) : name;
-  const [fact, sentiment, signOff] = [
-    factOf(about),
-    sentimentOf(day, audience),
-    signOffOf(day, audience),
-  ];
+  const sentiment = sentimentOf(day, audience);
+  const signOff = signOffOf(day, audience);
   const age = ageOf(occasion);
   if (nation && age && name === 'Independence Day' && (day.originYear ?? 0) >= YOUNG_STATES_FROM) {
     return {
@@ -121,5 +122,7 @@ export function wordingFor(occasion: Occasion, audience: Audience | null) {
       body: joined(`${title}!`, sentiment, signOff),
     };
   }
-  return { title, body: fact ? joined(fact, signOff || sentiment) : joined(sentiment, signOff) };
+  const closing = signOff || sentiment;
+  const fact = factOf(about, UNCROWDED[isGreeted ? 'greeting' : 'other'] - closing.length);
+  return { title, body: fact ? joined(fact, closing) : joined(sentiment, signOff) };
 }

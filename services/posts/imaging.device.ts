@@ -1,7 +1,12 @@
 import { Image } from 'expo-image';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  type ImageManipulatorContext,
+  type ImageRef,
+  SaveFormat,
+} from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, releaseCapture } from 'react-native-view-shot';
 
 import type { Dimensions } from '@/types/post.types';
 
@@ -15,29 +20,44 @@ const KEPT_AS = {
 
 const JPEG_QUALITY = 0.85;
 
-type Source = Parameters<typeof ImageManipulator.manipulate>[0];
+/** A screen density such as 2.625 can round a captured view up by this many pixels. */
+const ROUNDING = 4;
 
-async function saveResized(source: Source, size: Dimensions, format: PickedPicture['format']) {
+type Source = Parameters<typeof ImageManipulator.manipulate>[0];
+type Edit = (context: ImageManipulatorContext) => ImageManipulatorContext;
+
+// Bitmaps are released by hand, since the collector would let several pile up on a small phone.
+async function render(source: Source, edit: Edit) {
   const context = ImageManipulator.manipulate(source);
-  try {
-    const image = await context.resize(size).renderAsync();
-    const saving = image.saveAsync(
-      format === 'png'
-        ? { format: SaveFormat.PNG }
-        : { format: SaveFormat.JPEG, compress: JPEG_QUALITY }
-    );
-    return (await saving.finally(() => image.release())).uri;
-  } finally {
-    context.release();
-  }
+  return edit(context)
+    .renderAsync()
+    .finally(() => context.release());
+}
+
+async function save(image: ImageRef, format: PickedPicture['format']) {
+  const options =
+    format === 'png'
+      ? { format: SaveFormat.PNG }
+      : { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
+  return (await image.saveAsync(options).finally(() => image.release())).uri;
+}
+
+/** Stray pixels are trimmed, because resizing by so little would blur every edge. */
+function toExactSize(drawn: Dimensions, size: Dimensions): Edit {
+  const strays = [drawn.width - size.width, drawn.height - size.height];
+  return strays.every((stray) => stray >= 0 && stray <= ROUNDING)
+    ? (context) => context.crop({ originX: 0, originY: 0, ...size })
+    : (context) => context.resize(size);
 }
 
 /** `discard` is given the picker's full-size copy once it has served. */
 export const createImaging = (discard: (uri: string) => void): Imaging => ({
   async capture(view, size) {
     // View-shot's own size means pixels on Android and points on iOS, so it is given none.
-    const drawn = await captureRef(view, { format: 'png', result: 'data-uri' });
-    return saveResized(drawn, size, 'png');
+    const file = await captureRef(view, { format: 'png' });
+    const drawn = await render(file, (context) => context).finally(() => releaseCapture(file));
+    const exact = await render(drawn, toExactSize(drawn, size)).finally(() => drawn.release());
+    return save(exact, 'png');
   },
 
   async pick(use) {
@@ -53,10 +73,14 @@ export const createImaging = (discard: (uri: string) => void): Imaging => ({
         width: Math.max(1, Math.round(image.width * scale)),
         height: Math.max(1, Math.round(image.height * scale)),
       };
-      const uri = await saveResized(image, size, format).finally(() => image.release());
-      return { ...size, format, uri };
+      const small = await render(image, (context) => context.resize(size)).finally(() =>
+        image.release()
+      );
+      return { ...size, format, uri: await save(small, format) };
     } finally {
       discard(original.uri);
+      // Decoding can leave a copy of the photo in the library's own cache.
+      await Image.clearDiskCache();
     }
   },
 });

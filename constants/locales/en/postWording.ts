@@ -121,7 +121,7 @@ export const postWording = {
     work: 'Here’s to the skill and hard work that keep us all going.',
     business: 'Here’s to everyone who builds, makes and trades.',
     travel: 'Here’s to new places and the stories we bring home.',
-    culture: 'Warm wishes to everyone who is celebrating.',
+    culture: 'Here’s to the customs that bring us together.',
     season: 'Wishing you a bright and restful day.',
     play: 'Any excuse for a little fun. Enjoy it!',
   },
@@ -172,7 +172,7 @@ export const postWording = {
   signOffs: {
     business: {
       festive: 'With warm wishes from our whole team.',
-      neutral: 'Our team joins in marking the day.',
+      neutral: 'Our whole team marks the day with you.',
     },
     church: {
       festive: 'With love and blessings from our church family.',

@@ -32,7 +32,7 @@ export const posts = {
       holiday: 'Public holiday',
       worldwide: 'Worldwide',
       home: 'Kept in %{country}',
-      interest: 'Matches your interests',
+      interest: 'Your interests',
     },
     none: 'Nothing suits this audience and your interests. Try another audience, or turn on more interests in Settings.',
     feastsHidden: 'Most Christian feasts are hidden by your interests.',
@@ -40,6 +40,8 @@ export const posts = {
     reminder: 'Morning reminder',
     reminderSwitch: 'Post idea each morning',
     reminderDetail: 'A notification that names the day’s best pick',
+    denied: 'Notifications are off, so this reminder cannot appear.',
+    unscheduled: 'This phone has no slot for it just now. Your own reminders come first.',
     reminderTime: 'Reminder time',
   },
   editor: {

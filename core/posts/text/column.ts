@@ -43,9 +43,10 @@ export function setColumn(content: PostContent, column: Column) {
     { font: 'plain', size: 34 * scale, leading: 1.42 },
     { width, height: room * BODY_SHARE }
   );
+  const font = fontThatSpells(content.title, column.font);
   const title = fitText(
     content.title,
-    { font: fontThatSpells(content.title, column.font), size: 124 * scale, leading: 1.12 },
+    { font, size: 124 * scale, leading: font === 'serif' ? 1.18 : 1.12 },
     { width, height: Math.min(room - body.height, 350 * scale * scale) }
   );
 
