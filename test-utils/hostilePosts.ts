@@ -30,6 +30,6 @@ export const HOSTILE_POSTS = {
 };
 
 export const LONGEST_BRAND = {
-  name: 'Saint Mary Magdalene Memorial Secondary School Awka'.slice(0, 50),
+  name: 'Saint Mary Magdalene Memorial Secondary School Aba',
   contact: filled('+234 803 000 0000 · www.example.com ', 70),
 };

@@ -5,7 +5,7 @@ import { POST_SIZES, THEME_NAMES } from '@/types/post.types';
 import { t } from '@/utils/i18n';
 
 import { Swatches } from './Swatches';
-import { TemplateTiles } from './TemplateTiles';
+import { LayoutCarousel } from './LayoutCarousel';
 
 export function DesignPanel({ post }: { post: Post }) {
   const { design, themes, edit } = post;
@@ -17,7 +17,7 @@ export function DesignPanel({ post }: { post: Post }) {
   });
   return (
     <Column gap="sm">
-      <TemplateTiles post={post} />
+      <LayoutCarousel post={post} />
       <ChoiceChips
         label={t('posts.editor.size')}
         options={POST_SIZES.map((value) => ({ value, label: t(`posts.editor.sizes.${value}`) }))}

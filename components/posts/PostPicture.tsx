@@ -10,6 +10,7 @@ import { PostArt } from './PostArt';
 
 // A line's box is far larger than its text, so no platform wraps it or trims an accent.
 const LINE_BOX = { width: 2 * POST_WIDTH, ems: 2 };
+const BEFORE_ANCHOR = { left: 0, center: 0.5, right: 1 };
 
 function TextLine({ line, scale }: { line: Line; scale: number }) {
   const { text, font, size, colour, align, x, y, tracking = 0 } = line;
@@ -17,12 +18,14 @@ function TextLine({ line, scale }: { line: Line; scale: number }) {
   return (
     <Text
       allowFontScaling={false}
+      numberOfLines={1}
       style={[
         styles.layer,
         {
-          left: (align === 'center' ? x - LINE_BOX.width / 2 : x) * scale,
+          left: (x - LINE_BOX.width * BEFORE_ANCHOR[align]) * scale,
           top: (y - height / 2) * scale,
           width: LINE_BOX.width * scale,
+          maxWidth: LINE_BOX.width * scale,
           lineHeight: height * scale,
           fontSize: size * scale,
           letterSpacing: tracking * size * scale,

@@ -14,15 +14,13 @@ export interface Shape {
   transform?: string;
 }
 
-export type Alignment = 'left' | 'center';
-
-/** One line of text. `x` is its left end or its middle, and `y` is its middle. */
+/** One line of text. `x` is the point that it is aligned to, and `y` is its middle. */
 export interface Line {
   text: string;
   font: PostFont;
   size: number;
   colour: string;
-  align: Alignment;
+  align: 'left' | 'center' | 'right';
   x: number;
   y: number;
   /** Extra room after each letter, in ems. */
@@ -90,7 +88,7 @@ export interface Column {
   /** The colour under the words. */
   surface: string;
   font: PostFont;
-  align: Alignment;
+  align: 'left' | 'center';
   /** Where short text sits: 0 at the top and 1 at the bottom. It is centred unless told. */
   anchor?: number;
 }

@@ -44,7 +44,7 @@ const FEASTS: Record<Feast, RegExp> = {
 const YOUNG_STATES_FROM = 1945;
 
 /** How long a body can be before it crowds the art. */
-const UNCROWDED = { greeting: 170, other: 200 };
+const UNCROWDED = 175;
 
 /** The catalogue's notes often leave out their subject: "Marks the…". */
 const BARE_VERB =
@@ -123,6 +123,6 @@ export function wordingFor(occasion: Occasion, audience: Audience | null) {
     };
   }
   const closing = signOff || sentiment;
-  const fact = factOf(about, UNCROWDED[isGreeted ? 'greeting' : 'other'] - closing.length);
+  const fact = factOf(about, UNCROWDED - closing.length);
   return { title, body: fact ? joined(fact, closing) : joined(sentiment, signOff) };
 }

@@ -150,7 +150,7 @@ export const postWording = {
     play: 'Make a little time for it.',
   },
   solemn: {
-    remembrance: 'We remember them.',
+    remembrance: 'We pause to remember.',
     health: 'We stand with everyone affected, and with those who care for them.',
     other: 'We pause to reflect, and stand with all who are affected.',
     church: 'We hold all who are affected in our prayers.',

@@ -6,7 +6,6 @@ import {
   circle,
   drop,
   heart,
-  laurel,
   leaf,
   petals,
   rays,
@@ -70,10 +69,15 @@ export const TOPIC_MOTIFS: Record<Topic, Motif> = {
     ['paper', 'M14 35q1-11 11-12', 3],
     ['main', sparkle(89, 17, 9) + sparkle(16, 80, 7)],
   ],
+  // A cockade, since a star or a sun in a flag's colours can read as some other state's emblem.
   nation: () => [
-    ['mid', laurel(50, 48, 39)],
-    ['bright', rays(50, 47, 29, 41, 3, 66), 3],
-    ['main', star(50, 49, 24, 10, 5)],
+    ['main', 'M33 60L49 67L37 97L31 87L19 89ZM67 60L81 89L69 87L63 97L51 67Z'],
+    ['cut', circle(50, 39, 37)],
+    ['mid', star(50, 39, 37, 32, 24)],
+    ['paper', circle(50, 39, 25)],
+    ['bright', beads(50, 39, 20, 18, 1.8)],
+    ['mid', circle(50, 39, 15)],
+    ['paper', petals(50, 39, 1.5, 11, 8, 0.3)],
   ],
   remembrance: () => [
     ['bright', drop(50, 37, 33, 9)],

@@ -4,7 +4,7 @@ import { drawMotif } from '../art/motifs';
 import { beads, circle, filled, path, petals, rect, repeat, spiral, stroked } from '../art/paths';
 import { blend } from '../colour';
 import type { Shape, Stage, Template } from '../scene.types';
-import { inset, medallion, MIDDLE } from './parts';
+import { inset, medallion, MIDDLE, richGround } from './parts';
 
 /** Marks left by the resist, each about the middle of a square. */
 const RESISTS: ((x: number, y: number) => { line?: string; solid?: string })[] = [
@@ -43,12 +43,8 @@ export const adire: Template = (stage) => {
         solids += solid;
       }
     }
-    const starch = blend(theme.paper, theme.mid, 0.25);
-    return [
-      filled(blend(theme.deep, theme.mid, 0.62), dyed),
-      stroked(starch, 4.5, lines),
-      filled(starch, solids),
-    ];
+    const starch = blend(theme.paper, theme.deep, 0.1);
+    return [filled(richGround(stage), dyed), stroked(starch, 4.5, lines), filled(starch, solids)];
   }
 
   const panel = (by: number) =>
@@ -59,7 +55,7 @@ export const adire: Template = (stage) => {
       height - 2 * (border * depth + by)
     );
   return {
-    ground: blend(theme.deep, theme.mid, 0.26),
+    ground: blend(theme.deep, theme.paper, 0.08),
     draw: () => [
       ...cloth(),
       filled(theme.deep, panel(0)),
@@ -134,19 +130,19 @@ function strips({ theme }: Stage, top: number, rows: number): Shape[] {
 
 export const weave: Template = (stage) => {
   const { theme, tall, give, top, height } = stage;
-  const hem = tall ? 1248 + give * 0.64 : height - 288 + give * 0.8;
+  const hem = height - 3 * BLOCK.broad + (tall ? 0 : give * 0.8);
   const radius = (tall ? 190 : 145) - give * 0.33;
-  const y = hem + radius * 0.45;
+  const y = hem + radius * (tall ? -0.6 : 0.45);
   return {
     ground: theme.deep,
     draw: () => [
-      ...(tall ? strips(stage, 0, 2) : []),
+      ...(tall ? strips(stage, 0, 3) : []),
       ...strips(stage, hem, Math.ceil((height - hem) / BLOCK.broad)),
       ...medallion(stage, 1000 - radius, y, radius),
     ],
     column: {
       ...inset(84),
-      top,
+      top: tall ? 380 : top,
       bottom: y - radius - 34,
       surface: theme.deep,
       font: 'serif',

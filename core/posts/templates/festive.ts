@@ -84,7 +84,7 @@ export const sunrise: Template = (stage) => {
       ...drawMotif(stage, theme.paper, MIDDLE, y - radius * 0.08, radius * 1.22),
       filled(theme.mid, hill(170, 140)),
       filled(theme.deep, hill(80, 100)),
-      ...(tall ? [filled(blend(theme.deep, theme.mid, 0.25), hill(-150, 330))] : []),
+      ...(tall ? [filled(blend(theme.deep, theme.paper, 0.07), hill(-150, 330))] : []),
     ],
     column: {
       ...inset(90),

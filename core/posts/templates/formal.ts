@@ -1,4 +1,5 @@
 import { POST_WIDTH } from '@/constants/posts/Picture';
+import { BLACK } from '@/constants/posts/Themes';
 
 import { drawMotif } from '../art/motifs';
 import { circle, filled, path, rect, repeat, sparkle, stroked } from '../art/paths';
@@ -94,7 +95,7 @@ export const almanac: Template = (stage) => {
     ground,
     draw: () => [
       stroked(
-        blend(ground, theme.deep, 0.2),
+        blend(ground, BLACK, 0.1),
         14,
         repeat(50, (i) => path`M${i * 60} -10l-1940 1940`)
       ),

@@ -1,4 +1,5 @@
 import { POST_WIDTH } from '@/constants/posts/Picture';
+import { BLACK } from '@/constants/posts/Themes';
 
 import { drawMotif } from '../art/motifs';
 import { around, circle, filled, path, petals, rect, repeat, sparkle, stroked } from '../art/paths';
@@ -18,7 +19,7 @@ export const poster: Template = (stage) => {
     ground,
     draw: () => [
       stroked(
-        blend(ground, theme.deep, 0.2),
+        blend(ground, BLACK, 0.1),
         26,
         orbits(x, y, radius) + (tall ? orbits(60, 1980, 0) : '')
       ),

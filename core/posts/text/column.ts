@@ -1,5 +1,5 @@
 import { contrast, standingOut } from '../colour';
-import type { Column, PostContent } from '../scene.types';
+import type { Column, Line, PostContent } from '../scene.types';
 import { fitText } from './fit';
 import { linesOf } from './lines';
 import { fontThatSpells } from './measure';
@@ -19,9 +19,17 @@ function inksOn(surface: string, { deep, mid, bright, paper }: PostContent['them
   };
 }
 
+/** Its first letter is Hebrew or Arabic. */
+const RIGHT_TO_LEFT = /^[^A-Za-z]*[\u05D0-\u05EA\u0621-\u064A]/;
+
+function edgeFor(text: string, { left, width, align }: Column): Pick<Line, 'x' | 'align'> {
+  if (align === 'center') return { align, x: left + width / 2 };
+  return RIGHT_TO_LEFT.test(text) ? { align: 'right', x: left + width } : { align, x: left };
+}
+
 /** Stacks the date line, title, body and signature in a template's column. */
 export function setColumn(content: PostContent, column: Column) {
-  const { width, align, anchor = 0.5 } = column;
+  const { width, anchor = 0.5 } = column;
   const scale = content.size === 'story' ? STORY_SCALE : 1;
   const gapFor = (present: boolean, gap: number) => (present ? gap * scale : 0);
 
@@ -51,7 +59,6 @@ export function setColumn(content: PostContent, column: Column) {
   );
 
   const { ink, accent } = inksOn(column.surface, content.theme);
-  const x = column.left + (align === 'center' ? width / 2 : 0);
   const top = column.top + (room - title.height - body.height) * anchor;
   const titleTop = top + date.height + gaps.title;
   const bodyTop = titleTop + title.height + gaps.body;
@@ -61,9 +68,9 @@ export function setColumn(content: PostContent, column: Column) {
     top,
     isCramped: title.size < COMFORTABLE.title * scale || body.size < COMFORTABLE.body * scale,
     lines: [
-      ...linesOf(date, { x, y: top, align, colour: accent }),
-      ...linesOf(title, { x, y: titleTop, align, colour: ink }),
-      ...linesOf(body, { x, y: bodyTop, align, colour: ink }),
+      ...linesOf(date, { ...edgeFor(content.dateLine, column), y: top, colour: accent }),
+      ...linesOf(title, { ...edgeFor(content.title, column), y: titleTop, colour: ink }),
+      ...linesOf(body, { ...edgeFor(content.body, column), y: bodyTop, colour: ink }),
       ...signed.lines,
     ],
   };

@@ -20,6 +20,7 @@ const FOREIGN_EMS: [letters: RegExp, ems: number][] = [
   [/[\u0300-\u036F\u0591-\u05BD\u064B-\u065F]|[\u200B-\u200F\u202A-\u202E]/, 0],
   [/[\u0633-\u0636]/, 1.3],
   [/[\u0622-\u0625\u0627]/, 0.4],
+  [/[\u0621-\u064A]/, 0.72],
   [/[\u0370-\u06FF\u0E00-\u0EFF]/, 0.85],
   [/[\u0B80-\u0DFF\u1000-\u109F\u1780-\u17FF]/, 1.5],
   // Whole phrases in one sign, such as the basmala.

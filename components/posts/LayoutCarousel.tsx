@@ -51,7 +51,7 @@ const Tile = memo(function Tile({
   );
 });
 
-export function TemplateTiles({ post }: { post: Post }) {
+export function LayoutCarousel({ post }: { post: Post }) {
   const styles = useStyles();
   const { templates, design, occasion, author, edit } = post;
   return (
