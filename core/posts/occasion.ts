@@ -15,13 +15,22 @@ export const isSober = ({ tone }: Observance) => tone === 'solemn' || tone === '
 export const isFlagDay = (day: Observance) =>
   day.topics[0] === 'nation' && !day.region && !isSober(day);
 
-/** Null for a day that several countries share, unless one of them is the user's. */
-export function countryOf(day: Observance, { home, followed }: Viewer): string | null {
-  if (day.kind !== 'national' || day.worldwide) return null;
-  if (day.countries.length === 1) return day.countries[0] ?? null;
-  // A day that territories share with their state has that state's code in its id.
-  const owner = day.id.split('-')[0]?.toUpperCase();
-  return [home, ...followed, owner].find((code) => code && day.countries.includes(code)) ?? null;
+/** Whose day it is, where others keep it too. Most ids begin with the owner's code instead. */
+const OWNERS: Record<string, string> = {
+  'australia-day': 'AU',
+  'waitangi-day': 'NZ',
+  'ohi-day': 'GR',
+  'presidents-day': 'US',
+  'kings-day': 'NL',
+};
+
+/** Null where a flag could be the wrong one, as when the user's country keeps another's day. */
+export function countryOf(day: Observance, { home }: Viewer): string | null {
+  const { id, kind, worldwide, countries } = day;
+  if (kind !== 'national' || worldwide) return null;
+  const owner = OWNERS[id] ?? /^([a-z]{2})-/.exec(id)?.[1]?.toUpperCase();
+  if (home && countries.includes(home)) return (owner ?? home) === home ? home : null;
+  return owner ?? (countries.length === 1 ? countries[0]! : null);
 }
 
 /** The anniversary that a festive flag day celebrates. */

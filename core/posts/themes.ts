@@ -10,7 +10,7 @@ function themeFrom(colours: readonly string[]): PostTheme {
   const [base = PostThemes.slate.deep, other] = colours.filter((colour) => !isLight(colour));
   const light = colours.find((colour) => isLight(colour) && colour !== WHITE);
   const paper = blend(light ?? base, WHITE, light ? 0.92 : 0.96);
-  const deep = standingOut(base, paper, 12.5);
+  const deep = standingOut(blend(base, BLACK, 0.35), paper, 12.5);
   const mid = standingOut(other ?? base, deep, 2.1);
   const bright = standingOut(standingOut(light ?? blend(base, WHITE, 0.62), paper, 1.3), deep, 7.5);
   return { deep, mid, bright, paper, bands: [mid, paper, bright] };

@@ -8,10 +8,11 @@ import { AUDIENCES } from '@/types/post.types';
 
 import { motifOf } from '../art/motifs';
 import { overlongField } from '../limits';
+import { countryOf } from '../occasion';
 import { suggestPost } from '../suggest';
 
-const viewer = viewerIn('NG');
-const occasion = (observance) =>
+const nigerian = viewerIn('NG');
+const occasion = (observance, viewer = nigerian) =>
   occasionOf(observanceSubject({ observance, date: '2027-10-01' }), viewer);
 const postFor = (id, audience = null, kit = {}) =>
   suggestPost(occasion(catalogue.get(id)), audience, { ...EMPTY_BRAND_KIT, ...kit });
@@ -44,11 +45,12 @@ test('a brand’s colours and photo lead, except on a solemn day', () => {
   });
 });
 
-test('a day that territories share with their state has the state’s flag', () => {
-  expect(occasion(catalogue.get('us-independence-day')).nation).toMatchObject({
-    name: 'United States',
-    isHome: false,
-  });
+test.each([
+  ['us-independence-day', 'NG', 'United States'],
+  ['australia-day', 'NG', 'Australia'],
+  ['us-independence-day', 'PR', undefined],
+])('%s, seen from %s, belongs to %s', (id, home, name) => {
+  expect(occasion(catalogue.get(id), viewerIn(home)).nation?.name).toBe(name);
 });
 
 describe('over the whole catalogue', () => {
@@ -65,6 +67,12 @@ describe('over the whole catalogue', () => {
         (post) => overlongField(post) || !post.title || /%\{|\[missing/.test(post.title + post.body)
       )
     ).toEqual([]);
+  });
+
+  test('a day is given only to a country that keeps it', () => {
+    const isMisplaced = (day, code = countryOf(day, nigerian)) =>
+      code && !day.countries.includes(code);
+    expect(idsWhere(({ day }) => isMisplaced(day))).toEqual([]);
   });
 
   test('only festive days are called happy', () => {

@@ -1,6 +1,6 @@
 import { POST_WIDTH } from '@/constants/posts/Picture';
 
-import { drawMotif } from '../art/motifs';
+import { drawMotif, MOTIFS } from '../art/motifs';
 import {
   beams,
   circle,
@@ -8,6 +8,7 @@ import {
   laurel,
   leaf,
   path,
+  petals,
   repeat,
   sparkle,
   star,
@@ -40,6 +41,7 @@ export const sash: Template = (stage) => {
     filled(theme.paper, circle(x, y, radius)),
     filled(theme.mid, laurel(x, y, radius * 0.76)),
     filled(theme.mid, sparkle(x, y - radius * 0.68, radius * 0.15)),
+    ...(age ? [] : [filled(theme.deep, petals(x, y, radius * 0.05, radius * 0.44, 8, 0.28))]),
   ];
   return {
     ground: theme.deep,
@@ -52,7 +54,7 @@ export const sash: Template = (stage) => {
       ...ribbon(stage, y, radius * 1.15),
       ...(tall ? ribbon(stage, 1770, 130) : []),
       filled(theme.bright, star(x, y, radius + 36, radius + 20, 36)),
-      ...(age ? wreath() : medallion(stage, x, y, radius - 6)),
+      ...(age || stage.motif === MOTIFS.nation ? wreath() : medallion(stage, x, y, radius - 6)),
     ],
     lines: age
       ? [numeral(digits, theme.deep, x, y, (radius * 1.55) / Math.max(digits.length, 2))]
