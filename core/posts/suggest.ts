@@ -60,9 +60,15 @@ const LOOKS: Record<MotifName, [TemplateName, ThemeName]> = {
 
 const JOLLY: readonly TemplateName[] = ['sash', 'sunrise', 'bunting'];
 
+function fittingTemplate(day: Observance): TemplateName {
+  if (day.tone === 'solemn') return 'vigil';
+  const [usual] = LOOKS[motifOf(day)];
+  return usual === 'bunting' && day.tone !== 'festive' ? 'uli' : usual;
+}
+
 /** The templates on offer for a day, the most fitting first. */
 export function templatesFor(day: Observance, hasPhoto: boolean): TemplateName[] {
-  const fitting = day.tone === 'solemn' ? 'vigil' : LOOKS[motifOf(day)][0];
+  const fitting = fittingTemplate(day);
   const first: TemplateName[] = isSober(day) ? [fitting] : ['photo', fitting];
   return [...new Set([...first, ...TEMPLATE_NAMES])].filter((name) =>
     name === 'photo' ? hasPhoto : !(isSober(day) && JOLLY.includes(name))

@@ -30,6 +30,11 @@ test.each([
   expect(postFor(id).title).toBe(title);
 });
 
+test('a day that is not festive does not start with bunting', () => {
+  expect(postFor('ng-childrens-day').template).toBe('bunting');
+  expect(postFor('world-refugee-day').template).toBe('uli');
+});
+
 test('a church preaches at Easter, and only greets at Eid', () => {
   expect(postFor('easter-sunday', 'church').body).toContain('Christ is risen');
   expect(postFor('easter-sunday', 'business').body).not.toContain('Christ');

@@ -5,10 +5,10 @@ import {
   beams,
   circle,
   filled,
+  heart,
   laurel,
   leaf,
   path,
-  petals,
   repeat,
   sparkle,
   star,
@@ -41,7 +41,7 @@ export const sash: Template = (stage) => {
     filled(theme.paper, circle(x, y, radius)),
     filled(theme.mid, laurel(x, y, radius * 0.76)),
     filled(theme.mid, sparkle(x, y - radius * 0.68, radius * 0.15)),
-    ...(age ? [] : [filled(theme.deep, petals(x, y, radius * 0.05, radius * 0.44, 8, 0.28))]),
+    ...(age ? [] : [filled(theme.deep, heart(x, y, radius * 0.8))]),
   ];
   return {
     ground: theme.deep,
