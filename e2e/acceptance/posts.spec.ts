@@ -8,10 +8,10 @@ const EDITED = 'Free puff-puff for all until noon';
 const STRIP = { words: 'Made with Emume', colour: '#161622' };
 
 async function openPost(app, options = {}) {
-  await app.open('/post-ideas', { ...options, now: '2027-10-01T08:00Z' });
+  await app.open('/today', { ...options, now: '2027-10-01T08:00Z' });
   await app
-    .part('ideas-today')
-    .getByRole('button', { name: /^Independence Day/ })
+    .part('post-ideas-card')
+    .getByRole('button', { name: 'Post about Independence Day' })
     .click();
   await app.tab('Text');
 }
