@@ -4,5 +4,5 @@
  */
 export function logFault(what: string, fault: unknown): void {
   const { code, stack } = fault as NodeJS.ErrnoException;
-  console.error(JSON.stringify({ time: new Date(Date.now()), what, code, stack }));
+  console.error(JSON.stringify({ time: Date.now(), what, code, stack }));
 }

@@ -63,11 +63,15 @@ function scoreOf(row: Row, country: string, days: Group<HolidayDay>): number {
     Math.min(...sameYear.map(({ day }) => distanceTo(row.rule, yearOfDay(day), day)))
   );
   const within = (most: number) => distances.filter((far) => far <= most).length / distances.length;
+  const mayBeMoved =
+    within(0) > 0 ||
+    !row.worldwide ||
+    days.every(({ traits }) => traits.flags.includes('substitute'));
   const matches =
     within(0) === 1 ||
     (alike >= 0.4 && within(0) >= (alike > 0.5 ? 0.5 : 0.7)) ||
     (alike >= 0.8 && row.moonDependent && within(MOON_DAYS) >= 0.5) ||
-    (alike === 1 && within(FURTHEST_MOVE) >= 0.5 && (within(0) > 0 || !row.worldwide));
+    (alike === 1 && within(FURTHEST_MOVE) >= 0.5 && mayBeMoved);
   const namedSo = likeness(feastName(name), row.name);
   const opens = distanceTo(row.rule, yearOfDay(days[0].day), days[0].day) === 0 ? 0.5 : 0;
   return matches ? alike * 2 + within(0) + opens + namedSo / 4 + row.priority / 8 : 0;
