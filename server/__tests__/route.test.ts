@@ -1,5 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 
+import { startServer } from '@/dev/server/process';
+
 import { app, get, listOf } from './api';
 
 test('answers a list of records, whatever the case of the country', async () => {
@@ -63,4 +65,20 @@ test.each([
 test('has no rate limit, since a whole carrier can share one address', async () => {
   const replies = await Promise.all(Array.from({ length: 300 }, () => get('NG', 2027)));
   expect(new Set(replies.map(({ statusCode }) => statusCode))).toEqual(new Set([200]));
+});
+
+test('the dev entry lets only pages on localhost read the reply and its coverage', async () => {
+  const server = await startServer('dev/server/index.ts', { DATABASE_URL: '' });
+  const from = (origin) =>
+    fetch(`${server.url}/holidays?country=GB&year=2027`, { headers: { origin } });
+  try {
+    const local = await from('http://localhost:8081');
+    expect(local.headers.get('access-control-allow-origin')).toBe('http://localhost:8081');
+    expect(local.headers.get('access-control-expose-headers')).toContain('holiday-coverage');
+    expect(await local.json()).toEqual(await listOf('GB', 2027));
+    const foreign = await from('https://localhost.example');
+    expect(foreign.headers.get('access-control-allow-origin')).toBeNull();
+  } finally {
+    await server.stop();
+  }
 });

@@ -13,6 +13,8 @@ import { tableOf } from './table';
 // A holiday can be declared a day ahead, so phones always revalidate and a CDN does so hourly.
 const CACHE_CONTROL = 'public, max-age=0, s-maxage=3600';
 
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
 const BAD_COUNTRY = 'country: Must be a known ISO 3166-1 code of two letters, such as NG.';
 const BAD_YEAR = `year: Must be a whole number from ${FIRST_YEAR} to ${LAST_YEAR}.`;
 
@@ -22,6 +24,8 @@ const compressedOf = memoize(
   (country: string) => memoize((year: number) => gzip(tableOf(country).json(year)), Infinity),
   Infinity
 );
+
+const acceptsGzip = memoize((header: string) => negotiate(header, ['gzip']) !== null, 32);
 
 export async function holidayRoute(app: FastifyInstance) {
   app.get<{ Querystring: Record<string, unknown> }>('/holidays', ({ query, headers }, reply) => {
@@ -33,18 +37,20 @@ export async function holidayRoute(app: FastifyInstance) {
     const table = tableOf(country);
     const tag = `"${year}-${table.version}"`;
     const coverage = table.coverage(year);
-    reply.headers({
-      // Weak, since it stands for the list whether or not it is compressed.
-      etag: `W/${tag}`,
-      'cache-control': CACHE_CONTROL,
-      vary: 'accept-encoding',
-      [COVERAGE_HEADER]: coverage,
-    });
-    if (headers['if-none-match']?.includes(tag)) return reply.code(304).send();
+    // The tag is weak, since it stands for the list whether or not it is compressed.
+    const head = ['etag', `W/${tag}`, 'cache-control', CACHE_CONTROL, 'vary', 'accept-encoding'];
+    head.push(COVERAGE_HEADER, coverage);
+    const fromHooks = reply.getHeaders();
+    for (const name in fromHooks) head.push(name, String(fromHooks[name]));
 
-    reply.type('application/json; charset=utf-8');
-    return coverage !== 'none' && negotiate(headers['accept-encoding'] ?? '', ['gzip'])
-      ? reply.header('content-encoding', 'gzip').send(compressedOf(country)(year))
-      : reply.send(table.json(year));
+    // `reply.send` would measure and encode as UTF-8 a list known to be ASCII.
+    const { raw } = reply.hijack();
+    if (headers['if-none-match']?.includes(tag)) return void raw.writeHead(304, head).end();
+
+    const packed = coverage !== 'none' && acceptsGzip(headers['accept-encoding'] ?? '');
+    const body = packed ? compressedOf(country)(year) : table.json(year);
+    if (packed) head.push('content-encoding', 'gzip');
+    head.push('content-type', JSON_TYPE, 'content-length', String(body.length));
+    raw.writeHead(200, head).end(body, 'latin1');
   });
 }

@@ -26,16 +26,13 @@ const NO_RECORDS = { coverage: 'none', days: [] } as const;
 
 const MONTH_DAYS = Array.from(
   { length: 1232 },
-  (_, number) => `-${pad2(Math.floor(number / 100))}-${pad2(number % 100)}",`
+  (_, number) => `-${pad2(Math.floor(number / 100))}-${pad2(number % 100)}"}`
 );
 
 /** One character past ASCII would double the size of every string that it is joined to. */
-const asciiJson = (value: object) =>
+const ascii = (json: string) =>
   Buffer.from(
-    JSON.stringify(value).replace(
-      /[^ -~]/g,
-      (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`
-    )
+    json.replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`)
   ).toString('ascii');
 
 /** Whole, the lists would take 100 MB, so each reply is joined from JSON that years share. */
@@ -43,23 +40,27 @@ export const tableOf = memoize((countryCode: string) => {
   const text = readFileSync(servedFile(countryCode), 'utf8');
   const { holidays, lists }: ServedCountry = JSON.parse(text);
   const byYear = new Map(lists.flatMap((list) => list.years.map((year) => [year, list])));
-  const endings = holidays.map(({ name, type, regions = [null], ...rest }) =>
-    regions.map((region) => asciiJson({ name, type, region, ...rest }).slice(1))
+  // The date comes last, so that a record is two pieces.
+  const openings = holidays.map(({ name, type, regions = [null], ...rest }) =>
+    regions.map((region) =>
+      ascii(
+        `,${JSON.stringify({ countryCode, name, type, region, ...rest, date: '' }).slice(0, -2)}`
+      )
+    )
   );
   const listOf = (year: number) => byYear.get(year) ?? NO_RECORDS;
 
   return {
     version: createHash('sha1').update(text).digest('base64url').slice(0, 12),
     coverage: (year: number): Coverage => listOf(year).coverage,
+    /** Always ASCII. */
     json(year: number): string {
-      const first = `{"countryCode":"${countryCode}","date":"${year}`;
-      const later = `,${first}`;
+      const digits = String(year);
       let list = '[';
-      let opening = first;
       for (const day of listOf(year).days) {
-        for (const ending of endings[Math.floor(day / PLACE_VALUE)] ?? []) {
-          list = list + opening + MONTH_DAYS[day % PLACE_VALUE] + ending;
-          opening = later;
+        const date = digits + MONTH_DAYS[day % PLACE_VALUE];
+        for (const opening of openings[Math.floor(day / PLACE_VALUE)] ?? []) {
+          list = list + (list.length > 1 ? opening : opening.slice(1)) + date;
         }
       }
       return `${list}]`;
