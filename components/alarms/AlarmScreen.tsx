@@ -40,7 +40,7 @@ export function AlarmScreen({ ring, queued }: { ring: Ring; queued: number }) {
   return (
     <View testID="alarm-screen" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
       <LinearGradient colors={usePalette().hero} style={StyleSheet.absoluteFill} />
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} style={styles.unframed} contentContainerStyle={styles.content}>
         <RingingBell />
         <Column gap="xs">
           <AppText variant="digits" center>
@@ -85,5 +85,7 @@ const useStyles = themedStyles((palette) => ({
   content: { flexGrow: 1, justifyContent: 'center', gap: Space.xl, padding: Space.xl },
   answers: { alignSelf: 'center', width: '100%', maxWidth: Size.dialogWidth, padding: Space.xl },
   answer: { minHeight: Size.input + Space.sm },
+  // A browser focuses the first thing in a modal, and would draw a frame round it.
+  unframed: { outlineStyle: 'solid', outlineWidth: 0 },
   deaf: { pointerEvents: 'none' },
 }));

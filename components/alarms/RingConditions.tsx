@@ -1,4 +1,5 @@
 import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -65,7 +66,9 @@ export function ConditionList({ permissions, footnote }: Props & { footnote: str
               )}
               mark={fine ? <Icon name="check" ink="success" /> : undefined}
               onPress={exists ? () => request(name) : undefined}
-            />
+            >
+              {!fine && <Badge tint="warning" label={t('alarms.check.needsAttention')} />}
+            </ListRow>
           );
         })}
       </RowGroup>

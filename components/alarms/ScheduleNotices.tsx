@@ -20,10 +20,7 @@ export function ConditionNotice({ condition, text }: { condition: RingCondition;
 
 export function FailureNotice() {
   const { reconcile } = useScheduler();
-  // iOS refuses notifications until they are allowed, and that has a notice of its own.
-  const failed = useScheduleStatus(
-    (status) => status.failed && (status.permissions?.notifications ?? 'granted') === 'granted'
-  );
+  const failed = useScheduleStatus((status) => status.failed);
   if (!failed) return null;
   return (
     <Notice

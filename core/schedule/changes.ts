@@ -1,10 +1,11 @@
 import { DAY_MS } from '@/constants/Durations';
 import type { Instant } from '@/types/date.types';
 
-import { dueAt, type TrackFinder } from './fireIds';
+import { dueAt, ownerOf, type TrackFinder } from './fireIds';
 import { DELIVERY_MS } from './limits';
 import { isRefillNotice } from './refill';
 import type { PendingFire, PlannedFire } from './schedule.types';
+import { Owners } from './tracks';
 
 /** Fires whose time has just come. They are in no plan, but the system is about to deliver them. */
 export function beingDelivered(
@@ -14,7 +15,8 @@ export function beingDelivered(
   return pending.filter(({ id, at }) => {
     if (at > now + 2 * DAY_MS) return false;
     const late = now - dueAt(id, zone);
-    return late >= 0 && late < DELIVERY_MS && (isRefillNotice(id) || !!trackOf(id));
+    if (late < 0 || late >= DELIVERY_MS) return false;
+    return isRefillNotice(id) || ownerOf(id) === Owners.missed || !!trackOf(id);
   });
 }
 
@@ -37,5 +39,7 @@ export function changesFor(
   const sends = wanted.filter(
     ({ id, details }) => cancels.has(id) || digests.get(id) !== details.digest
   );
-  return { cancels, sends };
+  // New fires first, so that one just saved never waits behind hundreds of replacements.
+  const isNew = ({ id }: PlannedFire) => !digests.has(id);
+  return { cancels, sends: [...sends.filter(isNew), ...sends.filter((fire) => !isNew(fire))] };
 }

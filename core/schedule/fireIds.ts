@@ -39,4 +39,4 @@ export function trackFinder(tracks: readonly Track[]): TrackFinder {
 }
 
 /** For ids that come back from the system. */
-export const isFireId = (id: string) => /^.+@[\d.]+@([\d.]+|\d{4}-\d\d-\d\dT\d\d:\d\d)$/s.test(id);
+export const isFireId = (id: string) => /^.+@[^@]+@([\d.]+|\d{4}-\d\d-\d\dT\d\d:\d\d)$/s.test(id);

@@ -97,13 +97,16 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
 
   for (const [id, at] of released(sent, report, now)) {
     delete sent[id];
-    if (!notificationsAllowed || wasOff(at)) {
+    const isAlarm = !!trackOf(id)?.alarm;
+    // The app's own alarm screen needs no permission.
+    const canShow = notificationsAllowed || (isAlarm && now - at < RING_MS);
+    if (!canShow || wasOff(at)) {
       missUntold(id);
       continue;
     }
     spend(id);
     missed.delete(id);
-    if (trackOf(id)?.alarm) ringing.set(id, Math.min(at, now));
+    if (isAlarm) ringing.set(id, Math.min(at, now));
   }
 
   for (const [id, since] of ringing) {

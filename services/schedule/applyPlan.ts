@@ -4,12 +4,14 @@ import type { Plan } from '@/core/schedule/plan';
 import type { Lane, PendingFire, PlannedFire } from '@/core/schedule/schedule.types';
 import type { Room } from '@/core/schedule/slots';
 import type { Clock } from '@/services/clock/ports';
-import type { Notifier } from '@/services/notifier/ports';
+import type { Notifier, RingPermissions } from '@/services/notifier/ports';
+
+import { succeeds } from './attempts';
 
 interface Job {
   notifier: Notifier;
   clock: Clock;
-  fullScreen: boolean;
+  permissions: RingPermissions;
   pending: readonly PendingFire[];
   /** Those of `pending` that must be left alone. */
   spared: readonly PendingFire[];
@@ -20,24 +22,16 @@ interface Job {
   isOutdated(): boolean;
 }
 
-/** Resolves to whether the call worked, at the first try or the second. */
-const succeeds = (call: () => Promise<void>) =>
-  call()
-    .catch(call)
-    .then(
-      () => true,
-      () => false
-    );
-
 const countIn = (lane: Lane, fires: readonly PendingFire[]) =>
   fires.filter((fire) => fire.lane === lane).length;
 
 /**
- * Makes the phone hold the plan, nearest fire first. Gives the plan that it ended on and the ids
+ * Makes the phone hold the plan, one call at a time. Gives the plan that it ended on and the ids
  * whose calls failed, or null if it gave way to a newer run.
  */
 export async function applyPlan(job: Job) {
-  const { notifier, clock, fullScreen, spared, remember, isOutdated } = job;
+  const { notifier, clock, permissions, spared, remember, isOutdated } = job;
+  const fullScreen = permissions.fullScreen === 'granted';
   let held = [...job.pending];
 
   async function send({ id, at, style, title, details }: PlannedFire): Promise<boolean> {
@@ -45,7 +39,11 @@ export async function applyPlan(job: Job) {
     const earlier = held[place];
     // It may have gone off since the report, and replacing it then would make it go off twice.
     if (earlier && Math.max(earlier.at, at) <= clock.now() + JUST_DUE_MS) return true;
-    if (!(await succeeds(() => notifier.schedule(id, at, style, title, details)))) return false;
+    const taken = await succeeds(() => notifier.schedule(id, at, style, title, details));
+    // iOS may refuse notifications until they are allowed, which has a banner of its own. They are
+    // still remembered, so that each is noticed when its time comes.
+    const excused = details.lane === 'notifications' && permissions.notifications !== 'granted';
+    if (!taken && !excused) return false;
     held[earlier ? place : held.length] = { id, at, lane: details.lane, digest: details.digest };
     return true;
   }

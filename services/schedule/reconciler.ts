@@ -17,6 +17,7 @@ import { createCell } from '@/utils/cell';
 import { lazy } from '@/utils/memoize';
 
 import { applyPlan } from './applyPlan';
+import { succeeds } from './attempts';
 import { ledgerRecord } from './schedule.records';
 import { watchTracks } from './sources';
 import { ledgerStatus, linkFor, planStatus, UNKNOWN_STATUS, type ScheduleStatus } from './status';
@@ -94,18 +95,19 @@ export function createReconciler({ vault, clock, notifier }: ScheduleServices) {
     const all = known.concat(followUpTracks(ledger, trackOf, zone));
     const spared = beingDelivered(report.pending, context);
 
-    const chores = await Promise.allSettled([
-      ...report.ringing.filter(({ id }) => !trackOf(id)).map(({ id }) => notifier.cancel(id)),
-      saved &&
-        report.events.length > 0 &&
-        notifier.acknowledge(report.events.map(({ key }) => key)),
+    const staleRings = report.ringing.filter(({ id }) => !trackOf(id));
+    // An event is let go only once its effect is stored.
+    const eventKeys = saved ? report.events.map(({ key }) => key) : [];
+    const chores = await Promise.all([
+      ...staleRings.map(({ id }) => succeeds(() => notifier.cancel(id))),
+      eventKeys.length === 0 || succeeds(() => notifier.acknowledge(eventKeys)),
     ]);
     const outcome = await applyPlan({
       notifier,
       clock,
       spared,
       pending: report.pending,
-      fullScreen: permissions.fullScreen === 'granted',
+      permissions,
       planFor: (room) =>
         planFires(all, { ...room, now, zone, spent: ledger.spent, depth: notifier.capacity.depth }),
       remember: rememberSent,
@@ -115,7 +117,7 @@ export function createReconciler({ vault, clock, notifier }: ScheduleServices) {
 
     const { plan, failed, madeDo } = outcome;
     const result = planStatus(plan, failed, notifier.capacity, context);
-    result.failed ||= chores.some((chore) => chore.status === 'rejected');
+    result.failed ||= chores.includes(false);
     publish(result);
     return Math.min(
       now + (result.failed || madeDo || spared.length > 0 ? RETRY_MS : HOUR_MS),
@@ -127,7 +129,8 @@ export function createReconciler({ vault, clock, notifier }: ScheduleServices) {
   async function runWhileWanted() {
     while (wanted) {
       wanted = false;
-      const at = await run().catch(() => {
+      const at = await run().catch((error: unknown) => {
+        console.error('The schedule could not be brought up to date', error);
         publish({ failed: true });
         return clock.now() + RETRY_MS;
       });

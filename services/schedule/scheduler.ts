@@ -4,6 +4,7 @@ import type { Answer } from '@/core/schedule/schedule.types';
 import type { RingCondition } from '@/services/notifier/ports';
 import { allOf, type Watchable } from '@/utils/cell';
 
+import { worked } from './attempts';
 import { createReconciler, type ScheduleServices } from './reconciler';
 import type { Ring, ScheduleStatus } from './status';
 
@@ -19,9 +20,9 @@ function createScheduler(services: ScheduleServices) {
 
   /** Whatever comes of the call, the phone is read again. A failure is shown until the next run. */
   async function reconcileAfter(call: Promise<unknown>) {
-    const [outcome] = await Promise.allSettled([call]);
+    const ok = await worked(call);
     await reconcile();
-    if (outcome.status === 'rejected') status.set({ ...status.get(), failed: true });
+    if (!ok) status.set({ ...status.get(), failed: true });
   }
 
   const note = (part: Partial<Ledger>) => reconcileAfter(save(part));

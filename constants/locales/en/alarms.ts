@@ -120,7 +120,7 @@ export const alarms = {
   firstRun: {
     title: 'May Emume remind you?',
     body: 'Allow these to get the morning note, birthdays and alarms. You can skip this and allow them later.',
-    notifications: 'For the morning note, reminders and to-dos',
+    notifications: 'For reminders, to-dos and the morning note',
     fullScreen: 'To ring on the lock screen, even on silent',
     allow: 'Allow %{name}',
     allowed: 'Allowed',
