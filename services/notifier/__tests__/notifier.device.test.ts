@@ -1,0 +1,211 @@
+import { requireOptionalNativeModule } from 'expo';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { deviceNotifierServices } from '../notifier.device';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  requireOptionalNativeModule: jest.fn(),
+  isRunningInExpoGo: () => false,
+}));
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.mock('expo-linking', () => ({ createURL: (path) => `emume://${path}` }));
+jest.mock('expo-notifications');
+
+const NOW = Date.parse('2027-03-27T12:00Z');
+const ID = 'reminder/a@0@2027-03-28T01:30';
+// London skips 01:30 that night.
+const AT = Date.parse('2027-03-28T01:30Z');
+const DETAILS = {
+  lane: 'notifications',
+  body: 'Today',
+  wall: { date: '2027-03-28', time: '01:30' },
+  snoozeMin: 10,
+  isNote: false,
+  digest: 'd1',
+};
+
+function onPhone(os, { linked = true } = {}) {
+  jest.resetAllMocks();
+  jest.replaceProperty(Platform, 'OS', os);
+  jest.spyOn(Platform, 'constants', 'get').mockReturnValue({ Manufacturer: 'TECNO' });
+  const names = 'put remove answer report acknowledge conditions request keepWatch addListener';
+  const ringer = Object.fromEntries(names.split(' ').map((name) => [name, jest.fn()]));
+  ringer.report.mockResolvedValue('{"waiting":[],"ringing":[],"events":[]}');
+  ringer.conditions.mockResolvedValue({});
+  requireOptionalNativeModule.mockReturnValue(linked ? ringer : null);
+
+  const requests = () => Notifications.scheduleNotificationAsync.mock.calls.flat();
+  Notifications.getAllScheduledNotificationsAsync.mockImplementation(async () => requests());
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+
+  const device = { openSettings: jest.fn() };
+  const clock = { now: () => NOW, zone: () => 'Europe/London' };
+  const launch = () => deviceNotifierServices({ clock, device });
+  const { notifier, speaker } = launch();
+  const send = (style, details, at = AT) =>
+    notifier.schedule(ID, at, style, 'Ada', { ...DETAILS, ...details });
+  return { notifier, speaker, ringer, device, launch, requests, send };
+}
+
+describe('notifications', () => {
+  test('Android gets an instant, on a channel that has been made', async () => {
+    const { send, requests } = onPhone('android');
+    await send('notification');
+    await send('notification', { isNote: true });
+    await send('urgent');
+    const channels = Notifications.setNotificationChannelAsync.mock.calls;
+    expect(requests().map(({ trigger }) => trigger)).toEqual(
+      channels.map(([channelId]) => ({ type: 'date', date: AT, channelId }))
+    );
+    expect(channels[2][1].audioAttributes.usage).toBe(Notifications.AndroidAudioUsage.ALARM);
+  });
+
+  test('iOS gets a wall time that exists, with no zone and no repeat', async () => {
+    const { send, requests } = onPhone('ios');
+    await send('urgent');
+    await send('urgent', { wall: null });
+    const [first, snooze] = requests();
+    const wall = { year: 2027, month: 3, day: 28, hour: 2, minute: 30, second: 0 };
+    expect(first.trigger).toEqual({ type: 'calendar', repeats: false, ...wall });
+    expect(first.content).toMatchObject({
+      interruptionLevel: 'timeSensitive',
+      sound: 'emume_alarm.wav',
+    });
+    expect(snooze.trigger).toMatchObject({ type: 'date', date: AT });
+
+    const [[category, buttons]] = Notifications.setNotificationCategoryAsync.mock.calls;
+    expect(first.content.categoryIdentifier).toBe(category);
+    expect(buttons.map(({ options }) => options.opensAppToForeground)).toEqual([true, true]);
+  });
+
+  test.each(['android', 'ios'])('%s is never handed a time that has passed', async (os) => {
+    const { send, requests } = onPhone(os);
+    await send('notification', {}, NOW - 1000);
+    expect(requests()[0].trigger.date).toBeGreaterThan(NOW + 1000);
+  });
+
+  test('Android’s are set again in a new process, and when exact alarms are granted', async () => {
+    const { notifier, ringer, send, launch } = onPhone('android');
+    const digestIn = async (one) => (await one.report()).pending[0].digest;
+    ringer.conditions
+      .mockResolvedValueOnce({ exact: 'denied' })
+      .mockResolvedValue({ exact: 'granted' });
+    await notifier.permissionState();
+    await send('notification');
+    expect([await digestIn(notifier), await digestIn(launch().notifier)]).toEqual(['d1', '']);
+    await notifier.permissionState();
+    expect(await digestIn(notifier)).toBe('');
+  });
+
+  test('the button that started the app is one event, until acknowledged', async () => {
+    const { notifier, send, requests } = onPhone('ios');
+    await send('notification');
+    const response = { actionIdentifier: 'snoozed', notification: { request: requests()[0] } };
+    const [[listener]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
+    const last = Notifications.getLastNotificationResponse.mockReturnValue(response);
+    Notifications.clearLastNotificationResponse.mockImplementation(() =>
+      last.mockReturnValue(null)
+    );
+    listener(response);
+    listener({ notification: { request: { identifier: 'not ours', content: {} } } });
+
+    const { events } = await notifier.report();
+    expect(events).toMatchObject([{ kind: 'snoozed', id: ID, until: NOW + 600_000 }]);
+    await notifier.acknowledge([events[0].key]);
+    expect((await notifier.report()).events).toEqual([]);
+  });
+
+  test('they show while the app is open', async () => {
+    onPhone('ios');
+    const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+    expect(await handleNotification()).toMatchObject({
+      shouldShowBanner: true,
+      shouldPlaySound: true,
+    });
+  });
+});
+
+describe('permissions', () => {
+  test.each([
+    ['ios', { status: 'undetermined', granted: false, canAskAgain: true }, 'unasked'],
+    ['ios', { status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+    ['android', { status: 'denied', granted: false, canAskAgain: true }, 'unasked'],
+    ['android', { status: 'denied', granted: true, canAskAgain: true }, 'denied'],
+  ])('on %s, %j is %s', async (os, answer, grant) => {
+    const { notifier, device } = onPhone(os);
+    Notifications.getPermissionsAsync.mockResolvedValue(answer);
+    expect((await notifier.permissionState()).notifications).toBe(grant);
+    await notifier.request('notifications');
+    expect(
+      grant === 'unasked' ? Notifications.requestPermissionsAsync : device.openSettings
+    ).toHaveBeenCalled();
+  });
+
+  test('a blocked reminders channel counts as denied', async () => {
+    const { notifier } = onPhone('android');
+    const importance = Notifications.AndroidImportance.NONE;
+    Notifications.getNotificationChannelAsync.mockResolvedValue({ importance });
+    expect((await notifier.permissionState()).notifications).toBe('denied');
+  });
+});
+
+describe('the ringer', () => {
+  test('gets an alarm’s own wall time, and cancelling reaches both lanes', async () => {
+    const { notifier, ringer, send, requests } = onPhone('android');
+    await send('alarm', { lane: 'ringer', wall: { date: '2027-06-01', time: '07:00' } });
+    const wall = Date.UTC(2027, 5, 1, 7);
+    expect(JSON.parse(ringer.put.mock.calls[0][0])).toMatchObject({
+      id: ID,
+      at: AT,
+      wall,
+      snoozeMin: 10,
+    });
+    expect(requests()).toEqual([]);
+    await notifier.cancel(ID);
+    expect(ringer.remove).toHaveBeenCalledWith(ID);
+    expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(ID);
+  });
+
+  test('makes its own sound, and its failures are passed on', async () => {
+    const { notifier, ringer, send } = onPhone('android');
+    const [alarm, event] = [
+      { id: ID, at: AT, digest: 'd1' },
+      { key: 'k', kind: 'off', id: '', at: 1, until: 2 },
+    ];
+    ringer.report.mockResolvedValue(
+      JSON.stringify({ waiting: [alarm], ringing: [alarm], events: [event] })
+    );
+    expect(await notifier.report()).toEqual({
+      pending: [{ ...alarm, lane: 'ringer' }],
+      ringing: [{ id: ID, sounding: true }],
+      events: [event],
+    });
+    ringer.put.mockRejectedValue(new Error('maximumLimitReached'));
+    await expect(send('alarm', { lane: 'ringer' })).rejects.toThrow('maximumLimitReached');
+  });
+
+  test('has no slots where it is not linked', async () => {
+    const { notifier } = onPhone('android', { linked: false });
+    expect([notifier.capacity.slots.ringer, notifier.maker]).toEqual([0, 'tecno']);
+    expect((await notifier.permissionState()).fullScreen).toBe('unavailable');
+  });
+});
+
+test('the speaker loops through Silent, and stays quiet if stopped before it began', async () => {
+  const { speaker } = onPhone('ios');
+  const player = { play: jest.fn(), pause: jest.fn(), remove: jest.fn() };
+  createAudioPlayer.mockReturnValue(player);
+  setAudioModeAsync.mockResolvedValue();
+  speaker.loopAlarm()();
+  speaker.loopAlarm();
+  await new Promise(setImmediate);
+  expect(setAudioModeAsync.mock.calls[0][0].playsInSilentMode).toBe(true);
+  expect([player.loop, player.play.mock.calls.length, player.remove.mock.calls.length]).toEqual([
+    true,
+    1,
+    1,
+  ]);
+});
