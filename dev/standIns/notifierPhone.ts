@@ -54,7 +54,7 @@ export function permissionsOf({ platform, permissions }: PhoneSetup): RingPermis
 }
 
 /** Android's ringer and iOS's notifications follow the zone. The other two keep their instants. */
-export function systemTime({ at, details }: PlannedFire, { platform }: PhoneSetup, zone: string) {
+function systemTime({ at, details }: PlannedFire, { platform }: PhoneSetup, zone: string) {
   const follows = (details.lane === 'ringer') === (platform === 'android');
   return follows && details.wall ? toInstant(details.wall, zone) : at;
 }

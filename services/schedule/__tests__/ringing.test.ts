@@ -169,6 +169,7 @@ describe('on an Android phone that could not ring', () => {
     phone.waitUntil('2027-01-08T09:00');
     await phone.restart();
     expect(phone.status().missed).toMatchObject(BOTH_LOST);
+    phone.waitUntil('2027-01-08T09:02');
     await phone.scheduler.clearMissed();
     expect([phone.status().missed, phone.coming()]).toEqual([[], []]);
   });
