@@ -4,6 +4,9 @@ export const CACHE_PREFIX = 'cache/';
 /** Keys under this prefix hold copies of records that could not be read. */
 export const ASIDE_PREFIX = 'aside/';
 
+/** Keys under this prefix exist only while several records are being changed as one. */
+export const JOURNAL_PREFIX = 'journal/';
+
 export const StorageKeys = {
   settings: 'settings',
   sightings: 'sightings',

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { envelopeSchema, type Envelope } from '@/core/backup/envelope';
 import { hashText } from '@/utils/hash';
 
 /** Turns the stored form of one version into that of the next. */
@@ -12,23 +13,23 @@ interface Format<Value> {
   migrations?: readonly Migration[];
 }
 
-/** How one kind of record is laid out in storage. */
+/** How one kind of record is laid out in storage and in a backup. */
 export interface RecordKind<Value> {
+  name: string;
+  version: number;
   keys: readonly string[];
   /** `texts` follows `keys`; `damaged` gives the indexes of those that were not read whole. */
   decode(texts: readonly (string | undefined)[]): { value: Value; damaged: number[] };
   /** The new text of each key that changed, or undefined where the key should go. */
   encode(value: Value, previous: Value): [key: string, text: string | undefined][];
+  /** Reads a backup's copy through the same migrations, and counts what could not be read. */
+  unpack(envelope: Envelope): { value?: Value; unreadable: number };
 }
-
-const envelopeSchema = v.object({
-  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  data: v.unknown(),
-});
 
 function codecOf<Value>({ schema, migrations = [] }: Format<Value>) {
   const current = migrations.length + 1;
   return {
+    current,
     wrap: (data: unknown) => JSON.stringify({ version: current, data }),
     unwrap: (text: string) => v.parse(envelopeSchema, JSON.parse(text)),
     upgrade(data: unknown, version: number): Value {
@@ -47,7 +48,16 @@ export function defineValue<Value>(
 ): RecordKind<Value> {
   const codec = codecOf(format);
   return {
+    name: format.key,
+    version: codec.current,
     keys: [format.key],
+    unpack({ data, version }) {
+      try {
+        return { value: codec.upgrade(data, version), unreadable: 0 };
+      } catch {
+        return { unreadable: 1 };
+      }
+    },
     encode: (value) => [[format.key, codec.wrap(v.parse(format.schema, value))]],
     decode([text]) {
       if (text === undefined) return { value: format.initial, damaged: [] };
@@ -94,27 +104,36 @@ export function defineCollection<Item extends { id: string }>(
     return parts;
   }
 
+  function unpack({ data, version }: Envelope) {
+    const value: Item[] = [];
+    let unreadable = 0;
+    for (const stored of Array.isArray(data) ? data : [undefined]) {
+      try {
+        const item = codec.upgrade(stored, version);
+        place(item);
+        value.push(item);
+      } catch {
+        unreadable++;
+      }
+    }
+    return { value, unreadable };
+  }
+
   /** Adds what can be read to `items`, and says whether that was everything. */
   function readShard(text: string, items: Item[]): boolean {
     try {
-      const { data, version } = codec.unwrap(text);
-      let whole = true;
-      for (const stored of v.parse(v.array(v.unknown()), data)) {
-        try {
-          const item = codec.upgrade(stored, version);
-          place(item);
-          items.push(item);
-        } catch {
-          whole = false;
-        }
-      }
-      return whole;
+      const { value, unreadable } = unpack(codec.unwrap(text));
+      items.push(...value);
+      return unreadable === 0;
     } catch {
       return false;
     }
   }
 
   return {
+    name: format.key,
+    version: codec.current,
+    unpack,
     keys,
     encode(items, previous) {
       const [before, after] = [split(previous), split(items)];

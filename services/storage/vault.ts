@@ -1,6 +1,7 @@
-import { createCell, type Watchable } from '@/utils/cell';
+import type { AsideCopy } from '@/core/backup/file';
+import { createCell, type Cell, type Watchable } from '@/utils/cell';
 
-import { createDisk, type KeyValueStore } from './disk';
+import { asideEntry, createDisk, type KeyValueStore } from './disk';
 import type { RecordKind } from './records';
 
 export interface Store<Value> extends Watchable<Value> {
@@ -11,24 +12,34 @@ export interface Store<Value> extends Watchable<Value> {
   update(change: (value: Value) => Value): Promise<boolean>;
 }
 
+export interface Change<Value = unknown> {
+  kind: RecordKind<Value>;
+  change(value: Value): Value;
+}
+
+interface Opened<Value> {
+  cell: Cell<Value>;
+  store: Store<Value>;
+}
+
 export type Vault = ReturnType<typeof createVault>;
 
 /** The one home of the user's records, shared by the screens and by headless tasks. */
 export function createVault(backend: KeyValueStore) {
   const disk = createDisk(backend);
-  const stores = new Map<RecordKind<unknown>, Store<unknown>>();
+  const kinds = new Map<RecordKind<unknown>, Opened<unknown>>();
   const foundDamage = createCell(false);
   let loading: Promise<void> | undefined;
   let loaded = false;
 
-  function createStore<Value>(kind: RecordKind<Value>): Store<Value> {
+  function read<Value>(kind: RecordKind<Value>): Opened<Value> {
     const texts = kind.keys.map(disk.read);
     const { value, damaged } = kind.decode(texts);
     const fresh = damaged.filter((i) => disk.setAside(kind.keys[i] ?? '', texts[i] ?? ''));
     if (fresh.length > 0) void disk.flush().then(() => foundDamage.set(true));
 
     const cell = createCell(value);
-    return {
+    const store: Store<Value> = {
       get: cell.get,
       subscribe: cell.subscribe,
       update(change) {
@@ -36,6 +47,28 @@ export function createVault(backend: KeyValueStore) {
         for (const [key, text] of kind.encode(next, cell.get())) disk.put(key, text);
         cell.set(next);
         return disk.flush();
+      },
+    };
+    return { cell, store };
+  }
+
+  function opened<Value>(kind: RecordKind<Value>) {
+    if (!loaded) throw new Error('Records were opened before storage was read');
+    if (!kinds.has(kind)) kinds.set(kind, read(kind));
+    return kinds.get(kind) as Opened<Value>;
+  }
+
+  function stage({ kind, change }: Change) {
+    const { cell } = opened(kind);
+    const before = cell.get();
+    const after = change(before);
+    return {
+      batch: after === before ? [] : kind.encode(after, before),
+      show() {
+        // An edit made while the batch was being written is kept.
+        const next = cell.get() === before ? after : change(cell.get());
+        if (next !== after) for (const entry of kind.encode(next, after)) disk.put(...entry);
+        cell.set(next);
       },
     };
   }
@@ -60,10 +93,29 @@ export function createVault(backend: KeyValueStore) {
     },
 
     /** A kind's records are parsed when it is first opened. */
-    open<Value>(kind: RecordKind<Value>): Store<Value> {
-      if (!loaded) throw new Error('Records were opened before storage was read');
-      if (!stores.has(kind)) stores.set(kind, createStore(kind));
-      return stores.get(kind) as Store<Value>;
+    open: <Value>(kind: RecordKind<Value>): Store<Value> => opened(kind).store,
+
+    /** The unreadable texts found so far, in this run or an earlier one. */
+    asideCopies: disk.asideCopies,
+
+    /** Makes every change or none, and resolves to which. Nothing shows until all is stored. */
+    commit(changes: readonly Change[], copies: readonly AsideCopy[] = []): Promise<boolean> {
+      for (const { kind } of changes) opened(kind);
+      return disk.commit(() => {
+        const staged = changes.map(stage);
+        return {
+          batch: [...staged.flatMap(({ batch }) => batch), ...copies.map(asideEntry)],
+          onStored: () => staged.forEach(({ show }) => show()),
+        };
+      });
+    },
+
+    /** Empties storage and every store. It writes nothing, so it works on a full phone. */
+    erase(): Promise<boolean> {
+      disk.clear();
+      foundDamage.set(false);
+      for (const [kind, { cell }] of kinds) cell.set(kind.decode([]).value);
+      return disk.flush();
     },
   };
 }
