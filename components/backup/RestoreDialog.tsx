@@ -1,0 +1,86 @@
+import { useMemo, useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { RowGroup } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useServices } from '@/context/ServicesContext';
+import { useToast } from '@/context/ToastContext';
+import type { Tally } from '@/core/backup/merge';
+import { useDateLine } from '@/hooks/useMarketLabel';
+import { useTask } from '@/hooks/useTask';
+import type { PartLabel } from '@/services/backup/parts';
+import { isNewPhone, previewRestore, restore, type Backup } from '@/services/backup/restore';
+import { dotted, t } from '@/utils/i18n';
+
+import { TaskProblem } from './TaskProblem';
+
+const OUTCOMES = ['added', 'present', 'noRoom'] as const;
+
+function PartRow({ label, ...tally }: Tally & { label: PartLabel }) {
+  const counts = OUTCOMES.filter((outcome) => tally[outcome] > 0).map((outcome) =>
+    t(`backup.restore.${outcome}`, { count: tally[outcome] })
+  );
+  return (
+    <Row gap="md" accessible testID={`part-${label}`}>
+      {tally.added > 0 ? <Icon name="add-circle" ink="success" /> : <Icon name="remove" />}
+      <Column grow gap="xxs">
+        <AppText variant="label">{t(`backup.parts.${label}`)}</AppText>
+        <AppText variant="meta" ink={tally.noRoom > 0 ? 'warning' : 'muted'}>
+          {dotted(...counts)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+export function RestoreDialog({ backup, onClose }: { backup: Backup; onClose(): void }) {
+  const services = useServices();
+  const toast = useToast();
+  const dateLine = useDateLine();
+  const task = useTask();
+  const [withSettings, setWithSettings] = useState(() => isNewPhone(services.vault));
+  const rows = useMemo(
+    () => previewRestore(services, backup, withSettings),
+    [services, backup, withSettings]
+  );
+
+  async function confirm() {
+    await restore(services, backup, withSettings);
+    onClose();
+    toast({ text: t('backup.restore.done') });
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('backup.restore.title')}
+      body={t('backup.restore.madeOn', { date: dateLine(backup.madeOn, 'long') })}
+      confirmLabel={t('backup.restore.confirm')}
+      busy={task.busy}
+      onConfirm={() => task.run('backup.notStored', confirm)}
+      onClose={onClose}
+    >
+      <Column>
+        {rows.map((row) => (
+          <PartRow key={row.label} {...row} />
+        ))}
+      </Column>
+      {backup.unreadable > 0 && (
+        <Notice text={t('backup.restore.unreadable', { count: backup.unreadable })} />
+      )}
+      <RowGroup>
+        <SwitchRow
+          title={t('backup.restore.settings')}
+          detail={t('backup.restore.settingsDetail')}
+          value={withSettings}
+          disabled={task.busy}
+          onChange={setWithSettings}
+        />
+      </RowGroup>
+      <TaskProblem task={task} />
+    </ConfirmDialog>
+  );
+}
