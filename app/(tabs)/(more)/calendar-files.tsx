@@ -1,0 +1,1 @@
+export { CalendarFilesScreen as default } from '@/components/calendar-files/CalendarFilesScreen';
