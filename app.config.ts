@@ -4,27 +4,12 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 import { playKeyOf } from './config/billing';
+import { BLOCKED_PERMISSIONS } from './config/privacy';
 import { variantOf } from './config/variants';
 import { widgetPlugins } from './config/widgets';
 import { version } from './package.json';
 
 const BRAND = '#DC2A48';
-
-const BLOCKED_PERMISSIONS = [
-  'ACCESS_COARSE_LOCATION',
-  'ACCESS_FINE_LOCATION',
-  'CAMERA',
-  'RECORD_AUDIO',
-  'READ_EXTERNAL_STORAGE',
-  'WRITE_EXTERNAL_STORAGE',
-  'READ_MEDIA_AUDIO',
-  'READ_MEDIA_IMAGES',
-  'READ_MEDIA_VIDEO',
-  'READ_CALENDAR',
-  'WRITE_CALENDAR',
-  'WRITE_CONTACTS',
-  'SYSTEM_ALERT_WINDOW',
-];
 
 export default function appConfig(): ExpoConfig {
   const variant = variantOf(process.env);
@@ -51,9 +36,7 @@ export default function appConfig(): ExpoConfig {
         monochromeImage: './assets/images/adaptive-icon.png',
         backgroundColor: BRAND,
       },
-      blockedPermissions: BLOCKED_PERMISSIONS.map(
-        (permission) => `android.permission.${permission}`
-      ),
+      blockedPermissions: BLOCKED_PERMISSIONS,
     },
     extra: { apiUrl, supportEmail, playKey: playKeyOf(process.env) },
     plugins: [
@@ -86,6 +69,14 @@ export default function appConfig(): ExpoConfig {
         'expo-build-properties',
         { android: { usesCleartextTraffic: allowsCleartext, enableMinifyInReleaseBuilds: true } },
       ],
+      [
+        'expo-contacts',
+        {
+          contactsPermission:
+            'Emume reads only the name and birthday of the person that you choose.',
+        },
+      ],
+      './config/privacy.ts',
       ['./config/alarms.ts', { color: BRAND }],
       ...widgetPlugins(variant),
     ],
