@@ -8,13 +8,17 @@ import { t, type TextKey } from '@/utils/i18n';
 
 const PAGES = {
   '/alarm-check': ['alarm-on', 'alarms.check.title', 'alarms.check.summary'],
+  '/backup': ['backup', 'backup.title', 'backup.summary'],
   '/calculator': ['calculate', 'tools.calculator.title', 'tools.calculator.summary'],
+  '/calendar-files': ['import-export', 'calendarFiles.title', 'calendarFiles.summary'],
   '/clock': ['timer', 'tools.clock.title', 'tools.clock.summary'],
   '/countries': ['public', 'holidays.countries.title', 'settings.more.countries'],
   '/feedback': ['feedback', 'feedback.title', 'feedback.summary'],
   '/market-planner': ['storefront', 'tools.planner.title', 'tools.planner.summary'],
   '/my-days-off': ['edit-calendar', 'holidays.own.title', 'holidays.own.summary'],
   '/post-ideas': ['campaign', 'posts.ideas.title', 'settings.more.posts'],
+  '/print': ['print', 'calendarFiles.print.title', 'calendarFiles.print.summary'],
+  '/privacy': ['lock', 'privacy.title', 'privacy.summary'],
   '/settings': ['settings', 'settings.title', 'settings.summary'],
   '/support': ['volunteer-activism', 'support.title', 'settings.more.support'],
 } satisfies Record<string, [icon: IconName, title: TextKey, summary: TextKey]>;

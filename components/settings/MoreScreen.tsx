@@ -14,12 +14,13 @@ export function MoreScreen() {
       <DueTodayTiles />
       <LinkSection
         title={t('tools.title')}
-        pages={['/post-ideas', '/clock', '/calculator', '/market-planner']}
+        pages={['/post-ideas', '/clock', '/calculator', '/market-planner', '/print']}
       />
       <LinkSection
         title={t('settings.more.app')}
         pages={['/settings', '/alarm-check', '/feedback']}
       />
+      <LinkSection title={t('privacy.data')} pages={['/backup', '/calendar-files', '/privacy']} />
       <SupportHero />
       <AppText variant="meta" ink="muted" center>
         {t('settings.version', { version: device.appVersion })}

@@ -10,7 +10,7 @@ export const REMINDER_KINDS = ['birthday', 'meeting', 'observance', 'other'] as 
 export const REMINDER_STYLES = ['notification', 'alarm'] as const;
 
 export const MAX_REMINDERS = 2000;
-export const MAX_REMINDER_TITLE = 80;
+const MAX_REMINDER_TITLE = 80;
 
 const wholeNumber = (min: number, max: number) =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
