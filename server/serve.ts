@@ -1,5 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import { setInterval, setTimeout } from 'node:timers';
 
 import { SECOND_MS } from '@/constants/Durations';
 
@@ -13,9 +12,12 @@ export async function serve(app: FastifyInstance, { HOST, PORT }: Settings): Pro
   const address = await app.listen({ host: HOST, port: PORT });
   const drain = () => {
     // A kept-alive connection that falls idle after closing began would hold the process open.
-    setInterval(() => app.server.closeIdleConnections(), SWEEP_MS).unref();
-    setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
-    void app.close();
+    const sweep = setInterval(() => app.server.closeIdleConnections(), SWEEP_MS);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+    void app.close().finally(() => {
+      clearInterval(sweep);
+      clearTimeout(deadline);
+    });
   };
   process.on('SIGTERM', drain).on('SIGINT', drain);
   console.log(`Emume's API is at ${address}`);
