@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { HolidaySection } from '@/components/holidays/HolidaySection';
 import { MissingHolidays } from '@/components/holidays/MissingHolidays';
@@ -21,6 +22,8 @@ import { FoldedObservances } from './FoldedObservances';
 import { HolidayEntry } from './HolidayEntry';
 import { ObservanceEntry } from './ObservanceEntry';
 
+const INTERESTS_SHOWN = 6;
+
 interface Props {
   date: CivilDate;
   /** The id of the observance, or the key of the holiday, that the user came for. */
@@ -32,11 +35,17 @@ export function DayDetail({ date, focus }: Props) {
   const fetching = useFollowedYears({ from: date, to: date });
   // A holiday whose observance is listed shows in that row.
   const listed = DAY_GROUPS.flatMap((group) => listing.groups[group]);
-  const apart = useHolidays()
-    .on(date)
-    .filter(({ key }) => listed.every(({ observance }) => observance.id !== key));
+  const holidays = useHolidays().on(date);
+  const apart = holidays.filter(({ key }) =>
+    listed.every(({ observance }) => observance.id !== key)
+  );
   const foldedFocus = apart.some(({ key }) => key === focus) ? undefined : focus;
-  const step = (days: number) => router.setParams({ date: addDays(date, days), focus: undefined });
+
+  function step(days: number) {
+    const next = addDays(date, days);
+    router.setParams({ date: next, focus: undefined });
+    AccessibilityInfo.announceForAccessibility(formatDate(next, 'full'));
+  }
   return (
     <Screen
       ownScrolling
@@ -67,7 +76,12 @@ export function DayDetail({ date, focus }: Props) {
           renderRow={(feast) => <HolidayEntry feast={feast} focus={focus} />}
         />
         <ObservanceGroups
-          whole
+          focus={focus}
+          isShown={({ observance }, rank, group) =>
+            group !== 'interests' ||
+            rank < INTERESTS_SHOWN ||
+            holidays.some(({ key }) => key === observance.id)
+          }
           listing={listing}
           renderRow={(occurrence) => <ObservanceEntry occurrence={occurrence} focus={focus} />}
         />

@@ -13,12 +13,14 @@ import {
 } from '@/types/observance.types';
 import { t } from '@/utils/i18n';
 
-const TOP = 3;
+const isInTopThree = (_: Occurrence, rank: number) => rank < 3;
 
 interface Props {
   listing: DayListing;
-  /** Shows every row, in place of each group's top three. */
-  whole?: boolean;
+  /** Which rows show before "Show all". Unless told, each group's top three. */
+  isShown?(occurrence: Occurrence, rank: number, group: DayGroup): boolean;
+  /** The id of an observance whose group starts open. */
+  focus?: string;
   renderRow(occurrence: Occurrence): ReactNode;
 }
 
@@ -30,17 +32,24 @@ export function ObservanceGroups(props: Props) {
   );
 }
 
-function Group({ group, listing, whole, renderRow }: Props & { group: DayGroup }) {
-  const [open, setOpen] = useState(false);
+function Group({
+  group,
+  listing,
+  isShown = isInTopThree,
+  focus,
+  renderRow,
+}: Props & { group: DayGroup }) {
   const country = countryName(useViewer().home ?? '');
   const all = listing.groups[group];
+  const first = all.filter((occurrence, rank) => isShown(occurrence, rank, group));
+  const [open, setOpen] = useState(all.some(({ observance }) => observance.id === focus));
   return (
     <Section title={t(`observances.groups.${group}`, { country })} testID={`group-${group}`}>
       <RowGroup>
-        {(whole || open ? all : all.slice(0, TOP)).map((occurrence) => (
+        {(open ? all : first).map((occurrence) => (
           <Fragment key={occurrence.observance.id}>{renderRow(occurrence)}</Fragment>
         ))}
-        {!whole && all.length > TOP && (
+        {all.length > first.length && (
           <Button
             inline
             look="plain"
