@@ -1,16 +1,18 @@
 import { useCallback, useDeferredValue, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 
 import { DateHero } from '@/components/day/DateHero';
 import { MissingHolidays } from '@/components/holidays/MissingHolidays';
 import { DayReminders } from '@/components/reminders/DayReminders';
 import { InterestsSheet } from '@/components/settings/InterestsSheet';
 import { RoundButton } from '@/components/ui/Button';
+import { isNarrow } from '@/components/ui/largeText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Page, PinnedFooter, Sections } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Segments } from '@/components/ui/Segments';
 import { FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
+import { formatDate } from '@/core/dates/format';
 import { CALENDAR_VIEWS, stepView, viewRange } from '@/core/dates/views';
 import { useCalendarDate } from '@/hooks/useCalendarDate';
 import { useFollowedYears } from '@/hooks/useHolidayYears';
@@ -37,7 +39,14 @@ export function CalendarScreen() {
   const sought = useDeferredValue(query.trim());
   const range = viewRange(view, date, useWeekStart());
   const holidays = useFollowedYears(range);
-  const step = (count: number) => select(stepView(view, date, count));
+  function step(count: number) {
+    const next = stepView(view, date, count);
+    select(next);
+    // The title speaks for a new month or year, but does not change with the day or week.
+    if (view === 'day' || view === 'week') {
+      AccessibilityInfo.announceForAccessibility(formatDate(next, 'full'));
+    }
+  }
 
   const jump = useCallback(
     (found: CivilDate) => {
@@ -48,11 +57,35 @@ export function CalendarScreen() {
     [select]
   );
 
+  const narrow = isNarrow();
+  const arrows = (
+    <>
+      <RoundButton
+        icon="chevron-left"
+        label={t(`calendar.previous.${view}`)}
+        disabled={range.from === FIRST_DATE}
+        onPress={() => step(-1)}
+      />
+      <RoundButton
+        icon="chevron-right"
+        label={t(`calendar.next.${view}`)}
+        disabled={range.to === LAST_DATE}
+        onPress={() => step(1)}
+      />
+    </>
+  );
+
   return (
     <Page
       top={
         <Column gap="sm">
-          <PeriodTitle view={view} date={date} today={today} onSelect={select} />
+          <PeriodTitle
+            view={view}
+            date={date}
+            today={today}
+            onSelect={select}
+            arrows={narrow && arrows}
+          />
           <Row>
             <Column grow>
               <Segments
@@ -65,18 +98,7 @@ export function CalendarScreen() {
                 onChange={(next) => updateView(() => next)}
               />
             </Column>
-            <RoundButton
-              icon="chevron-left"
-              label={t(`calendar.previous.${view}`)}
-              disabled={range.from === FIRST_DATE}
-              onPress={() => step(-1)}
-            />
-            <RoundButton
-              icon="chevron-right"
-              label={t(`calendar.next.${view}`)}
-              disabled={range.to === LAST_DATE}
-              onPress={() => step(1)}
-            />
+            {!narrow && arrows}
           </Row>
         </Column>
       }

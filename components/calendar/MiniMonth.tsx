@@ -56,6 +56,12 @@ export const MiniMonth = memo(function MiniMonth({
       ] ?? null;
   }
 
+  // A keyboard or screen reader presses without a touch, and gets the first of the month.
+  function choose() {
+    onSelect(touched.current ?? first);
+    touched.current = null;
+  }
+
   function placeOf(date: CivilDate) {
     const slot = slots.indexOf(date);
     return {
@@ -74,7 +80,7 @@ export const MiniMonth = memo(function MiniMonth({
         aria-label={spokenLabel}
         onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
         onPressIn={noteTouch}
-        onPress={() => onSelect(touched.current ?? first)}
+        onPress={choose}
       >
         <View aria-hidden style={styles.grid}>
           {slots.map((date) => {

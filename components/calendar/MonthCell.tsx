@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Radius, Space } from '@/constants/theme/Metrics';
+import { TextStyles } from '@/constants/theme/TextStyles';
 import { dayOf } from '@/core/dates/civil';
 import { themedStyles } from '@/hooks/themedStyles';
 import type { DayGlance } from '@/hooks/useDayGlance';
@@ -34,6 +35,10 @@ export const MonthCell = memo(function MonthCell({
   onSelect,
 }: Props) {
   const styles = useStyles();
+  const [dayOff] = day.daysOff;
+  const rings = day.reminders.length > 0;
+  // Between a flag and a bell there is room for two dots.
+  const kinds = dayOff && rings ? day.kinds.slice(0, 2) : day.kinds;
   return (
     <Tappable
       testID={`cell-${day.date}`}
@@ -54,30 +59,24 @@ export const MonthCell = memo(function MonthCell({
           {dayOf(day.date)}
         </AppText>
       </View>
-      {day.daysOff[0] && (
-        <Flag
-          code={day.daysOff[0].countryCode}
-          variant="badge"
-          style={[styles.flag, outside && styles.faded]}
-        />
-      )}
       {day.market && (
         <AppText variant="tiny" ink="muted" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
           {day.market}
         </AppText>
       )}
       <View style={[styles.dots, outside && styles.faded]}>
-        {day.kinds.map((kind) => (
+        {dayOff && <Flag code={dayOff.countryCode} variant="tiny" allowFontScaling={false} />}
+        {kinds.map((kind) => (
           <KindDot key={kind} kind={kind} />
         ))}
-        {day.reminders.length > 0 && <Icon name="notifications" size="xs" ink="text" />}
+        {rings && <Icon name="notifications" size="xs" ink="text" />}
       </View>
     </Tappable>
   );
 });
 
 const useStyles = themedStyles((palette) => ({
-  cell: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: Space.xxs },
+  cell: { flex: 1, minWidth: 0, alignItems: 'center' },
   circle: {
     width: 34,
     height: 34,
@@ -87,7 +86,11 @@ const useStyles = themedStyles((palette) => ({
   },
   today: { borderWidth: 1.5, borderColor: palette.tints.accent.solid },
   selected: { borderWidth: 0, backgroundColor: palette.fill, boxShadow: palette.glow },
-  dots: { flexDirection: 'row', alignItems: 'center', gap: Space.xxs, height: Space.row },
-  flag: { position: 'absolute', top: 0, left: '50%', marginLeft: Space.sm },
+  dots: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: Space.xxs,
+    height: TextStyles.tiny.lineHeight,
+  },
   faded: { opacity: 0.45 },
 }));

@@ -6,6 +6,7 @@ import { DateBlock } from '@/components/day/DateBlock';
 import { AppText } from '@/components/ui/AppText';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { hasLargeText } from '@/components/ui/largeText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Tappable } from '@/components/ui/Tappable';
@@ -18,7 +19,7 @@ import { nameWithPlace } from '@/data/countries/places';
 import { useDayGlance, type DayGlance } from '@/hooks/useDayGlance';
 import { useViewer } from '@/hooks/useSetting';
 import type { CivilDate, DateRange } from '@/types/date.types';
-import { firstFew, t } from '@/utils/i18n';
+import { firstFew, spoken, t } from '@/utils/i18n';
 
 import { KindDot } from './KindDot';
 
@@ -43,6 +44,7 @@ export function WeekView({ range, today }: { range: DateRange; today: CivilDate 
 
 function WeekRow({ day, isToday }: { day: DayGlance; isToday: boolean }) {
   const viewer = useViewer();
+  const large = hasLargeText();
   const unlisted = day.count - day.top.length;
   const others = day.top.filter(({ observance }) =>
     day.daysOff.every(({ key }) => key !== observance.id)
@@ -50,12 +52,16 @@ function WeekRow({ day, isToday }: { day: DayGlance; isToday: boolean }) {
   return (
     <Tappable
       testID={`week-${day.date}`}
-      aria-label={day.spokenLabel}
+      aria-label={spoken(
+        day.spokenLabel,
+        day.count > 1 && t('observances.count', { count: day.count }),
+        isToday && t('calendar.today')
+      )}
       onPress={() => router.navigate(Links.day(day.date))}
-      style={styles.row}
+      style={large ? styles.stack : styles.row}
     >
       <DateBlock date={day.date} highlighted={isToday} />
-      <Column grow gap="xxs">
+      <Column grow={!large} gap="xxs">
         {byFeast(day.daysOff).map((feast) => (
           <Row key={feast[0].key} wrap gap="xs">
             {feast.map(({ countryCode }) => (
@@ -93,13 +99,14 @@ function WeekRow({ day, isToday }: { day: DayGlance; isToday: boolean }) {
           </AppText>
         )}
       </Column>
-      <Icon name="chevron-right" />
+      {!large && <Icon name="chevron-right" />}
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: Space.md, padding: Space.md },
+  stack: { gap: Space.xs, padding: Space.md },
   holiday: { flexShrink: 1 },
   name: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Size } from '@/constants/theme/Metrics';
+import { hasLargeText } from '@/components/ui/largeText';
+import { Size, Space } from '@/constants/theme/Metrics';
 import { dayOf } from '@/core/dates/civil';
 import { formatDate } from '@/core/dates/format';
 import { useMarketLabel } from '@/hooks/useMarketLabel';
@@ -11,7 +12,7 @@ import type { CivilDate } from '@/types/date.types';
 export function DateBlock({ date, highlighted }: { date: CivilDate; highlighted?: boolean }) {
   const market = useMarketLabel()(date);
   return (
-    <View style={styles.block}>
+    <View style={[styles.block, hasLargeText() && styles.line]}>
       <AppText variant="section" ink={highlighted ? 'accent' : 'muted'}>
         {formatDate(date, 'weekdayShort')}
       </AppText>
@@ -27,4 +28,7 @@ export function DateBlock({ date, highlighted }: { date: CivilDate; highlighted?
   );
 }
 
-const styles = StyleSheet.create({ block: { alignItems: 'center', minWidth: Size.target } });
+const styles = StyleSheet.create({
+  block: { alignItems: 'center', minWidth: Size.target },
+  line: { flexDirection: 'row', gap: Space.sm, width: '100%' },
+});

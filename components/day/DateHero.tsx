@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Hero } from '@/components/ui/Card';
 import { Emblem } from '@/components/ui/Emblem';
+import { hasLargeText } from '@/components/ui/largeText';
 import { Column, Row } from '@/components/ui/Layout';
 import { IconSize, Size, Space } from '@/constants/theme/Metrics';
 import { formatDate } from '@/core/dates/format';
@@ -19,9 +20,10 @@ import { HomeHoliday } from './HomeHoliday';
 export function DateHero({ date, children }: { date: CivilDate; children?: ReactNode }) {
   const market = useMarketLabel()(date);
   const second = useSecondDate(date);
+  const large = hasLargeText();
   return (
     <Hero testID="date-hero">
-      <Row gap="md">
+      <Row gap="md" wrap={large}>
         <Column grow gap="xxs" accessible>
           <AppText variant="section" ink="accent">
             {formatDate(date, 'weekday')}
@@ -35,7 +37,7 @@ export function DateHero({ date, children }: { date: CivilDate; children?: React
             accessible
             role="img"
             aria-label={t('dates.marketDay', { name: market })}
-            style={styles.market}
+            style={[styles.market, large && styles.beneath]}
           >
             <Emblem size={IconSize.tab} lit={MARKET_DAYS.indexOf(marketCycle.on(date))} />
             <AppText variant="row">{market}</AppText>
@@ -50,4 +52,5 @@ export function DateHero({ date, children }: { date: CivilDate; children?: React
 
 const styles = StyleSheet.create({
   market: { alignItems: 'center', minWidth: Size.button, paddingTop: Space.xs },
+  beneath: { flexDirection: 'row', width: '100%', gap: Space.md },
 });

@@ -1,6 +1,7 @@
 import { Flag } from '@/components/countries/Flag';
 import { HolidayBadges } from '@/components/holidays/HolidayBadges';
 import { AppText } from '@/components/ui/AppText';
+import { hasLargeText } from '@/components/ui/largeText';
 import { Column, Row } from '@/components/ui/Layout';
 import { useHolidays } from '@/hooks/useHolidays';
 import type { CivilDate } from '@/types/date.types';
@@ -20,7 +21,7 @@ export function HomeHoliday({ date }: { date: CivilDate }) {
   return (
     <Column gap="xs" accessible testID="home-holiday">
       <Row gap="row">
-        <Flag code={home} variant="title" />
+        {!hasLargeText() && <Flag code={home} variant="title" />}
         <Column grow gap="xxs">
           {!!title && <AppText variant="button">{title}</AppText>}
           <AppText variant="chip" ink="accent">

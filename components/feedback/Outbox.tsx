@@ -15,7 +15,9 @@ import { useDateLine } from '@/hooks/useMarketLabel';
 import { useStored, useWatched } from '@/hooks/useStored';
 import { feedbackRecord, type KeptMessage } from '@/services/feedback/feedback.records';
 import { feedbackOutbox } from '@/services/feedback/outbox';
-import { t } from '@/utils/i18n';
+import { spoken, t } from '@/utils/i18n';
+
+const WORDS_SPOKEN = 6;
 
 /** The messages that are waiting, and the last few that were sent. */
 export const Outbox = memo(function Outbox() {
@@ -62,7 +64,10 @@ export const Outbox = memo(function Outbox() {
           <RoundButton
             look="plain"
             icon="delete-outline"
-            label={t('feedback.remove')}
+            label={spoken(
+              t('feedback.remove'),
+              message.text.trim().split(/\s+/, WORDS_SPOKEN).join(' ')
+            )}
             disabled={sending === message.id}
             onPress={() => remove(message)}
           />

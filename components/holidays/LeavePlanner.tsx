@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { longestBreak, planLeave } from '@/core/days-off/leave';
 import { bookableIn } from '@/core/days-off/years';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/utils/i18n';
 
 import { BreakList } from './BreakList';
@@ -24,6 +25,11 @@ export function LeavePlanner({ calendar, year, today, leaveDays, onChange }: Pro
       longest: longestBreak(calendar, range, leaveDays),
     };
   }, [calendar, year, today, leaveDays]);
+  const total = t('holidays.leave.total', {
+    count: plan.reduce((sum, { leave }) => sum + leave.length, 0),
+    length: plan.reduce((sum, { length }) => sum + length, 0),
+  });
+  useAnnouncement(plan.length > 0 ? total : null);
 
   if (!longest) {
     return (
@@ -44,10 +50,7 @@ export function LeavePlanner({ calendar, year, today, leaveDays, onChange }: Pro
           footnote={t('holidays.leave.planNote')}
         >
           <AppText variant="heading" aria-live="polite">
-            {t('holidays.leave.total', {
-              count: plan.reduce((sum, { leave }) => sum + leave.length, 0),
-              length: plan.reduce((sum, { length }) => sum + length, 0),
-            })}
+            {total}
           </AppText>
           <BreakList breaks={plan} />
         </Section>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { IconTile } from '@/components/ui/Icon';
+import { hasLargeText } from '@/components/ui/largeText';
 import { Row } from '@/components/ui/Layout';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Links } from '@/constants/Links';
@@ -29,7 +30,9 @@ export function ObservanceRow({ occurrence, when, children, ...row }: Props) {
       title={observance.name}
       detail={describeOccurrence(occurrence, useViewer())}
       leading={
-        <IconTile name={TopicIcons[observance.topics[0] ?? 'culture']} tint={observance.kind} />
+        !hasLargeText() && (
+          <IconTile name={TopicIcons[observance.topics[0] ?? 'culture']} tint={observance.kind} />
+        )
       }
       onPress={() => router.navigate(Links.day(date, observance.id))}
       {...row}

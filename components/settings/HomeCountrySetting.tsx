@@ -21,7 +21,7 @@ export function HomeCountrySetting() {
     setPicking(false);
   }
 
-  // Inside the sheet, since iOS presents a second modal only from the first.
+  // It takes the sheet's place, since iOS cannot dismiss two stacked modals at once.
   const question = replacement && (
     <ConfirmDialog
       title={t('settings.home.replaceTitle', { old })}
@@ -39,11 +39,11 @@ export function HomeCountrySetting() {
   return (
     <>
       <CountryRow code={home} detail={t('settings.home.title')} onPress={() => setPicking(true)} />
-      {picking && (
+      {question}
+      {picking && !question && (
         <CountrySheet
           title={t('settings.home.title')}
           chosen={[home]}
-          notice={question}
           onPick={(code) => (isFullFor(countries, code) ? setReplacement(code) : settle(code))}
           onClose={() => setPicking(false)}
         />

@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import { Space } from '@/constants/theme/Metrics';
 import { TextStyles } from '@/constants/theme/TextStyles';
 import { usePalette } from '@/context/PaletteContext';
 import { t } from '@/utils/i18n';
@@ -58,6 +59,7 @@ export function MainTabs() {
 }
 
 const styles = StyleSheet.create({
-  label: TextStyles.tiny,
+  // Into the tab's padding, so that "Reminders" fits a fifth of 320 points.
+  label: { ...TextStyles.tiny, maxWidth: '125%', marginHorizontal: -Space.sm },
   floating: { position: 'absolute' },
 });

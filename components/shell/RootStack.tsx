@@ -1,11 +1,9 @@
-import { Stack } from 'expo-router';
-
 import { AfterFirstRun } from './AfterFirstRun';
+import { PlainStack } from './PlainStack';
 
 export function RootStack() {
   return (
-    <Stack
-      screenOptions={{ headerShown: false }}
+    <PlainStack
       screenLayout={({ route, children }) => (
         <AfterFirstRun routeName={route.name}>{children}</AfterFirstRun>
       )}

@@ -5,7 +5,8 @@ import { DateHero } from '@/components/day/DateHero';
 import { NextDayOff } from '@/components/holidays/NextDayOff';
 import { PostIdeasCard } from '@/components/posts/PostIdeasCard';
 import { DueTodayLine } from '@/components/reminders/DueToday';
-import { Button } from '@/components/ui/Button';
+import { Button, RoundButton } from '@/components/ui/Button';
+import { hasLargeText } from '@/components/ui/largeText';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
@@ -16,19 +17,17 @@ import { t } from '@/utils/i18n';
 export function TodayScreen() {
   const today = useToday();
   const { mine } = useHolidays();
+  const ideas = {
+    look: 'outline',
+    icon: 'campaign',
+    label: t('posts.ideas.title'),
+    onPress: () => router.navigate('/post-ideas'),
+  } as const;
   return (
     <Screen
       kind="tab"
       title={t('common.tabs.today')}
-      actions={
-        <Button
-          inline
-          look="outline"
-          icon="campaign"
-          label={t('posts.ideas.title')}
-          onPress={() => router.navigate('/post-ideas')}
-        />
-      }
+      actions={hasLargeText() ? <RoundButton {...ideas} /> : <Button inline {...ideas} />}
     >
       <Column>
         <DateHero date={today} />

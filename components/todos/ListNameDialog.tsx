@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
@@ -12,6 +13,7 @@ export type NamedList = Pick<TodoList, 'id' | 'name'>;
 
 export function ListNameDialog({ list, onClose }: { list: NamedList; onClose(): void }) {
   const book = useTodoBook();
+  const input = useRef<TextInput>(null);
   const [name, setName] = useState(list.name);
   const [error, setError] = useState<string>();
 
@@ -26,11 +28,12 @@ export function ListNameDialog({ list, onClose }: { list: NamedList; onClose(): 
     <ConfirmDialog
       title={t(list.name ? 'todos.lists.rename' : 'todos.lists.new')}
       confirmLabel={t('common.save')}
+      onShow={() => input.current?.focus()}
       onConfirm={save}
       onClose={onClose}
     >
       <TextField
-        autoFocus
+        ref={input}
         label={t('todos.lists.name')}
         value={name}
         error={error}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
@@ -21,6 +22,7 @@ export function QuickAdd({ list, typed }: { list: TodoList | undefined; typed: C
   const book = useTodoBook();
   const toast = useToast();
   const text = useWatched(typed);
+  const input = useRef<TextInput>(null);
   const [error, setError] = useState<string>();
 
   function add() {
@@ -32,6 +34,7 @@ export function QuickAdd({ list, typed }: { list: TodoList | undefined; typed: C
       return setError(noRoomForTodos());
     }
     typed.set('');
+    input.current?.focus();
     toast({
       text: t('todos.added', { title }),
       action: { label: t('common.edit'), onPress: () => router.navigate(todoLink(id)) },
@@ -43,6 +46,7 @@ export function QuickAdd({ list, typed }: { list: TodoList | undefined; typed: C
       <Row>
         <Column grow>
           <TextBox
+            ref={input}
             label={t('todos.quickAdd')}
             placeholder={list ? t('todos.quickAddTo', { list: list.name }) : t('todos.quickAdd')}
             value={text}

@@ -6,6 +6,7 @@ import { RingBadges } from '@/components/alarms/RingBadges';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { hasLargeText } from '@/components/ui/largeText';
 import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Size, Space } from '@/constants/theme/Metrics';
@@ -35,6 +36,7 @@ export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underIts
   const offerUndo = useUndoToast();
   const dateLine = useNearDateLine();
   const { checked, toggle } = useTodoCheckbox(todo);
+  const large = hasLargeText();
   const details = [
     dueAt && !underItsDate && dateLine(dueAt.date),
     dueAt?.time && formatTime(dueAt.time, device.uses24Hours),
@@ -50,7 +52,7 @@ export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underIts
           aria-checked={checked}
           aria-label={title}
           onPress={toggle}
-          style={styles.tick}
+          style={[styles.tick, large && styles.slimTick]}
         >
           <Icon
             name={checked ? 'check-circle' : 'radio-button-unchecked'}
@@ -86,7 +88,7 @@ export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underIts
           label={t('todos.skipMissed')}
           aria-label={spoken(t('todos.skipMissed'), title)}
           onPress={() => offerUndo(t('todos.skipped', { title }), book.skipMissed(todo))}
-          style={styles.skip}
+          style={[styles.skip, large && styles.wideSkip]}
         />
       )}
     </View>
@@ -99,6 +101,7 @@ const TICK_WIDTH = 58;
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   tick: { width: TICK_WIDTH, alignItems: 'center' },
+  slimTick: { width: Size.target, justifyContent: 'flex-start', paddingTop: Space.lg },
   texts: {
     flex: 1,
     gap: Space.xxs,
@@ -108,4 +111,5 @@ const styles = StyleSheet.create({
   },
   struck: { textDecorationLine: 'line-through' },
   skip: { alignSelf: 'flex-start', marginLeft: TICK_WIDTH, marginBottom: Space.row },
+  wideSkip: { alignSelf: 'stretch', marginLeft: Space.md, marginRight: Space.md },
 });

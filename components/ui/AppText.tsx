@@ -25,6 +25,7 @@ const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.5,
   figure: 1.5,
+  heading: 1.7,
 };
 const CENTERED = { textAlign: 'center' } as const;
 

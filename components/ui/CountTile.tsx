@@ -6,6 +6,7 @@ import type { TintName } from '@/constants/theme/Palettes';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile, type IconName } from './Icon';
+import { hasLargeText } from './largeText';
 import { Row } from './Layout';
 import { Tappable } from './Tappable';
 
@@ -30,12 +31,13 @@ export function CountTile({ value, label, icon, tint, onPress }: Props) {
       </AppText>
     </Card>
   );
+  const style = [styles.tile, hasLargeText() && styles.alone];
   return onPress ? (
-    <Tappable onPress={() => onPress()} style={styles.tile}>
+    <Tappable onPress={() => onPress()} style={style}>
       {card}
     </Tappable>
   ) : (
-    <View accessible style={styles.tile}>
+    <View accessible style={style}>
       {card}
     </View>
   );
@@ -43,5 +45,6 @@ export function CountTile({ value, label, icon, tint, onPress }: Props) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: 130, alignSelf: 'stretch' },
+  alone: { flexBasis: '100%' },
   card: { flexGrow: 1, gap: Space.xs, padding: Space.md },
 });

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Radius, Size, Space } from '@/constants/theme/Metrics';
 import { themedStyles } from '@/hooks/themedStyles';
@@ -12,13 +13,25 @@ import { Row } from './Layout';
 export interface OverlayProps {
   title: string;
   onClose(): void;
+  /** The moment to focus a field. With `autoFocus`, focus would not return to the opener. */
+  onShow?(): void;
   children: ReactNode;
 }
 
+// iOS refuses to present a modal while the one that it replaces is still being dismissed.
+const PRESENT_AFTER_MS = Platform.OS === 'ios' ? 50 : 0;
+
 /** The system's modal layer, which holds focus and closes on Back or Escape, over a scrim. */
-export function Overlay({ title, onClose, children }: OverlayProps) {
+export function Overlay({ title, onClose, onShow, children }: OverlayProps) {
+  const [visible, setVisible] = useState(PRESENT_AFTER_MS === 0);
+  useEffect(() => {
+    const timer = setTimeout(() => setVisible(true), PRESENT_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Modal
+      visible={visible}
+      onShow={onShow}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -36,13 +49,17 @@ export function Overlay({ title, onClose, children }: OverlayProps) {
 }
 
 /** A centred card. Mount it to open it. */
-export function Dialog({ title, onClose, children }: OverlayProps) {
+export function Dialog({ title, onClose, onShow, children }: OverlayProps) {
   const styles = useStyles();
   return (
-    <Overlay title={title} onClose={onClose}>
+    <Overlay title={title} onClose={onClose} onShow={onShow}>
       <KeyboardAvoidingView behavior="padding" style={styles.centre}>
         <View style={styles.card} onAccessibilityEscape={onClose}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            persistentScrollbar
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <AppText variant="heading" role="heading">
               {title}
             </AppText>
@@ -71,12 +88,13 @@ export function ConfirmDialog({
   cancelLabel = t('common.cancel'),
   onConfirm,
   onClose,
+  onShow,
   busy,
   children,
 }: ConfirmProps) {
   const styles = useStyles();
   return (
-    <Dialog title={title} onClose={() => !busy && onClose()}>
+    <Dialog title={title} onShow={onShow} onClose={() => !busy && onClose()}>
       {!!body && (
         <AppText variant="note" ink="muted">
           {body}

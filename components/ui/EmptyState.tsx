@@ -6,6 +6,7 @@ import { themedStyles } from '@/hooks/themedStyles';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile, type IconName } from './Icon';
+import { hasLargeText } from './largeText';
 
 interface Props {
   icon: IconName;
@@ -18,7 +19,7 @@ interface Props {
 export function EmptyState({ icon, title, body, action }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, hasLargeText() && styles.tight]}>
       <IconTile name={icon} tint="accent" size="large" />
       <AppText variant="heading" center role="heading" aria-level={2}>
         {title}
@@ -43,5 +44,6 @@ const useStyles = themedStyles((palette) => ({
     borderStyle: 'dashed',
     borderColor: palette.inputOutline,
   },
+  tight: { paddingHorizontal: Space.sm },
   action: { alignSelf: 'stretch', marginTop: Space.sm },
 }));

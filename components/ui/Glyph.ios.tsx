@@ -37,7 +37,7 @@ export function Glyph(props: GlyphProps) {
   const margin = props.size * MARGIN;
   return (
     <SymbolView
-      aria-hidden
+      accessibilityElementsHidden
       name={symbol}
       size={props.size - 2 * margin}
       tintColor={props.color}

@@ -6,6 +6,7 @@ import type { TintName } from '@/constants/theme/Palettes';
 
 import { AppText } from './AppText';
 import { Icon, IconTile, type IconName } from './Icon';
+import { hasLargeText } from './largeText';
 import { Tappable, type TappableProps } from './Tappable';
 
 export interface ListRowProps extends Omit<TappableProps, 'children' | 'style'> {
@@ -23,7 +24,10 @@ export interface ListRowProps extends Omit<TappableProps, 'children' | 'style'> 
   actions?: ReactNode;
 }
 
-/** One row of a list, for a `RowGroup` or a bare `Card`. */
+/**
+ * One row of a list, for a `RowGroup` or a bare `Card`. In large text it drops its tile and
+ * chevron, and whatever does not fit beside the words goes above or below them.
+ */
 export function ListRow({
   title,
   detail,
@@ -35,10 +39,13 @@ export function ListRow({
   actions,
   ...press
 }: ListRowProps) {
+  const large = hasLargeText();
+  const chevron = !large && press.onPress && !actions && <Icon name="chevron-right" />;
+  const end = mark === undefined ? chevron : mark;
   const content = (
     <>
-      {icon ? <IconTile name={icon} tint={tint} size="small" /> : leading}
-      <View style={styles.texts}>
+      {icon ? !large && <IconTile name={icon} tint={tint} size="small" /> : leading}
+      <View style={[styles.texts, large ? styles.ownWidth : styles.rest]}>
         <AppText variant="row">{title}</AppText>
         {!!detail && (
           <AppText variant="meta" ink="muted">
@@ -47,10 +54,14 @@ export function ListRow({
         )}
         {children}
       </View>
-      {mark === undefined && press.onPress && !actions ? <Icon name="chevron-right" /> : mark}
+      {large && end ? <View style={styles.end}>{end}</View> : end}
     </>
   );
-  const style = [styles.row, !!actions && styles.besideActions];
+  const style = [
+    styles.row,
+    large && styles.wrap,
+    !!actions && [styles.besideActions, large ? styles.ownWidth : styles.rest],
+  ];
   const body = press.onPress ? (
     <Tappable style={style} {...press}>
       {content}
@@ -62,9 +73,9 @@ export function ListRow({
   );
   if (!actions) return body;
   return (
-    <View style={styles.withActions}>
+    <View style={[styles.withActions, large && styles.wrap]}>
       {body}
-      {actions}
+      {large ? <View style={styles.end}>{actions}</View> : actions}
     </View>
   );
 }
@@ -77,7 +88,11 @@ const styles = StyleSheet.create({
     minHeight: Size.input,
     padding: Space.md,
   },
-  besideActions: { flex: 1, paddingRight: Space.sm },
-  texts: { flex: 1, gap: Space.xxs },
+  besideActions: { paddingRight: Space.sm },
+  texts: { gap: Space.xxs },
+  rest: { flex: 1 },
+  wrap: { flexWrap: 'wrap', justifyContent: 'flex-start', rowGap: Space.xxs },
+  ownWidth: { flexGrow: 1, maxWidth: '100%' },
+  end: { flexDirection: 'row', maxWidth: '100%', marginLeft: 'auto' },
   withActions: { flexDirection: 'row', alignItems: 'center', paddingRight: Space.md },
 });

@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
+import { LIVE_REGION } from './speech';
 
 interface Props {
   text: string;
@@ -26,7 +27,7 @@ export function Notice({ text, tint = 'warning', icon = 'info-outline', action, 
     <View
       testID={testID}
       role="status"
-      aria-live="polite"
+      {...LIVE_REGION}
       style={[styles.strip, { backgroundColor: wash, borderColor: outline }]}
     >
       <Row style={styles.message}>

@@ -5,7 +5,11 @@ import { t } from '@/utils/i18n';
 
 import { AppText } from './AppText';
 import { RoundButton } from './Button';
+import { PINNED_TEXT_SCALE } from './largeText';
 import { Column, Row } from './Layout';
+
+// A title that grew further would take two or three lines of a small screen for good.
+const TITLE_SCALE = 1.3;
 
 /** A screen opened by a link has nothing behind it, so it leads to Today. */
 export function leaveScreen() {
@@ -39,11 +43,15 @@ export function ScreenHeader({
         <RoundButton icon="close" label={t('common.close')} onPress={() => onBack()} />
       )}
       <Column grow gap="xxs">
-        <AppText variant={kind === 'tab' ? 'display' : 'title'} role="heading">
+        <AppText
+          variant={kind === 'tab' ? 'display' : 'title'}
+          role="heading"
+          maxFontSizeMultiplier={TITLE_SCALE}
+        >
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="meta" ink="muted">
+          <AppText variant="meta" ink="muted" maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
             {subtitle}
           </AppText>
         )}

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Radius, Size, Space } from '@/constants/theme/Metrics';
 import { t } from '@/utils/i18n';
 
 import { RoundButton } from './Button';
 import { Icon } from './Icon';
+import { isNarrow } from './largeText';
 import { TextBox } from './TextField';
 
 const MAX_QUERY_LENGTH = 100;
@@ -16,17 +18,19 @@ interface Props {
 }
 
 export function SearchField(props: Props) {
+  const input = useRef<TextInput>(null);
   return (
     <View style={styles.frame}>
       <TextBox
         {...props}
+        ref={input}
         role="searchbox"
-        placeholder={props.label}
+        placeholder={isNarrow() ? t('common.search') : props.label}
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, !!props.value && styles.besideClear]}
       />
       <View style={styles.lens}>
         <Icon name="search" />
@@ -36,7 +40,10 @@ export function SearchField(props: Props) {
           look="plain"
           icon="close"
           label={t('common.clearSearch')}
-          onPress={() => props.onChange('')}
+          onPress={() => {
+            props.onChange('');
+            input.current?.focus();
+          }}
           style={styles.clear}
         />
       )}
@@ -49,10 +56,10 @@ const styles = StyleSheet.create({
   input: {
     minHeight: Size.target,
     paddingLeft: Size.target - Space.xs,
-    paddingRight: Size.target,
     borderWidth: 1,
     borderRadius: Radius.card,
   },
+  besideClear: { paddingRight: Size.target },
   lens: { position: 'absolute', left: Space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -1,10 +1,11 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Radius, Size, Space } from '@/constants/theme/Metrics';
 import { themedStyles } from '@/hooks/themedStyles';
 
 import { AppText } from './AppText';
 import type { Option } from './Chip';
+import { PINNED_TEXT_SCALE } from './largeText';
 import { Tappable } from './Tappable';
 
 interface Props<Value> {
@@ -13,6 +14,9 @@ interface Props<Value> {
   value: Value;
   onChange(value: Value): void;
 }
+
+// iOS has no trait for a tab, so VoiceOver would read one as plain text.
+const SEGMENT_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The capsule switch between a screen's views. */
 export function Segments<Value extends string>({ label, options, value, onChange }: Props<Value>) {
@@ -24,13 +28,18 @@ export function Segments<Value extends string>({ label, options, value, onChange
         return (
           <Tappable
             key={option.value}
-            role="tab"
+            role={SEGMENT_ROLE}
             aria-selected={on}
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
             <View style={[styles.segment, on && styles.on]}>
-              <AppText variant="chip" ink={on ? 'onFill' : 'muted'} center>
+              <AppText
+                variant="chip"
+                ink={on ? 'onFill' : 'muted'}
+                center
+                maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+              >
                 {option.label}
               </AppText>
             </View>

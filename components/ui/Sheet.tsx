@@ -5,6 +5,7 @@ import BottomSheet, {
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Radius, Size, Space } from '@/constants/theme/Metrics';
@@ -14,9 +15,10 @@ import { t } from '@/utils/i18n';
 import { AppText } from './AppText';
 import { RoundButton } from './Button';
 import { Overlay, type OverlayProps } from './Dialog';
+import { PINNED_TEXT_SCALE } from './largeText';
 import { Column, Row } from './Layout';
 
-interface Props extends OverlayProps {
+interface Props extends Omit<OverlayProps, 'onShow'> {
   /** Stays under the title, where the keyboard cannot cover it. */
   toolbar?: ReactNode;
   footer?: ReactNode;
@@ -29,7 +31,9 @@ const HEIGHTS = ['82%'];
 /** A bottom sheet. Mount it to open it. */
 export function Sheet({ title, onClose, toolbar, footer, ownScrolling, children }: Props) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  // The library makes room for the keyboard only for its own text input.
+  const keyboard = useKeyboardState(({ height }) => height);
+  const bottom = Math.max(useSafeAreaInsets().bottom, keyboard);
   const slide = useBottomSheetTimingConfigs({ duration: 220 });
   return (
     <Overlay title={title} onClose={onClose}>
@@ -53,7 +57,12 @@ export function Sheet({ title, onClose, toolbar, footer, ownScrolling, children 
             <Column style={styles.edge}>
               <View style={styles.handle} />
               <Row>
-                <AppText variant="heading" role="heading" style={styles.body}>
+                <AppText
+                  variant="heading"
+                  role="heading"
+                  maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+                  style={styles.body}
+                >
                   {title}
                 </AppText>
                 <RoundButton icon="close" label={t('common.close')} onPress={() => onClose()} />

@@ -1,8 +1,10 @@
+import type { Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -10,6 +12,7 @@ import { DISABLED_OPACITY, PRESSED_OPACITY, Size } from '@/constants/theme/Metri
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  ref?: Ref<View>;
 }
 
 /** The base of every control: large enough for a thumb, and dimmed while pressed. */

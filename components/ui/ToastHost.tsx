@@ -9,6 +9,8 @@ import { useCalmMotion } from '@/hooks/useCalmMotion';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { hasLargeText } from './largeText';
+import { LIVE_REGION } from './speech';
 
 const STAY_MS = 6000;
 // Reaching Undo takes longer by swiping through a screen.
@@ -37,20 +39,20 @@ export function ToastHost({ children }: { children: ReactNode }) {
       isInteraction: false,
       useNativeDriver: Platform.OS !== 'web',
     });
-    drain.start();
+    if (!calm) drain.start();
     const timer = setTimeout(() => setToast(null), toast.stay);
     return () => {
       drain.stop();
       clearTimeout(timer);
     };
-  }, [toast, left]);
+  }, [toast, left, calm]);
 
   return (
     <ToastContext value={show}>
       {children}
-      <View role="status" aria-live="polite" style={styles.dock}>
+      <View role="status" {...LIVE_REGION} style={styles.dock}>
         {toast && (
-          <View testID="toast" style={styles.toast}>
+          <View testID="toast" style={[styles.toast, hasLargeText() && styles.stacked]}>
             <AppText variant="label" numberOfLines={4} style={styles.text}>
               {toast.text}
             </AppText>
@@ -97,7 +99,8 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.dark ? palette.inset : palette.card,
     boxShadow: palette.shadow,
   },
-  text: { flex: 1, paddingVertical: Space.md },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: Space.md },
   bar: {
     position: 'absolute',
     left: 0,

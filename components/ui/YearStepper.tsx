@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { Size } from '@/constants/theme/Metrics';
 import { TextStyles } from '@/constants/theme/TextStyles';
@@ -24,6 +24,7 @@ export function YearStepper({ year, onChange }: { year: number; onChange(year: n
   function choose(next: number) {
     setDraft(null);
     onChange(next);
+    AccessibilityInfo.announceForAccessibility(String(next));
   }
 
   return (

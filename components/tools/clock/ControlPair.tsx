@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 
-type Control = Pick<ComponentProps<typeof Button>, 'label' | 'icon' | 'disabled' | 'onPress'>;
+type Control = Pick<
+  ComponentProps<typeof Button>,
+  'label' | 'icon' | 'disabled' | 'onPress' | 'ref'
+>;
 
 /** The two buttons under a timer or stopwatch. */
 export function ControlPair({ second, main }: { second: Control; main: Control }) {

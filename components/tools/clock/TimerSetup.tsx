@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -22,7 +22,13 @@ import { t } from '@/utils/i18n';
 
 const PRESETS = [1, 3, 5, 10, 15, 30, 45, 60].map((minutes) => minutes * MINUTE_MS);
 
-export function TimerSetup({ lastMs, onStart }: { lastMs: number; onStart(ms: number): void }) {
+interface Props {
+  lastMs: number;
+  mainButton: Ref<View>;
+  onStart(ms: number): void;
+}
+
+export function TimerSetup({ lastMs, mainButton, onStart }: Props) {
   const [typed, setTyped] = useState(() => typedLength(lastMs));
   // Fields pass through zero while they are retyped, so nothing is wrong until Start is pressed.
   const [tried, setTried] = useState(false);
@@ -62,7 +68,7 @@ export function TimerSetup({ lastMs, onStart }: { lastMs: number; onStart(ms: nu
         />
       </Section>
       <Column gap="lg">
-        <Button icon="play-arrow" label={t('tools.clock.start')} onPress={start} />
+        <Button ref={mainButton} icon="play-arrow" label={t('tools.clock.start')} onPress={start} />
         <AppText variant="meta" ink="muted" center>
           {t('tools.timer.rings')}
         </AppText>

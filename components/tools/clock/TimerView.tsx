@@ -1,7 +1,11 @@
+import { useEffect, useRef, type Ref } from 'react';
+import type { View } from 'react-native';
+
 import { AlarmStyleNotice } from '@/components/alarms/AlarmStyleNotice';
 import { ConditionNotice, FailureNotice } from '@/components/alarms/ScheduleNotices';
 import { AppText } from '@/components/ui/AppText';
 import { Sections } from '@/components/ui/Screen';
+import { moveFocusTo } from '@/components/ui/speech';
 import { useServices } from '@/context/ServicesContext';
 import { lengthInWords } from '@/core/clocks/length';
 import { formatTime } from '@/core/dates/format';
@@ -16,15 +20,24 @@ import { TimerSetup } from './TimerSetup';
 export function TimerView() {
   const controls = useTimer();
   const { timer, start } = controls;
+  const idle = timer.state === 'idle';
+  const wasIdle = useRef(idle);
+  const mainButton = useRef<View>(null);
+  // Starting or ending the timer replaces every control, the focused one too.
+  useEffect(() => {
+    if (wasIdle.current !== idle) moveFocusTo(mainButton.current);
+    wasIdle.current = idle;
+  }, [idle]);
+
   return (
     <Sections>
       <ConditionNotice condition="notifications" text={t('tools.timer.denied')} />
       <ConditionNotice condition="exact" text={t('tools.timer.inexact')} />
       <FailureNotice />
-      {timer.state === 'idle' ? (
-        <TimerSetup lastMs={timer.lengthMs} onStart={start} />
+      {idle ? (
+        <TimerSetup mainButton={mainButton} lastMs={timer.lengthMs} onStart={start} />
       ) : (
-        <Countdown {...controls} />
+        <Countdown mainButton={mainButton} {...controls} />
       )}
       <AlarmStyleNotice />
     </Sections>
@@ -39,7 +52,8 @@ function Countdown({
   resume,
   stop,
   cancel,
-}: ReturnType<typeof useTimer>) {
+  mainButton,
+}: ReturnType<typeof useTimer> & { mainButton: Ref<View> }) {
   const { clock, device } = useServices();
 
   function status() {
@@ -65,7 +79,7 @@ function Countdown({
           second={{ label: t('common.cancel'), onPress: cancel }}
           main={
             timer.state === 'running'
-              ? { icon: 'pause', label: t('tools.clock.pause'), onPress: pause }
+              ? { icon: 'pause', label: t('tools.clock.pause'), onPress: pause, ref: mainButton }
               : { icon: 'play-arrow', label: t('tools.clock.resume'), onPress: resume }
           }
         />

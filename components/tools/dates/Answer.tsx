@@ -8,6 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { RoundButton } from '@/components/ui/Button';
 import { Hero } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
+import { LIVE_REGION } from '@/components/ui/speech';
 import { Links } from '@/constants/Links';
 import { isLeapYear, yearOf } from '@/core/dates/civil';
 import { formatDate } from '@/core/dates/format';
@@ -38,7 +39,7 @@ export function LeapFlags({ dates }: { dates: readonly CivilDate[] }) {
 export function DateAnswer({ date, caption }: { date: CivilDate; caption: string }) {
   useAnnouncement(formatDate(date, 'full'));
   return (
-    <Column testID="answer" aria-live="polite">
+    <Column testID="answer" {...LIVE_REGION}>
       <DateHero date={date}>
         <Row>
           <Column grow gap="xs">
@@ -60,7 +61,7 @@ export function DateAnswer({ date, caption }: { date: CivilDate; caption: string
 export function Answer({ text, children }: { text: string; children: ReactNode }) {
   useAnnouncement(text);
   return (
-    <Hero testID="answer" aria-live="polite">
+    <Hero testID="answer" {...LIVE_REGION}>
       <AppText variant="display">{text}</AppText>
       {children}
     </Hero>
@@ -70,7 +71,7 @@ export function Answer({ text, children }: { text: string; children: ReactNode }
 /** Holds a `DateAnswer`'s place, so that the fields beneath do not jump while they are edited. */
 export function NoAnswer({ text, children }: { text: string; children?: ReactNode }) {
   return (
-    <Hero testID="answer" aria-live="polite" style={styles.held}>
+    <Hero testID="answer" {...LIVE_REGION} style={styles.held}>
       <AppText variant="row" center>
         {text}
       </AppText>

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
 import { SectionLabel } from '@/components/ui/Section';
+import { LIVE_REGION } from '@/components/ui/speech';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { IconSize } from '@/constants/theme/Metrics';
 import { periodBetween } from '@/core/calculator/periods';
@@ -89,7 +90,7 @@ export function DateFinder({
         />
       </PlaceRows>
       <YearNotices holidays={known} effect="tools.planner.unchecked" />
-      <Column aria-live="polite">
+      <Column {...LIVE_REGION}>
         {days.length > 0 ? (
           <SectionLabel
             title={dotted(

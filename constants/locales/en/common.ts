@@ -17,6 +17,7 @@ export const common = {
   openSettings: 'Open settings',
   retry: 'Try again',
   save: 'Save',
+  search: 'Search',
   undo: 'Undo',
   clearSearch: 'Clear search',
   noMatches: 'Nothing matches. Check the spelling, or try fewer words.',
