@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/Section';
 import { t, type TextKey } from '@/utils/i18n';
 
 const PAGES = {
+  '/about': ['info', 'guide.about.title', 'guide.about.summary'],
   '/alarm-check': ['alarm-on', 'alarms.check.title', 'alarms.check.summary'],
   '/backup': ['backup', 'backup.title', 'backup.summary'],
   '/calculator': ['calculate', 'tools.calculator.title', 'tools.calculator.summary'],
@@ -14,6 +15,7 @@ const PAGES = {
   '/clock': ['timer', 'tools.clock.title', 'tools.clock.summary'],
   '/countries': ['public', 'holidays.countries.title', 'settings.more.countries'],
   '/feedback': ['feedback', 'feedback.title', 'feedback.summary'],
+  '/guide': ['menu-book', 'guide.title', 'guide.summary'],
   '/market-planner': ['storefront', 'tools.planner.title', 'tools.planner.summary'],
   '/my-days-off': ['edit-calendar', 'holidays.own.title', 'holidays.own.summary'],
   '/post-ideas': ['campaign', 'posts.ideas.title', 'settings.more.posts'],

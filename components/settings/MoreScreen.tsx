@@ -18,7 +18,7 @@ export function MoreScreen() {
       />
       <LinkSection
         title={t('settings.more.app')}
-        pages={['/settings', '/alarm-check', '/feedback']}
+        pages={['/settings', '/alarm-check', '/guide', '/feedback', '/about']}
       />
       <LinkSection title={t('privacy.data')} pages={['/backup', '/calendar-files', '/privacy']} />
       <SupportHero />

@@ -34,7 +34,7 @@ export function SettingsScreen() {
       <DisplaySettings />
       <MorningNoteSettings />
       <LinkSection title={t('common.tabs.holidays')} pages={['/countries', '/my-days-off']} />
-      <LinkSection title={t('settings.more.help')} pages={['/feedback', '/support']} />
+      <LinkSection title={t('settings.more.help')} pages={['/guide', '/feedback', '/support']} />
       {choosing && <InterestsSheet onClose={() => setChoosing(false)} />}
     </Screen>
   );
