@@ -1,7 +1,7 @@
-import { Stack } from 'expo-router';
+import { PlainStack } from '@/components/shell/PlainStack';
 
 export const unstable_settings = { anchor: 'more' };
 
 export default function MoreLayout() {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <PlainStack />;
 }
