@@ -1,5 +1,6 @@
 import type { Instant, WallMoment } from '@/types/date.types';
 import { hashText } from '@/utils/hash';
+import { memoize } from '@/utils/memoize';
 
 import type { FireText, Lane, PlannedFire, Track } from './schedule.types';
 
@@ -19,6 +20,9 @@ interface Candidate extends FireText {
   wall: WallMoment | null;
 }
 
+/** Nearly every text is the same as in the last plan. */
+const hashOf = memoize(hashText, 1500);
+
 /** Hands out the system's slots. An alarm that the ringer cannot hold becomes a notification. */
 export function openSlots({ slots, fullScreen, refused }: Room) {
   // One is kept back for the notice that asks the user to open the app.
@@ -29,7 +33,7 @@ export function openSlots({ slots, fullScreen, refused }: Room) {
     const { alarm, snoozeMin, kind } = manner;
     const alarmStyle = lane === 'ringer' && fullScreen ? 'alarm' : 'urgent';
     const style = alarm ? alarmStyle : 'notification';
-    const digest = `${at} ${style} ${snoozeMin} ${hashText(`${title}\n${body}`)}`;
+    const digest = `${at} ${style} ${snoozeMin} ${hashOf(`${title}\n${body}`)}`;
     const details = { lane, body, wall, snoozeMin, digest, isNote: kind === 'note' };
     free[lane]--;
     fires.push({ id, at, style, title, details });
