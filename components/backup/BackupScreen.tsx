@@ -15,7 +15,7 @@ import { openBackup, type Backup } from '@/services/backup/restore';
 import { pickText } from '@/services/files/pickText';
 import { t } from '@/utils/i18n';
 
-import { RestoreDialog } from './RestoreDialog';
+import { RestoreSheet } from './RestoreSheet';
 import { TaskProblem } from './TaskProblem';
 
 export function BackupScreen() {
@@ -62,7 +62,7 @@ export function BackupScreen() {
           />
         </RowGroup>
       </Section>
-      {backup && <RestoreDialog backup={backup} onClose={() => setBackup(null)} />}
+      {backup && <RestoreSheet backup={backup} onClose={() => setBackup(null)} />}
     </Screen>
   );
 }

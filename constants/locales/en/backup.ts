@@ -16,7 +16,7 @@ export const backup = {
     detail: 'You see what it will add before anything changes',
     footnote: 'Restoring keeps what is on this phone, and adds nothing twice.',
     title: 'Restore this backup?',
-    madeOn: 'Saved on %{date}.',
+    madeOn: 'Saved on %{date}',
     confirm: 'Restore',
     settings: 'Use its settings',
     settingsDetail: 'Its home country, interests, theme and note times replace this phone’s',

@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
@@ -37,7 +38,7 @@ function PartRow({ label, ...tally }: Tally & { label: PartLabel }) {
   );
 }
 
-export function RestoreDialog({ backup, onClose }: { backup: Backup; onClose(): void }) {
+export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose(): void }) {
   const services = useServices();
   const toast = useToast();
   const dateLine = useDateLine();
@@ -55,19 +56,25 @@ export function RestoreDialog({ backup, onClose }: { backup: Backup; onClose(): 
   }
 
   return (
-    <ConfirmDialog
+    <Sheet
       title={t('backup.restore.title')}
-      body={t('backup.restore.madeOn', { date: dateLine(backup.madeOn, 'long') })}
-      confirmLabel={t('backup.restore.confirm')}
-      busy={task.busy}
-      onConfirm={() => task.run('backup.notStored', confirm)}
       onClose={onClose}
+      toolbar={
+        <AppText variant="note" ink="muted">
+          {t('backup.restore.madeOn', { date: dateLine(backup.madeOn, 'long') })}
+        </AppText>
+      }
+      footer={
+        <>
+          <TaskProblem task={task} />
+          <Button
+            label={t('backup.restore.confirm')}
+            disabled={task.busy}
+            onPress={() => task.run('backup.notStored', confirm)}
+          />
+        </>
+      }
     >
-      <Column>
-        {rows.map((row) => (
-          <PartRow key={row.label} {...row} />
-        ))}
-      </Column>
       {backup.unreadable > 0 && (
         <Notice text={t('backup.restore.unreadable', { count: backup.unreadable })} />
       )}
@@ -80,7 +87,11 @@ export function RestoreDialog({ backup, onClose }: { backup: Backup; onClose(): 
           onChange={setWithSettings}
         />
       </RowGroup>
-      <TaskProblem task={task} />
-    </ConfirmDialog>
+      <Column>
+        {rows.map((row) => (
+          <PartRow key={row.label} {...row} />
+        ))}
+      </Column>
+    </Sheet>
   );
 }
