@@ -43,6 +43,10 @@ function linesIn(text: string): Line[] {
     // Quoted-printable text runs on to the next line without an indent.
     const last = lines[lines.length - 1];
     if (last && isQuoted(last.parameters)) last.value += `\n${content}`;
+    // Dropping a garbled repeat would quietly turn a series into one event.
+    else if (/^RRULE\b/i.test(content)) {
+      lines.push({ name: 'RRULE', group: '', parameters: '', value: content });
+    }
   }
   return lines;
 }
@@ -118,6 +122,6 @@ export function textOf(line: Line | undefined): string {
 
 /** The fields of a value such as `Family;Given`. */
 export const fieldsOf = (line: Line): string[] =>
-  [...`${line.value};`.matchAll(/((?:\\.|[^\\;])*);/g)].map(([, value = '']) =>
+  [...line.value.matchAll(/((?:\\.|[^;])*);?/g)].map(([, value = '']) =>
     textOf({ ...line, value })
   );

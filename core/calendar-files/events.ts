@@ -32,6 +32,8 @@ const REPEAT_LINES = new Set(['RRULE', 'RDATE', 'X-MICROSOFT-RRULE', OWN_REPEAT]
 const isLongPast = ({ date }: Stamp, { now }: Here) => daysBetween(date, now.date) > 2;
 
 const summaryOf = (event: Block) => textOf(lineOf(event, 'SUMMARY'));
+/** A space left at a fold must not make it another event. */
+const uidOf = (event: Block) => textOf(lineOf(event, 'UID')).replace(/\s/g, '');
 const changedDate = (event: Block) => lineOf(event, 'RECURRENCE-ID');
 
 function kindOf(event: Block, { repeat }: Timing['fields']): Imported['kind'] {
@@ -148,7 +150,7 @@ function readEvent(source: Source): Finding[] {
 export function readEvents(blocks: readonly Block[], here: Here): Finding[] {
   const read = stampReader(blocks, here.zone);
   const events = blocks.filter(({ name }) => name !== 'VTIMEZONE' && name !== 'VCARD');
-  const families = groupBy(events, (event) => textOf(lineOf(event, 'UID')) || event);
+  const families = groupBy(events, (event) => uidOf(event) || event);
   return [...families].flatMap(([key, family]) => {
     const changes = family.filter(changedDate);
     // Some sites give every event of a feed the same UID.

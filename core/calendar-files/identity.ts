@@ -4,7 +4,7 @@ import { plainWords } from '@/utils/searchText';
 
 import type { Imported } from './import.types';
 
-export const uidFor = (name: string) => `${name}@emume`;
+export const uidFor = (name: string) => `${encodeURIComponent(name)}@emume`;
 
 /** Outlook's UIDs run to hundreds of characters. */
 export const eventKey = (uid: string) => `${uid.slice(-36)}#${hashText(uid)}`;

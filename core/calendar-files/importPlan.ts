@@ -43,11 +43,12 @@ export function planImport(findings: readonly Finding[], mine: readonly Reminder
       (finding.reason === 'past' ? past : plan.leftOut).push(finding);
       continue;
     }
-    const { title, importKey } = finding.reminder;
+    const { title, importKey, until } = finding.reminder;
     const likeness = likenessOf(finding.reminder);
     // Address books often hold one person twice.
-    if (seen.has(likeness)) continue;
-    seen.add(likeness);
+    const entry = `${likeness} ${until}`;
+    if (seen.has(entry)) continue;
+    seen.add(entry);
     if (known.has(importKey) || known.has(likeness)) plan.present.push(finding);
     else if (mine.length + plan.fresh.length < MAX_REMINDERS) plan.fresh.push(finding);
     else plan.leftOut.push({ title, reason: 'full' });

@@ -28,6 +28,7 @@ const REPEATING = [
   aReminder('the 31st', '2027-01-31 09:00', { repeat: 'monthly' }),
   aReminder('leap day', '2024-02-29 09:00', { repeat: 'yearly', kind: 'birthday' }),
   aReminder('Nkwọ', '2027-01-07 06:00', { repeat: 'marketDay', marketDay: 'nkwo' }),
+  aReminder('Eid', '2027-03-09 07:00', { repeat: 'yearly', observanceId: 'eid-al-fitr' }),
   aReminder('big market', '2026-05-01 06:00', { repeat: 'eightDays' }),
   aReminder('daily', '2027-01-08 23:30', {
     repeat: 'daily',

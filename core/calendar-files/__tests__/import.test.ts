@@ -141,6 +141,7 @@ test.each([
   [['DTSTART:20270230T100000'], ['date']],
   [['DTSTART:20270201T100000+0500'], ['date']],
   [['DTSTART:22000201T100000'], ['range']],
+  [['DTSTART:20270201T100000', 'RRULE FREQ=DAILY'], ['repeat']],
   [['DTSTART:20270201T100000', 'RRULE:FREQ=OFTEN'], ['unreadable']],
 ])('%j gives %j', (lines, expected) => {
   expect(outcome(...lines)).toEqual(expected);
@@ -169,6 +170,11 @@ test('a contact is one birthday, surname first or typed in by hand', () => {
   });
   expect(planImport(card('Ada Obi'), [typed]).fresh).toEqual([]);
   expect(planImport(card('Uche Obi'), [typed, imported]).fresh).toHaveLength(1);
+});
+
+test('spaces at the ends of lines do not change a folded UID', () => {
+  const text = sample('outlook.ics');
+  expect(read(text.replace(/\n/g, ' \n'))).toEqual(read(text));
 });
 
 test('what does not fit is named', () => {
