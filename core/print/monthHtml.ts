@@ -31,7 +31,8 @@ svg { flex: none; width: 48pt; height: 48pt }
 .day:empty { background: ${blank} }
 .day h2 { display: flex; align-items: baseline; justify-content: space-between; font-size: 20pt }
 .day small { font-size: 9pt; font-weight: 600; color: ${muted} }
-ul { flex: 1; min-height: 0; display: flex; flex-flow: column wrap; overflow: hidden; list-style: none }
+ul { flex: 1; min-height: 0; display: flex; flex-flow: column wrap; column-gap: 8pt;
+  overflow: hidden; list-style: none }
 li { width: 100%; padding-top: 3pt; overflow-wrap: break-word }
 .off { background: ${tints.accent.wash} }
 .off h2, .holiday { color: ${tints.accent.text}; font-weight: 700 }

@@ -95,6 +95,6 @@ export async function restore(services: Needs, backup: Backup, withSettings: boo
 
   const stored = await store().catch(() => false);
   // While a change is unsaved, the stored kit may name a picture that the one in memory does not.
-  if (!vault.unsaved.get()) await Promise.allSettled([pictures.eraseAll(inUse())]);
+  if (!vault.unsaved.get()) await pictures.eraseAll(inUse()).catch(() => undefined);
   if (!stored) throw new Refusal(t('backup.notStored'));
 }

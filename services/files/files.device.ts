@@ -19,8 +19,10 @@ const files: Files = {
   },
 
   async eraseTemporary() {
+    // expo-asset's copies are the fonts and sounds in use, which it would not unpack again.
+    const entries = Paths.cache.list().filter(({ name }) => !name.startsWith('ExponentAsset'));
     // The system keeps folders of its own here, and may refuse to give them up.
-    await Promise.allSettled(Paths.cache.list().map(async (entry) => entry.delete()));
+    await Promise.allSettled(entries.map(async (entry) => entry.delete()));
   },
 };
 
