@@ -85,7 +85,8 @@ export const SCENES = {
     act: ({ page }, theme) =>
       page.addStyleTag({
         content: `
-          section { height: ${GUIDE_PICTURE.height / 2}px; padding: 0 !important; place-content: center }
+          section { height: ${GUIDE_PICTURE.height / 2 + 2}px; margin-top: -1px }
+          section { padding: 0 !important; place-content: center }
           section > :not([data-testid$="usual-${theme}"]),
           section:not(:has([data-testid$="${theme}"])) { display: none !important }`,
       }),
