@@ -11,7 +11,7 @@ const DAYS = `
   *  02-06 01-26 Chinese New Year
   *  02-08 01-28 Ramadan
   *  02-09 02-08 Safer Internet Day
-  GB 02-09 02-29 Shrove Tuesday
+  GB 02-09 02-29 Shrove Tuesday (Mardi Gras)
   *  02-14 02-14 Valentine's Day
   *  02-28 02-29 Rare Disease Day
   GH 03-06 03-06 Independence Day
