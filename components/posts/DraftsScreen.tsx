@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +5,8 @@ import { RoundButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import { Screen, useContentPadding } from '@/components/ui/Screen';
+import { LongList } from '@/components/ui/LongList';
+import { Screen } from '@/components/ui/Screen';
 import { Links } from '@/constants/Links';
 import { Space } from '@/constants/theme/Metrics';
 import { useDateLine } from '@/hooks/useMarketLabel';
@@ -47,12 +47,10 @@ export function DraftsScreen() {
   const [drafts] = useStored(postDraftsRecord);
   return (
     <Screen title={t('posts.drafts.title')} ownScrolling>
-      <FlashList
+      <LongList
         data={[...drafts].sort((a, b) => b.editedAt - a.editedAt)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <DraftRow draft={item} />}
-        contentContainerStyle={useContentPadding()}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <EmptyState
             icon="edit-note"

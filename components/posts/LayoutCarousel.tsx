@@ -44,7 +44,7 @@ const Tile = memo(function Tile({
       <View style={[styles.ring, chosen && styles.chosen]}>
         <FramedPost content={content} width={TILE_WIDTH} />
       </View>
-      <AppText variant="badge" ink={chosen ? 'accent' : 'muted'} center>
+      <AppText variant="badge" ink={chosen ? 'accent' : 'muted'} center style={styles.name}>
         {t(`posts.templates.${template}`)}
       </AppText>
     </Tappable>
@@ -88,5 +88,6 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 2,
     borderColor: palette.page,
   },
+  name: { paddingHorizontal: Space.xs },
   chosen: { borderColor: palette.fill },
 }));

@@ -48,8 +48,14 @@ export function Overlay({ title, onClose, onShow, children }: OverlayProps) {
   );
 }
 
-/** A centred card. Mount it to open it. */
-export function Dialog({ title, onClose, onShow, children }: OverlayProps) {
+/** A centred card. Mount it to open it. Its footer stays in sight when the rest must scroll. */
+export function Dialog({
+  title,
+  onClose,
+  onShow,
+  footer,
+  children,
+}: OverlayProps & { footer?: ReactNode }) {
   const styles = useStyles();
   return (
     <Overlay title={title} onClose={onClose} onShow={onShow}>
@@ -65,6 +71,7 @@ export function Dialog({ title, onClose, onShow, children }: OverlayProps) {
             </AppText>
             {children}
           </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -93,29 +100,31 @@ export function ConfirmDialog({
   children,
 }: ConfirmProps) {
   const styles = useStyles();
+  const answers = (
+    <Row wrap>
+      <Button
+        look="quiet"
+        label={cancelLabel}
+        disabled={busy}
+        onPress={() => onClose()}
+        style={styles.answer}
+      />
+      <Button
+        label={confirmLabel}
+        disabled={busy}
+        onPress={() => onConfirm()}
+        style={styles.answer}
+      />
+    </Row>
+  );
   return (
-    <Dialog title={title} onShow={onShow} onClose={() => !busy && onClose()}>
+    <Dialog footer={answers} title={title} onShow={onShow} onClose={() => !busy && onClose()}>
       {!!body && (
         <AppText variant="note" ink="muted">
           {body}
         </AppText>
       )}
       {children}
-      <Row wrap>
-        <Button
-          look="quiet"
-          label={cancelLabel}
-          disabled={busy}
-          onPress={() => onClose()}
-          style={styles.answer}
-        />
-        <Button
-          label={confirmLabel}
-          disabled={busy}
-          onPress={() => onConfirm()}
-          style={styles.answer}
-        />
-      </Row>
     </Dialog>
   );
 }
@@ -138,5 +147,6 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: palette.shadow,
   },
   content: { gap: Space.lg, padding: Space.lg },
+  footer: { paddingHorizontal: Space.lg, paddingBottom: Space.lg },
   answer: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -32,9 +32,12 @@ function DialogRow({ children, ...row }: Props) {
   return (
     <SummaryRow {...row}>
       {(close) => (
-        <Dialog title={row.title} onClose={close}>
+        <Dialog
+          title={row.title}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={close} />}
+        >
           {children}
-          <Button label={t('common.done')} onPress={close} />
         </Dialog>
       )}
     </SummaryRow>
