@@ -218,3 +218,21 @@ test('a failed save is shown, and saved when tried again', async ({ app, page })
   await page.reload();
   await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
+
+test('a busy day folds its interests, unless the user came for one of them', async ({
+  app,
+  page,
+}) => {
+  const interests = app.part('group-interests');
+  await app.open('/day/2027-10-01');
+  await expect(interests.getByTestId('observance')).toHaveCount(6);
+  await expect(app.button(/^Show all/)).toHaveCount(1);
+  await app.button(/^Show all/).click();
+  const last = await interests
+    .getByTestId(/^entry-/)
+    .last()
+    .getAttribute('data-testid');
+
+  await page.goto(`/day/2027-10-01?focus=${last.replace('entry-', '')}`);
+  await expect(interests.getByTestId(last)).toBeInViewport();
+});
