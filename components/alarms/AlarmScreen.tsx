@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
@@ -21,10 +21,13 @@ import { RingingBell } from './RingingBell';
 
 /** A tap meant for the screen beneath, or for the alarm before, must not answer this one. */
 const DEAF_MS = 600;
+/** On a shorter screen the bell would push the time and title out of sight. */
+const HEIGHT_FOR_BELL = 500;
 
 export function AlarmScreen({ ring, queued }: { ring: Ring; queued: number }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
   const { answer } = useScheduler();
   const dateLine = useDateLine();
   const [deaf, setDeaf] = useState(true);
@@ -41,7 +44,7 @@ export function AlarmScreen({ ring, queued }: { ring: Ring; queued: number }) {
     <View testID="alarm-screen" style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}>
       <LinearGradient colors={usePalette().hero} style={StyleSheet.absoluteFill} />
       <ScrollView tabIndex={0} style={styles.unframed} contentContainerStyle={styles.content}>
-        <RingingBell />
+        {height / fontScale >= HEIGHT_FOR_BELL && <RingingBell />}
         <Column gap="xs">
           <AppText variant="digits" center>
             {time}

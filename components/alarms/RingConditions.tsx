@@ -5,6 +5,7 @@ import { Icon, IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { LIVE_REGION } from '@/components/ui/speech';
 import { ConditionIcons } from '@/constants/ConditionIcons';
 import { useScheduler } from '@/hooks/useSchedule';
 import { RING_CONDITIONS, type RingPermissions } from '@/services/notifier/ports';
@@ -27,7 +28,7 @@ export function Verdict({ permissions }: Props) {
           name={count ? 'warning-amber' : 'alarm-on'}
           tint={count ? 'warning' : 'success'}
         />
-        <Column grow gap="xxs" aria-live="polite">
+        <Column grow gap="xxs" {...LIVE_REGION}>
           <AppText variant="heading">
             {count ? t('alarms.check.problems', { count }) : t('alarms.check.ready')}
           </AppText>

@@ -11,6 +11,7 @@ import { IconSize, Size, Space } from '@/constants/theme/Metrics';
 import { useServices } from '@/context/ServicesContext';
 import { withHome } from '@/core/countries/following';
 import { isCountry } from '@/data/countries/names';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSetting } from '@/hooks/useSetting';
 import { t } from '@/utils/i18n';
 
@@ -31,6 +32,7 @@ export function FirstRun() {
   const step = STEPS[index] ?? 'country';
   const words = step === 'permissions' ? 'alarms.firstRun' : (`settings.firstRun.${step}` as const);
   const isLast = index === STEPS.length - 1;
+  useAnnouncement(t(`${words}.title`));
 
   useEffect(() => {
     if (index === 0 || Platform.OS !== 'android') return;
