@@ -1,7 +1,7 @@
 import { aTodo } from '@/test-utils/agenda';
 
 import { withTodos } from './support/agenda';
-import { test as base, expect } from './support/app';
+import { test as base, expect, following } from './support/app';
 import { setTextScale } from './support/textScale';
 
 /** Adds `keys`, which reaches a control with Tab alone. The text is large throughout. */
@@ -135,4 +135,18 @@ test('a country is followed, and its region chosen in a second sheet', async ({
   await page.keyboard.press('Escape');
   await expect(app.button(/^United Kingdom.*Scotland/)).toBeVisible();
   await expect(app.button('Follow a country')).toBeFocused();
+});
+
+test('a question takes a sheet’s place, and focus still comes home', async ({
+  app,
+  page,
+  keys,
+}) => {
+  const countries = following('NG', 'GH', 'KE', 'ZA', 'EG', 'FR', 'IT', 'JP', 'BR', 'AE');
+  await app.open('/settings', { settings: { countries } });
+  await keys.press(app.button(/Home country/));
+  await keys.press(page.getByRole('checkbox', { name: 'Albania' }), 'Space');
+  await expect(page.locator('[aria-modal]')).toHaveCount(1);
+  await keys.press(app.button('Replace'));
+  await expect(app.button(/^Albania/)).toBeFocused();
 });
