@@ -15,6 +15,9 @@ import { FoldedNotice } from './FoldedNotice';
 
 const ROWS = ['fonts', ...FONTS, 'libraries', ...LIBRARIES] as const;
 
+/** Lets a long name wrap after its scope. */
+const breakable = (name: string) => name.replace('/', '/\u200b');
+
 const noticeOf = ({ licence, copyright, terms }: Work) =>
   terms === null
     ? t('guide.licences.noText', { licence })
@@ -36,7 +39,7 @@ export function LicencesScreen() {
           ) : (
             <Card bare style={styles.work}>
               <FoldedNotice
-                title={item.name}
+                title={breakable(item.name)}
                 detail={item.licence}
                 text={noticeOf(item)}
                 open={opened.includes(item)}
