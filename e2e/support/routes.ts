@@ -29,7 +29,7 @@ const ENTRIES = {
   },
   '/countries': { presses: { '': [/^Follow/, 'Change order'] } },
   '/day/[date]': { path: '/day/2027-10-01?focus=ng-independence-day' },
-  '/guide/[page]': { path: '/guide/importcalendar}from../calendar;' },
+  '/guide/[page]': { path: '/guide/alarms' },
   '/index': { path: '/' },
   '/post': { path: postAt('ng-independence-day', '2027-10-01') },
   '/reminder/[id]': { path: '/reminder/meeting', presses: { '': [/^Repeat/, /^Advance notice/] } },
