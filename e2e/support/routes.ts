@@ -29,7 +29,7 @@ const ENTRIES = {
   },
   '/countries': { presses: { '': [/^Follow/, 'Change order'] } },
   '/day/[date]': { path: '/day/2027-10-01?focus=ng-independence-day' },
-  '/guide/[page]': { path: '/guide/alarms' },
+  '/guide/[page]': { path: '/guide/today' },
   '/index': { path: '/' },
   '/post': { path: postAt('ng-independence-day', '2027-10-01') },
   '/reminder/[id]': { path: '/reminder/meeting', presses: { '': [/^Repeat/, /^Advance notice/] } },
@@ -38,6 +38,8 @@ const ENTRIES = {
   '/todo/lists': { presses: { '': [/^Delete Harvest/] } },
   '/welcome': { user: { settings: null }, presses: { '': ['Continue', 'Continue', 'Continue'] } },
 };
+
+const DEAD_ENDS = ['/+not-found', '/alarm'];
 
 /** Every route, named as its file in app/ is. */
 export const ROUTES = readdirSync('app', { recursive: true })
@@ -63,6 +65,7 @@ export async function tour({ app, page }, route, check) {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open(path, user);
   await settle(page);
+  await expect(app.button('Go to Today')).toHaveCount(DEAD_ENDS.includes(route) ? 1 : 0);
 
   const tabs = page.getByRole('main').getByRole('tab');
   const views = await tabs.allTextContents();
