@@ -19,8 +19,22 @@ interface ZoneOffsets {
   atDayStart(dayNumber: number): number;
 }
 
+/** A phone that knows only its offset says GMT+01:00 or GMT+0100, which Intl may refuse. */
+function fixedOffsets(zone: string): ZoneOffsets | null {
+  const [, sign, hours, minutes = 0] = /^GMT([+-])(\d\d?):?(\d\d)?$/.exec(zone) ?? [];
+  if (!hours) return null;
+  const offset = (sign === '-' ? -1 : 1) * (+hours * HOUR_MS + +minutes * MINUTE_MS);
+  return { at: () => offset, atDayStart: () => offset };
+}
+
+/** The name of a zone that is always this many minutes ahead of UTC. */
+export function fixedZone(minutesAhead: number): string {
+  const minutes = Math.abs(minutesAhead);
+  return `GMT${minutesAhead < 0 ? '-' : '+'}${wallTime(Math.floor(minutes / 60), minutes % 60)}`;
+}
+
 // Hermes's formatToParts is unreliable on iOS, so the numbers are read from en-US text.
-const offsetsOf = memoize((timeZone: string): ZoneOffsets => {
+function namedOffsets(timeZone: string): ZoneOffsets {
   const numeric = 'numeric';
   const formatter = new Intl.DateTimeFormat('en-US', {
     timeZone,
@@ -39,7 +53,9 @@ const offsetsOf = memoize((timeZone: string): ZoneOffsets => {
     return Date.UTC(year, month - 1, day, hour % 24, minute) - minuteStart;
   };
   return { at, atDayStart: memoize((dayNumber: number) => at(dayNumber * DAY_MS), 4000) };
-}, 64);
+}
+
+const offsetsOf = memoize((zone: string) => fixedOffsets(zone) ?? namedOffsets(zone), 64);
 
 export function isKnownZone(zone: string): boolean {
   try {

@@ -2,6 +2,7 @@ import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import { SECOND_MS } from '@/constants/Durations';
+import { fixedZone, isKnownZone } from '@/core/dates/zones';
 import { createSignal } from '@/utils/cell';
 
 import type { Clock } from './ports';
@@ -9,6 +10,12 @@ import type { Clock } from './ports';
 const WATCH_EVERY_MS = 10 * SECOND_MS;
 const ZONE_FRESH_MS = SECOND_MS;
 const JUMP_MS = 2 * SECOND_MS;
+
+/** A name that Intl refuses would stop the app from opening, so the offset then stands in. */
+function systemZone(): string {
+  const { timeZone } = getCalendars()[0];
+  return timeZone && isKnownZone(timeZone) ? timeZone : fixedZone(-new Date().getTimezoneOffset());
+}
 
 export function deviceClock(): Clock {
   const { emit, subscribe } = createSignal();
@@ -18,7 +25,7 @@ export function deviceClock(): Clock {
   // A reading expires by itself because headless tasks get no resume.
   function zone() {
     if (!reading || Math.abs(Date.now() - reading.at) > ZONE_FRESH_MS) {
-      reading = { zone: getCalendars()[0].timeZone ?? 'UTC', at: Date.now() };
+      reading = { zone: systemZone(), at: Date.now() };
     }
     return reading.zone;
   }

@@ -54,6 +54,20 @@ test('agrees with @internationalized/date', () => {
   );
 });
 
+test.each([
+  ['GMT+01:00', '2027-01-08', '00:30'],
+  ['GMT+0100', '2027-01-08', '00:30'],
+  ['GMT+1', '2027-01-08', '00:30'],
+  ['GMT-03:30', '2027-01-07', '20:00'],
+  ['GMT', '2027-01-07', '23:30'],
+  ['Etc/GMT+1', '2027-01-07', '22:30'],
+  ['Asia/Calcutta', '2027-01-08', '05:00'],
+])('reads %s, as a phone may name its zone', (zone, date, time) => {
+  const instant = Date.parse('2027-01-07T23:30Z');
+  expect(toWall(instant, zone)).toEqual({ date, time });
+  expect(toInstant({ date, time }, zone)).toBe(instant);
+});
+
 test('tells an unknown zone', () => {
   expect(['Africa/Lagos', 'Africa/Abuja'].map(isKnownZone)).toEqual([true, false]);
 });

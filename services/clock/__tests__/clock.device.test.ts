@@ -1,6 +1,8 @@
 import { getCalendars } from 'expo-localization';
 import { AppState } from 'react-native';
 
+import { toWall } from '@/core/dates/zones';
+
 import { deviceClock } from '../clock.device';
 import { todayOn } from '../today';
 
@@ -26,6 +28,16 @@ test('the zone is read again on resume', () => {
   resume();
   expect(todayOn(clock)).toBe('2027-01-08');
   expect(changed).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Etc/Unknown', -345, '18:45'],
+  [null, 210, '09:30'],
+])('the zone %s gives way to the offset', (timeZone, minutesBehind, time) => {
+  getCalendars.mockReturnValue([{ timeZone }]);
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValueOnce(minutesBehind);
+  resume();
+  expect(toWall(clock.now(), clock.zone()).time).toBe(time);
 });
 
 test('a change of clock or zone is noticed while the app stays open', () => {
