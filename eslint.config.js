@@ -34,6 +34,39 @@ const zones = [
   forbid(['index.tsx', 'AppRoot.tsx'], [...UNSHIPPED, 'server', 'scripts']),
 ];
 
+// What Node and browsers have, and React Native 0.86's Hermes lacks even with Expo's polyfills.
+const NOT_IN_HERMES = 'Hermes lacks this, so it would throw on a phone.';
+const MISSING_GLOBALS = ['Iterator', 'FinalizationRegistry', 'Temporal', 'Buffer', 'crypto'];
+const MISSING_METHODS = ['toSorted', 'getOrInsert', 'getOrInsertComputed', 'toBase64'];
+const MISSING_STATICS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Math: ['sumPrecise'],
+  Object: ['groupBy'],
+  Promise: ['try'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64'],
+  // These of valibot's are built on Intl.Segmenter.
+  v: ['graphemes', 'maxGraphemes', 'minGraphemes', 'words', 'maxWords', 'minWords'],
+};
+const ITERATOR_HELPER =
+  'MemberExpression[property.name=/^(map|flatMap|filter|find|some|every|reduce|forEach|take|drop|toArray)$/]';
+const MISSING_SYNTAX = [
+  `${ITERATOR_HELPER}[object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/]`,
+  `${ITERATOR_HELPER}[object.callee.property.name="matchAll"]`,
+  'Literal[regex.flags=/v/]',
+];
+
 module.exports = defineConfig([
   {
     ignores: [
@@ -81,6 +114,24 @@ module.exports = defineConfig([
           selector,
           message: "Hermes's local Date keeps a stale zone. Use core/dates with the clock's zone.",
         })),
+        ...MISSING_SYNTAX.map((selector) => ({ selector, message: NOT_IN_HERMES })),
+      ],
+    },
+  },
+  {
+    files: [...filesIn([...LAYERS, 'widgets', 'modules']), 'index.tsx', 'AppRoot.tsx'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...MISSING_GLOBALS.map((name) => ({ name, message: NOT_IN_HERMES })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_METHODS.map((property) => ({ property, message: NOT_IN_HERMES })),
+        ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: NOT_IN_HERMES }))
+        ),
       ],
     },
   },
