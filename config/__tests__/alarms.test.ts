@@ -15,6 +15,7 @@ const kotlin = (name) => read(kotlinPath(name));
 const nameOf = ({ $ }) => $['android:name'];
 const shortNames = (elements) => elements.map((element) => nameOf(element).split('.').pop());
 const manifestAt = async (path) => (await XML.parseXMLAsync(read(path))).manifest;
+const matches = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name).sort();
 const inModules = (ending) =>
   readdirSync('modules', { recursive: true })
     .filter((name) => name.endsWith(ending) && !name.includes('/build/'))
@@ -56,8 +57,23 @@ describe('Android', () => {
 
   test('each component exists, and no other app can start it', () => {
     const components = Object.values(own.application[0]).flat();
-    expect(shortNames(components).map(kotlinPath).filter(existsSync)).toHaveLength(3);
-    expect(components.map(({ $ }) => $['android:exported'])).toEqual(['false', 'false', 'false']);
+    expect(shortNames(components).map(kotlinPath).filter(existsSync)).toHaveLength(4);
+    expect(components.filter(({ $ }) => $['android:exported'] !== 'false')).toEqual([]);
+  });
+
+  test('our receiver outranks expo-notifications’, and overrides only what that leaves open', async () => {
+    const library = 'node_modules/expo-notifications/android/src/main';
+    const filterOf = (manifest) => manifest.application[0].receiver.at(-1)['intent-filter'][0];
+    const theirs = filterOf(await manifestAt(`${library}/AndroidManifest.xml`));
+    expect(filterOf(own)).toEqual({ action: [theirs.action[0]] });
+    expect(Number(theirs.$['android:priority'])).toBeLessThan(0);
+
+    const parent = read(
+      `${library}/java/expo/modules/notifications/service/NotificationsService.kt`
+    );
+    const overrides = matches(kotlin('NoticeReceiver'), /override (fun .*\))/g);
+    expect(overrides).toHaveLength(2);
+    expect(matches(parent, /open (fun .*\))/g)).toEqual(expect.arrayContaining(overrides));
   });
 
   test('only the alarm activity shows over the lock screen', async () => {
@@ -93,8 +109,6 @@ test('iOS declares AlarmKit, time-sensitive notifications and the background tas
 });
 
 describe('TypeScript, Kotlin and Swift agree', () => {
-  const matches = (text, pattern) => [...text.matchAll(pattern)].map(([, name]) => name).sort();
-
   test('on the module’s functions', () => {
     const types = read('modules/alarm/ringer.types.ts');
     const functionsIn = (text) => matches(text, /AsyncFunction.*?\("(\w+)"\)/g);

@@ -79,7 +79,7 @@ export function notificationLane(clock: Clock, onChange: () => void) {
     events.set(key, { key, kind, id, at, until });
   }
 
-  // Without a handler, a notification that arrives while the app is open is never shown.
+  // Without a handler, iOS never shows a notification that arrives while the app is open.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
