@@ -55,6 +55,8 @@ function triggerOf(
   }
   const ordinary = details.isNote ? Channels.notes : Channels.reminders;
   const channelId = style === 'notification' ? ordinary : Channels.urgent;
+  // Android's request travels by broadcast, which just after boot can outlast any lead.
+  if (Platform.OS === 'android' && at <= clock.now()) return { channelId };
   return { type: DATE, date: Math.max(at, soonest), channelId };
 }
 

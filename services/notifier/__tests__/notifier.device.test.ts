@@ -81,10 +81,19 @@ describe('notifications', () => {
     expect(buttons.map(({ options }) => options.opensAppToForeground)).toEqual([true, true]);
   });
 
-  test.each(['android', 'ios'])('%s is never handed a time that has passed', async (os) => {
+  test.each([
+    ['android', NOW + 1],
+    ['ios', NOW - 1000],
+  ])('%s is never handed a time that will have passed', async (os, at) => {
     const { send, requests } = onPhone(os);
-    await send('notification', {}, NOW - 1000);
+    await send('notification', {}, at);
     expect(requests()[0].trigger.date).toBeGreaterThan(NOW + 1000);
+  });
+
+  test('Android gets one that is already due with no time, so that no delay can drop it', async () => {
+    const { send, requests } = onPhone('android');
+    await send('notification', {}, NOW);
+    expect(requests()[0].trigger).toEqual({ channelId: 'reminders-1' });
   });
 
   test('Android’s are set again in a new process, and when exact alarms are granted', async () => {
