@@ -13,6 +13,8 @@ const missSchema = v.object({
 export const ledgerSchema = v.object({
   /** Notifications handed to the system, and when each is due. It reports no deliveries. */
   sent: instantsById,
+  /** Those of `sent` that the system would not take without permission. */
+  untaken: v.array(v.string()),
   /** Fires that have gone off, and when that was noticed. */
   spent: instantsById,
   /** Alarms that arrived as notifications and await an answer, and when each arrived. */
@@ -34,6 +36,7 @@ export type Miss = v.InferOutput<typeof missSchema>;
 
 export const EMPTY_LEDGER: Ledger = {
   sent: {},
+  untaken: [],
   spent: {},
   ringing: {},
   snoozes: [],

@@ -23,13 +23,15 @@ interface Context {
 }
 
 /** The notifications that the system has let go of because their time came. */
-function released(sent: Ledger['sent'], { pending }: PhoneReport, now: Instant) {
+function released({ sent, untaken }: Ledger, { pending }: PhoneReport, now: Instant) {
   const held = new Set(pending.map(({ id }) => id));
   // One that is gone early went off before the clock was set back, unless the system lost them all.
-  const wentEarly = (at: Instant) =>
-    at <= now + CLOCK_CORRECTION_MS && pending.some((later) => later.at > at && later.id in sent);
+  const wentEarly = (id: string, at: Instant) =>
+    !untaken.includes(id) &&
+    at <= now + CLOCK_CORRECTION_MS &&
+    pending.some((later) => later.at > at && later.id in sent);
   return Object.entries(sent).filter(
-    ([id, at]) => !held.has(id) && (at <= now + EARLY_MS || wentEarly(at))
+    ([id, at]) => !held.has(id) && (at <= now + EARLY_MS || wentEarly(id, at))
   );
 }
 
@@ -95,11 +97,12 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
   const wasOff = (at: Instant) =>
     events.some((event) => event.kind === 'off' && event.at < at && at <= (event.until ?? 0));
 
-  for (const [id, at] of released(sent, report, now)) {
+  for (const [id, at] of released(ledger, report, now)) {
     delete sent[id];
     const isAlarm = !!trackOf(id)?.alarm;
+    const delivered = notificationsAllowed && !ledger.untaken.includes(id);
     // The app's own alarm screen needs no permission.
-    const canShow = notificationsAllowed || (isAlarm && now - at < RING_MS);
+    const canShow = delivered || (isAlarm && now - at < RING_MS);
     if (!canShow || wasOff(at)) {
       missUntold(id);
       continue;

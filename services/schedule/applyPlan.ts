@@ -16,8 +16,8 @@ interface Job {
   /** Those of `pending` that must be left alone. */
   spared: readonly PendingFire[];
   planFor(room: Room): Plan;
-  /** Stores what the phone now holds. */
-  remember(held: readonly PendingFire[]): Promise<unknown>;
+  /** Stores what the phone has been handed, and the ids of those that it would not take. */
+  remember(held: readonly PendingFire[], untaken: string[]): Promise<unknown>;
   /** True once a newer run is waiting, which will finish the work. */
   isOutdated(): boolean;
 }
@@ -30,8 +30,10 @@ const countIn = (lane: Lane, fires: readonly PendingFire[]) =>
  * whose calls failed, or null if it gave way to a newer run.
  */
 export async function applyPlan(job: Job) {
-  const { notifier, clock, permissions, spared, remember, isOutdated } = job;
+  const { notifier, clock, permissions, spared, isOutdated } = job;
   const fullScreen = permissions.fullScreen === 'granted';
+  const untaken = new Set<string>();
+  const remember = (fires: PendingFire[]) => job.remember(fires, [...untaken]);
   let held = [...job.pending];
 
   async function send({ id, at, style, title, details }: PlannedFire): Promise<boolean> {
@@ -44,6 +46,7 @@ export async function applyPlan(job: Job) {
     // still remembered, so that each is noticed when its time comes.
     const excused = details.lane === 'notifications' && permissions.notifications !== 'granted';
     if (!taken && !excused) return false;
+    if (!taken && !earlier) untaken.add(id);
     held[earlier ? place : held.length] = { id, at, lane: details.lane, digest: details.digest };
     return true;
   }

@@ -45,10 +45,10 @@ export function createReconciler({ vault, clock, notifier }: ScheduleServices) {
     return isSame ? Promise.resolve(!vault.unsaved.get()) : ledgers().update(() => next);
   }
 
-  function rememberSent(held: readonly PendingFire[]) {
+  function rememberSent(held: readonly PendingFire[], untaken: string[]) {
     const notifications = held.filter(({ lane }) => lane === 'notifications');
     const sent = notifications.map(({ id, at }) => [id, at] as const);
-    return save({ sent: Object.fromEntries(sent.sort((a, b) => a[1] - b[1])) });
+    return save({ untaken, sent: Object.fromEntries(sent.sort((a, b) => a[1] - b[1])) });
   }
 
   /** Takes in what has happened on the phone. Null if the report is too old to trust. */

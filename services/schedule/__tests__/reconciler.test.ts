@@ -127,6 +127,28 @@ describe('refusals', () => {
     });
   });
 
+  test.each([
+    ['before its time is scheduled', '2027-01-07T08:01', ['2027-01-07T18:00 Ada'], []],
+    ['after its time is listed as missed', '2027-01-07T19:00', [], ['Ada']],
+  ])('a reminder refused until notifications were allowed %s', async (_, time, coming, missed) => {
+    const phone = await scheduledPhone({
+      reminders: [aReminder('Later', '2027-01-09 09:00')],
+      system: { platform: 'ios' },
+    });
+    phone.notifier.setUp({ permissions: { notifications: 'denied' } });
+    phone.notifier.refuse(() => true);
+    await phone.change(remindersRecord, (all) => [...all, aReminder('Ada', '2027-01-07 18:00')]);
+    await phone.open();
+    expect(phone.status().missed).toEqual([]);
+
+    phone.waitUntil(time);
+    phone.notifier.setUp({ permissions: {} });
+    phone.notifier.refuse(() => false);
+    await phone.restart();
+    expect(phone.coming().filter((line) => line.endsWith('Ada'))).toEqual(coming);
+    expect(phone.status().missed.map(({ title }) => title)).toEqual(missed);
+  });
+
   test('a phone that cannot be read is shown as a failure, until it can', async () => {
     const phone = await scheduledPhone({ reminders: [wake] });
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
