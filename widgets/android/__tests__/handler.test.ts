@@ -9,6 +9,8 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: {},
   registerTaskAsync: async () => {},
 }));
+jest.mock('expo-contacts', () => mockIdle());
+jest.mock('expo-contacts/legacy', () => mockIdle());
 jest.mock('expo-image-manipulator', () => mockIdle());
 jest.mock('expo-notifications', () => mockIdle());
 jest.mock('expo-task-manager', () => mockIdle());
