@@ -98,6 +98,8 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
       phone.set(withoutRing({ ...phone.get(), held }, id, clock.now()));
     },
 
+    clearShown: async () => phone.set({ ...phone.get(), shown: [] }),
+
     permissionState: async () => permissionsOf(setup()),
 
     async request(condition) {

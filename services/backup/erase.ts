@@ -9,6 +9,7 @@ export async function eraseEverything(services: Services) {
   await services.sharing.eraseAll();
   await services.files.eraseTemporary();
   await services.pictures.eraseAll();
+  await services.notifier.clearShown();
   await services.vault.erase();
   await schedulerOf(services).reconcile();
 }

@@ -113,6 +113,8 @@ export function notificationLane(clock: Clock, onChange: () => void) {
       armed.delete(id);
     },
 
+    clearShown: () => Notifications.dismissAllNotificationsAsync(),
+
     /** Makes Android's requests look changed, so that each is scheduled afresh. */
     distrust: () => armed.clear(),
 

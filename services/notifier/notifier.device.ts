@@ -45,6 +45,7 @@ function deviceNotifier({ clock, device }: BaseServices): Notifier {
     maker: Platform.OS === 'android' ? Platform.constants.Manufacturer.toLowerCase() : null,
     subscribe,
     permissionState,
+    clearShown: notifications.clearShown,
 
     async schedule(id, at, style, title, details) {
       const fire = { id, at, style, title, details };

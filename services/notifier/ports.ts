@@ -33,6 +33,8 @@ export interface Notifier {
   ): Promise<void>;
   /** Also silences the fire if it is ringing, and takes it off the screen. */
   cancel(id: string): Promise<void>;
+  /** Takes all that has been delivered off the screen, the ringer's notices of misses too. */
+  clearShown(): Promise<void>;
   permissionState(): Promise<RingPermissions>;
   /** Shows the system's prompt where it still can, and otherwise opens the setting. */
   request(condition: RingCondition): Promise<void>;

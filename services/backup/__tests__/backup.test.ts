@@ -87,6 +87,15 @@ test('back up, erase, restore: equal records and the same fires', async () => {
   expect(await contents(await phone.launch())).toEqual(sample);
 });
 
+test('erasing takes delivered reminders off the screen', async () => {
+  const { app } = await restoredPhone();
+  await firesOn(app);
+  app.clock.set('2028-01-07T08:00Z');
+  expect(app.notifier.phone.get().shown).not.toEqual([]);
+  await eraseEverything(app);
+  expect(app.notifier.phone.get().shown).toEqual([]);
+});
+
 test('a restore months later reports nothing as missed', async () => {
   const { app } = await restoredPhone({ now: '2027-06-01T08:00Z' });
   await firesOn(app);

@@ -96,6 +96,11 @@ describe('notifications', () => {
     expect(requests()[0].trigger).toEqual({ channelId: 'reminders-1' });
   });
 
+  test('those already shown can be cleared', async () => {
+    await onPhone('android').notifier.clearShown();
+    expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();
+  });
+
   test('Android’s are set again in a new process, and when exact alarms are granted', async () => {
     const { notifier, ringer, send, launch } = onPhone('android');
     const digestIn = async (one) => (await one.report()).pending[0].digest;
