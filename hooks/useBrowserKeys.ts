@@ -29,7 +29,7 @@ export function useBrowserKeys(ringColor: string) {
     if (Platform.OS !== 'web') return;
     const ring = document.createElement('style');
     // Drawn inside the control, where no scrolling list can crop it.
-    ring.textContent = `:focus-visible:not(input, textarea) { outline: 3px solid ${ringColor}; outline-offset: -2px; }`;
+    ring.textContent = `:where(:focus-visible) { outline: 3px solid ${ringColor}; outline-offset: -2px; }`;
     document.head.append(ring);
     document.addEventListener('keydown', onKeyDown, true);
     return () => {
