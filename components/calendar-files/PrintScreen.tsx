@@ -17,6 +17,7 @@ import { formatDate } from '@/core/dates/format';
 import { stepView } from '@/core/dates/views';
 import { monthHtml } from '@/core/print/monthHtml';
 import { MAX_HEADING, OBSERVANCE_CHOICES, type ObservanceChoice } from '@/core/print/monthPage';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useMonthPage } from '@/hooks/useMonthPage';
 import { useSetting } from '@/hooks/useSetting';
 import { useStored } from '@/hooks/useStored';
@@ -36,6 +37,7 @@ export function PrintScreen() {
   const [choice, setChoice] = useState<ObservanceChoice>('all');
   const { page, fetch } = useMonthPage(month, choice, marketDays);
   const name = formatDate(month, 'monthYear');
+  useAnnouncement(name);
 
   const sending = (send: (html: string, name: string) => Promise<void>) => ({
     style: styles.wide,
