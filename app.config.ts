@@ -6,7 +6,7 @@ import type { ExpoConfig } from 'expo/config';
 import { playKeyOf } from './config/billing';
 import { BLOCKED_PERMISSIONS } from './config/privacy';
 import { variantOf } from './config/variants';
-import { widgetPlugins } from './config/widgets';
+import { APP_GROUP_USE, widgetPlugins } from './config/widgets';
 import { version } from './package.json';
 
 const BRAND = '#DC2A48';
@@ -27,6 +27,7 @@ export default function appConfig(): ExpoConfig {
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsCleartext } },
+      privacyManifests: { NSPrivacyTracking: false, NSPrivacyAccessedAPITypes: [APP_GROUP_USE] },
     },
     android: {
       package: appId,
@@ -41,7 +42,8 @@ export default function appConfig(): ExpoConfig {
     extra: { apiUrl, supportEmail, playKey: playKeyOf(process.env) },
     plugins: [
       ['expo-router', { sitemap: false }],
-      'expo-localization',
+      // The app is in English, which Android would otherwise mirror on a phone set to Arabic.
+      ['expo-localization', { supportsRTL: false }],
       '@react-native-community/datetimepicker',
       ['expo-navigation-bar', { enforceContrast: false }],
       [
@@ -67,7 +69,11 @@ export default function appConfig(): ExpoConfig {
       ],
       [
         'expo-build-properties',
-        { android: { usesCleartextTraffic: allowsCleartext, enableMinifyInReleaseBuilds: true } },
+        {
+          android: { usesCleartextTraffic: allowsCleartext, enableMinifyInReleaseBuilds: true },
+          // Without scenes, an app built with Xcode 27 stops at launch.
+          ios: { enableSceneSupport: true },
+        },
       ],
       [
         'expo-contacts',

@@ -35,6 +35,12 @@ const android: WithAndroidWidgetsParams = {
   }),
 };
 
+/** expo-widgets keeps its timelines in the app group's defaults, but gives Apple no reason. */
+export const APP_GROUP_USE = {
+  NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+  NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+};
+
 export const widgetPlugins = ({ appId }: Variant): NonNullable<ExpoConfig['plugins']> => [
   ['react-native-android-widget', android],
   [
