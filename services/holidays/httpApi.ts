@@ -1,4 +1,5 @@
-import axios from 'axios';
+// By name: Metro would load a default import at launch, and each time a widget is drawn.
+import { create } from 'axios';
 
 import { COVERAGE_HEADER } from '@/types/holiday.types';
 import { lazy } from '@/utils/memoize';
@@ -9,7 +10,7 @@ const only = (expected: number) => (status: number) => status === expected;
 
 export function httpApi(baseURL: string, headers: Record<string, string> = {}): Api {
   // React Native sends and stores cookies unless it is told not to.
-  const client = lazy(() => axios.create({ baseURL, headers, withCredentials: false }));
+  const client = lazy(() => create({ baseURL, headers, withCredentials: false }));
   return {
     async holidays(country, year, signal) {
       const reply = await client().get<unknown>('/holidays', {
