@@ -26,7 +26,11 @@ export default function appConfig(): ExpoConfig {
       bundleIdentifier: appId,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsCleartext } },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: allowsCleartext },
+        // Without it, Save Image in the share sheet crashes the app.
+        NSPhotoLibraryAddUsageDescription: 'Emume adds a post to your photos when you save it.',
+      },
       privacyManifests: { NSPrivacyTracking: false, NSPrivacyAccessedAPITypes: [APP_GROUP_USE] },
     },
     android: {

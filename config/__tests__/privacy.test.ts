@@ -67,6 +67,7 @@ test('an iOS release can ask for no microphone, camera or location', () => {
     'NSContactsUsageDescription',
     // expo-dev-launcher's, whose own build phase strips it from a release.
     'NSLocalNetworkUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
 });
