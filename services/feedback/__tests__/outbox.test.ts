@@ -39,6 +39,17 @@ test('an empty or overlong message, or a twenty-first in the queue, is refused w
   expect(submit('One more').problem).toMatch(/^20 messages are waiting/);
 });
 
+test('markup, commas and semicolons reach the mail app as the text that was typed', async () => {
+  const { device } = await createPhone().launch();
+  const text = '<script>alert("x")</script>, ada@example.com; obi@example.com?cc=a+b';
+  await openMailDraft(device, 'help@example.com', text);
+  const [link] = device.openUrl.mock.lastCall;
+  const [start, body] = link.split('&body=');
+  expect(start).toMatch(/^mailto:help@example\.com\?subject=[^&]+$/);
+  expect(body).not.toMatch(/[<>",;@?=+ ]/);
+  expect(decodeURIComponent(body)).toBe(text);
+});
+
 test('the user’s text cannot add fields to the mail draft', async () => {
   const { device } = await createPhone().launch();
   await openMailDraft(device, 'help@example.com', 'Nkwọ 100%\n&bcc=x#y');
