@@ -2,11 +2,13 @@ import type { FollowedCountry } from '@/core/countries/following';
 import { yearOf } from '@/core/dates/civil';
 import type { CivilDate } from '@/types/date.types';
 import type { WeekendPeriod } from '@/types/holiday.types';
+import type { Vantage } from '@/types/observance.types';
 import { compareText, groupBy } from '@/utils/lists';
 import { memoize } from '@/utils/memoize';
 
 import type { HolidayYear, ListedHoliday, OwnDaysOff, WorkCalendar } from './daysOff.types';
 import { listFor } from './regions';
+import { withSightings } from './sightings';
 import { workCalendar } from './workCalendar';
 
 /** The holidays on this phone, as this user sees them. Reading never fetches. */
@@ -30,6 +32,8 @@ export interface HolidayBook {
 interface Sources {
   countries: readonly FollowedCountry[];
   own: OwnDaysOff;
+  sightings?: Vantage['sightings'];
+  /** As the server gave it. */
   year: HolidayBook['year'];
   weekendsOf(country: string, region: string | null): readonly WeekendPeriod[];
 }
@@ -38,7 +42,15 @@ const YEARS_KEPT = 4;
 const COUNTRIES_KEPT = 16;
 const NONE: readonly ListedHoliday[] = [];
 
-export function openHolidayBook({ countries, own, year, weekendsOf }: Sources): HolidayBook {
+export function openHolidayBook(sources: Sources): HolidayBook {
+  const { countries, own, sightings = {}, weekendsOf } = sources;
+  const home = countries[0]?.code ?? '';
+  const homeYear = memoize(
+    (wanted: number) => withSightings((other) => sources.year(home, other), wanted, sightings),
+    YEARS_KEPT
+  );
+  const year = (country: string, wanted: number) =>
+    country === home ? homeYear(wanted) : sources.year(country, wanted);
   const regionOf = (country: string) =>
     countries.find(({ code }) => code === country)?.region ?? null;
 
@@ -77,6 +89,6 @@ export function openHolidayBook({ countries, own, year, weekendsOf }: Sources): 
     ),
     on: (date) => byDateIn(yearOf(date)).get(date) ?? NONE,
     calendarOf: memoize((country: string) => calendarOf(country), COUNTRIES_KEPT),
-    mine: calendarOf(countries[0]?.code ?? '', own),
+    mine: calendarOf(home, own),
   };
 }

@@ -5,6 +5,8 @@ import type { Coverage, Holiday } from '@/types/holiday.types';
 export interface KeptHoliday extends Required<Omit<Holiday, 'region'>> {
   /** Empty for a nationwide day. */
   regions: string[];
+  /** An estimate that follows the date that the user gave its observance. */
+  movedByUser?: boolean;
 }
 
 export interface HolidayYear {

@@ -1,22 +1,30 @@
-import { addDays, clampToCovered, daysBetween, yearOf } from '@/core/dates/civil';
+import { addDays, clampToCovered, yearOf } from '@/core/dates/civil';
 import { includes } from '@/core/dates/ranges';
 import type { CivilDate } from '@/types/date.types';
-import type { Catalogue, Occurrence, Vantage } from '@/types/observance.types';
+import {
+  DAY_GROUPS,
+  type Catalogue,
+  type DayListing,
+  type Occurrence,
+  type Vantage,
+} from '@/types/observance.types';
 import { groupBy } from '@/utils/lists';
 
 import type { HolidayBook } from './book';
 import type { ListedHoliday } from './daysOff.types';
+import { FURTHEST_MOVE, isNear } from './nearness';
 
 /** One holiday on one date, in each country that keeps it. */
 export type Feast = [ListedHoliday, ...ListedHoliday[]];
 
-/** A holiday shares the key of an observance no more than this many days away. */
-const FURTHEST_MOVE = 7;
-
-const isNear = (a: CivilDate, b: CivilDate) => Math.abs(daysBetween(a, b)) <= FURTHEST_MOVE;
-
 export const byFeast = (holidays: readonly ListedHoliday[]) =>
   [...groupBy(holidays, ({ date, key }) => date + key).values()] as Feast[];
+
+/** The holidays that need a row of their own. Any other shows in its observance's row. */
+export function apartFrom(holidays: readonly ListedHoliday[], { groups }: DayListing) {
+  const listed = DAY_GROUPS.flatMap((group) => groups[group]);
+  return holidays.filter(({ key }) => listed.every(({ observance }) => observance.id !== key));
+}
 
 /** Why a holiday is not on the date of its observance. Null when it is, or when it has none. */
 export function whyApart(
