@@ -1,7 +1,7 @@
 import { openHolidayBook, type HolidayBook } from '@/core/days-off/book';
 import { unpackYear } from '@/core/days-off/packing';
 import { weekendHistory } from '@/data/countries/weekends';
-import { settingsRecord } from '@/services/settings/settings.records';
+import { settingsRecord, sightingsRecord } from '@/services/settings/settings.records';
 import type { Vault } from '@/services/storage/vault';
 import { derive, type Watchable } from '@/utils/cell';
 import { memoize } from '@/utils/memoize';
@@ -35,11 +35,12 @@ function watchLists(vault: Vault): Watchable<ReadonlyMap<string, string>> {
 export const watchHolidays = memoize((vault: Vault): Watchable<HolidayBook> => {
   const settings = vault.open(settingsRecord);
   const ownDays = vault.open(ownDaysOffRecord);
+  const moves = vault.open(sightingsRecord);
   const stored = watchLists(vault);
   return derive(
-    [settings, ownDays, stored],
-    () => [settings.get().countries, ownDays.get(), stored.get()],
-    (countries, own, lists) => {
+    [settings, ownDays, moves, stored],
+    () => [settings.get().countries, ownDays.get(), moves.get(), stored.get()],
+    (countries, own, sightings, lists) => {
       const unpacked = memoize((id: string) => {
         const [country = '', year] = id.split('/');
         const list = lists.get(id);
@@ -48,6 +49,7 @@ export const watchHolidays = memoize((vault: Vault): Watchable<HolidayBook> => {
       return openHolidayBook({
         countries,
         own,
+        sightings,
         weekendsOf: weekendHistory,
         year: (country, year) => unpacked(cacheId(country, year)),
       });
