@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
 import { CLEAR_STOPWATCH, endLap, pauseStopwatch, runStopwatch } from '@/core/clocks/stopwatch';
 import { stopwatchRecord } from '@/services/tools/stopwatch.records';
 import { t } from '@/utils/i18n';
 
 import { useStored } from './useStored';
+import { useUndoToast } from './useUndoToast';
 
 export function useStopwatch() {
   const { clock } = useServices();
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const [watch, update] = useStored(stopwatchRecord);
 
   // A clock set back to before the start would otherwise hold the watch until it caught up.
@@ -28,10 +28,7 @@ export function useStopwatch() {
     lap: () => void update((old) => endLap(old, clock.now())),
     reset() {
       void update(() => CLEAR_STOPWATCH);
-      toast({
-        text: t('tools.stopwatch.wasReset'),
-        action: { label: t('common.undo'), onPress: () => void update(() => watch) },
-      });
+      offerUndo(t('tools.stopwatch.wasReset'), () => void update(() => watch));
     },
   };
 }

@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 
 import { DAY_MS } from '@/constants/Durations';
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
 import { pauseTimer, resetTimer, runTimer } from '@/core/clocks/timer';
 import { timerRecord } from '@/services/tools/timer.records';
 import { t } from '@/utils/i18n';
@@ -10,11 +9,12 @@ import { t } from '@/utils/i18n';
 import { useScheduler } from './useSchedule';
 import { useStored } from './useStored';
 import { useTicks } from './useTicks';
+import { useUndoToast } from './useUndoToast';
 
 export function useTimer() {
   const { clock } = useServices();
   const { askIfUnasked } = useScheduler();
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const [timer, update] = useStored(timerRecord);
   const endsAt = timer.state === 'running' ? timer.endsAt : null;
   // No timer is longer than this step, so the only ticks are its end and changes of the clock.
@@ -38,10 +38,7 @@ export function useTimer() {
     cancel() {
       void update(resetTimer);
       const undo = () => void update((old) => (old.state === 'idle' ? timer : old));
-      toast({
-        text: t('tools.timer.cancelled'),
-        action: { label: t('common.undo'), onPress: undo },
-      });
+      offerUndo(t('tools.timer.cancelled'), undo);
     },
   };
 }

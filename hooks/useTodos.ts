@@ -5,16 +5,14 @@ import { useToast } from '@/context/ToastContext';
 import { formatDate } from '@/core/dates/format';
 import { inListOrder } from '@/core/todos/sections';
 import { MAX_TODOS, type Todo } from '@/core/todos/todo';
+import { listedTodos } from '@/services/todos/listedTodos';
 import { todoBook } from '@/services/todos/todoBook';
 import { todoListsRecord } from '@/services/todos/todos.records';
 import { t } from '@/utils/i18n';
 import { withThousands } from '@/utils/typedNumbers';
 
-import { useStored } from './useStored';
+import { useStored, useWatched } from './useStored';
 import { useUndoToast } from './useUndoToast';
-
-// The row holds its place this long, so that a second tap cannot land on the row that replaces it.
-const SETTLE_MS = 350;
 
 export const useTodoBook = () => todoBook(useServices());
 
@@ -25,33 +23,41 @@ export function useTodoLists() {
   return useMemo(() => inListOrder(lists), [lists]);
 }
 
-/** A to-do's tick, which shows at once. Lists reuse rows, so it notes whose tick is settling. */
-export function useTodoCheckbox(todo: Todo) {
+export const useListedTodos = () => useWatched(listedTodos(useServices().vault));
+
+/** What a row of `useListedTodos` can do. Lists reuse rows, so it notes whose box was tapped. */
+export function useTodoRow(todo: Todo) {
   const book = useTodoBook();
+  const { hold } = listedTodos(useServices().vault);
   const toast = useToast();
   const offerUndo = useUndoToast();
-  const [settling, setSettling] = useState<Todo | null>(null);
+  const [tapped, setTapped] = useState<Todo | null>(null);
+  const { id, title, done } = todo;
 
-  function commit() {
-    setSettling((current) => (current === todo ? null : current));
-    if (todo.done) return book.untick(todo.id);
-    const outcome = book.tick(todo.id);
-    if (!outcome) return toast({ text: noRoomForTodos() });
+  function toggle() {
+    if (tapped === todo) return;
+    hold();
+    setTapped(todo);
+    if (done) return book.untick(id);
+    const outcome = book.tick(id);
+    if (!outcome) {
+      setTapped(null);
+      return toast({ text: noRoomForTodos() });
+    }
     const nextDate = outcome.next?.dueAt?.date;
     offerUndo(
       nextDate
         ? t('todos.tickedAndNext', { date: formatDate(nextDate, 'medium') })
-        : t('todos.ticked', { title: todo.title }),
-      () => book.untick(todo.id)
+        : t('todos.ticked', { title }),
+      () => book.untick(id)
     );
   }
 
-  return {
-    checked: todo.done !== (settling === todo),
-    toggle() {
-      if (settling === todo) return;
-      setSettling(todo);
-      setTimeout(commit, SETTLE_MS);
-    },
-  };
+  function skipMissed() {
+    hold();
+    const undo = book.skipMissed(id);
+    if (undo) offerUndo(t('todos.skipped', { title }), undo);
+  }
+
+  return { checked: done !== (tapped === todo), toggle, skipMissed };
 }

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { useToast } from '@/context/ToastContext';
 import type { City } from '@/core/clocks/cities';
 import { newId } from '@/services/storage/ids';
 import {
@@ -12,9 +11,10 @@ import { t } from '@/utils/i18n';
 import { moved } from '@/utils/lists';
 
 import { useStored } from './useStored';
+import { useUndoToast } from './useUndoToast';
 
 export function useWorldClocks() {
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const [stored, update] = useStored(worldClocksRecord);
   const clocks = useMemo(() => [...stored].sort((a, b) => a.order - b.order), [stored]);
 
@@ -43,10 +43,7 @@ export function useWorldClocks() {
       void update(() => moved(clocks, from, to).map((clock, order) => ({ ...clock, order }))),
     remove(clock: WorldClock) {
       void update((all) => all.filter(({ id }) => id !== clock.id));
-      toast({
-        text: t('tools.world.removed', { name: clock.label }),
-        action: { label: t('common.undo'), onPress: () => keep(clock) },
-      });
+      offerUndo(t('tools.world.removed', { name: clock.label }), () => keep(clock));
     },
   };
 }

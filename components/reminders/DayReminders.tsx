@@ -9,8 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { Links } from '@/constants/Links';
 import { soonestFirst } from '@/core/todos/sections';
 import { useRemindersOn } from '@/hooks/useReminders';
-import { useStored } from '@/hooks/useStored';
-import { todosRecord } from '@/services/todos/todos.records';
+import { useListedTodos } from '@/hooks/useTodos';
 import type { CivilDate } from '@/types/date.types';
 import { t } from '@/utils/i18n';
 
@@ -28,7 +27,7 @@ interface Props {
 /** A date's reminders, and then its to-dos. */
 export function DayReminders({ date, canAdd }: Props) {
   const reminders = useRemindersOn(date);
-  const [todos] = useStored(todosRecord);
+  const todos = useListedTodos();
   const due = useMemo(
     () => todos.filter(({ dueAt }) => dueAt?.date === date).sort(soonestFirst),
     [todos, date]

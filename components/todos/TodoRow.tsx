@@ -14,8 +14,7 @@ import { useServices } from '@/context/ServicesContext';
 import { formatTime } from '@/core/dates/format';
 import { todoRingsAt, type Todo } from '@/core/todos/todo';
 import { useNearDateLine } from '@/hooks/useNearDateLine';
-import { useTodoCheckbox, useTodoBook } from '@/hooks/useTodos';
-import { useUndoToast } from '@/hooks/useUndoToast';
+import { useTodoRow } from '@/hooks/useTodos';
 import { dotted, spoken, t } from '@/utils/i18n';
 
 import { todoLink } from './todoLink';
@@ -32,10 +31,8 @@ interface Props {
 export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underItsDate }: Props) {
   const { id, title, dueAt, repeat } = todo;
   const { device } = useServices();
-  const book = useTodoBook();
-  const offerUndo = useUndoToast();
   const dateLine = useNearDateLine();
-  const { checked, toggle } = useTodoCheckbox(todo);
+  const { checked, toggle, skipMissed } = useTodoRow(todo);
   const large = hasLargeText();
   const details = [
     dueAt && !underItsDate && dateLine(dueAt.date),
@@ -87,7 +84,7 @@ export const TodoRow = memo(function TodoRow({ todo, overdue, listName, underIts
           icon="skip-next"
           label={t('todos.skipMissed')}
           aria-label={spoken(t('todos.skipMissed'), title)}
-          onPress={() => offerUndo(t('todos.skipped', { title }), book.skipMissed(todo))}
+          onPress={skipMissed}
           style={[styles.skip, large && styles.wideSkip]}
         />
       )}

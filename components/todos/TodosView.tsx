@@ -9,10 +9,8 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { inSections, lastDoneFirst, type OpenSection } from '@/core/todos/sections';
 import { isPast, todoRingsAt, type Todo } from '@/core/todos/todo';
-import { useStored } from '@/hooks/useStored';
-import { useTodoBook, useTodoLists } from '@/hooks/useTodos';
+import { useListedTodos, useTodoBook, useTodoLists } from '@/hooks/useTodos';
 import { useWallMinute } from '@/hooks/useWallMinute';
-import { todosRecord } from '@/services/todos/todos.records';
 import type { Cell } from '@/utils/cell';
 import { t } from '@/utils/i18n';
 
@@ -32,7 +30,7 @@ interface Props {
 }
 
 export function TodosView({ listId, typed }: Props) {
-  const [todos] = useStored(todosRecord);
+  const todos = useListedTodos();
   const lists = useTodoLists();
   const now = useWallMinute();
   const several = lists.length > 1;

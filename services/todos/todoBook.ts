@@ -72,11 +72,17 @@ export const todoBook = memoize(({ vault, clock }: BaseServices) => {
       if (todo) store(unticked(todos.get(), todo, now()));
     },
 
-    /** Gives the function that moves it back. */
-    skipMissed(todo: Todo): () => void {
+    /** If that moves it, gives the function that moves it back and keeps any other edit. */
+    skipMissed(id: string): (() => void) | null {
       const put = (version: Todo) => void store(withItems(todos.get(), [version]));
-      put(withMissedSkipped(todo, now()));
-      return () => put({ ...todo, timingEditedAt: clock.now() });
+      const before = find(id);
+      const after = before && !before.done && withMissedSkipped(before, now());
+      if (!after || after === before) return null;
+      put(after);
+      return () => {
+        const current = find(id);
+        if (current) put({ ...current, dueAt: before.dueAt, timingEditedAt: clock.now() });
+      };
     },
 
     remove: (gone: readonly Todo[]) => removeWithUndo(todos, gone, clock),

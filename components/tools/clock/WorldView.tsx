@@ -8,12 +8,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sections } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/Section';
-import { MINUTE_MS } from '@/constants/Durations';
-import { useServices } from '@/context/ServicesContext';
-import { formatTime } from '@/core/dates/format';
-import { toWall } from '@/core/dates/zones';
 import { useDateLine } from '@/hooks/useMarketLabel';
-import { useTicks } from '@/hooks/useTicks';
+import { useToday } from '@/hooks/useToday';
 import { useWorldClocks } from '@/hooks/useWorldClocks';
 import type { WorldClock } from '@/services/tools/worldClocks.records';
 import { t } from '@/utils/i18n';
@@ -21,14 +17,12 @@ import { t } from '@/utils/i18n';
 import { CityRow } from './CityRow';
 import { CitySheet } from './CitySheet';
 import { ClockDialog } from './ClockDialog';
-import { Digits } from './Digits';
+import { ZoneTime } from './ZoneTime';
 
 export function WorldView() {
-  const { clock, device } = useServices();
   const { clocks, move } = useWorldClocks();
   const dateLine = useDateLine();
-  const now = useTicks(MINUTE_MS, 0);
-  const here = toWall(now, clock.zone());
+  const today = useToday();
   const [adding, setAdding] = useState(false);
   const [ordering, setOrdering] = useState(false);
   const [opened, setOpened] = useState<WorldClock | null>(null);
@@ -74,8 +68,8 @@ export function WorldView() {
           <AppText variant="section" ink="accent">
             {t('tools.world.here')}
           </AppText>
-          <Digits>{formatTime(here.time, device.uses24Hours)}</Digits>
-          <AppText variant="row">{dateLine(here.date, 'weekdayDayMonth')}</AppText>
+          <ZoneTime />
+          <AppText variant="row">{dateLine(today, 'weekdayDayMonth')}</AppText>
         </Column>
       </Hero>
       {clocks.length === 0 ? (
@@ -105,7 +99,7 @@ export function WorldView() {
               ordering ? (
                 orderRow(city, i)
               ) : (
-                <CityRow key={city.id} city={city} now={now} onPress={() => setOpened(city)} />
+                <CityRow key={city.id} city={city} onPress={() => setOpened(city)} />
               )
             )}
           </RowGroup>

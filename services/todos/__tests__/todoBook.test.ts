@@ -63,7 +63,7 @@ test.each([
 ])('skipping what was missed since %s, %s, leaves one item due %s', async (due, repeat, next) => {
   const book = await bookWith([aTodo('Water', due, { repeat })]);
   const successor = book.tick('Water').next;
-  const undo = book.skipMissed(successor);
+  const undo = book.skipMissed(successor.id);
   expect(book.dues()).toEqual([next]);
   undo();
   expect(book.dues()).toEqual([successor.dueAt.date]);
