@@ -5,6 +5,7 @@ import type { Candidate, Finding } from '@/core/calendar-files/import.types';
 import { formatTime } from '@/core/dates/format';
 import { firstDateFrom, seriesOf } from '@/core/repeats/series';
 import { repeatInWords } from '@/core/repeats/words';
+import { marketCycle } from '@/data/marketCycle';
 import { useDateLine } from '@/hooks/useMarketLabel';
 import { useAlmanac } from '@/hooks/useReminders';
 import { useToday } from '@/hooks/useToday';
@@ -24,7 +25,7 @@ function CandidateRow({ reminder, caveats }: Candidate) {
       detail={dotted(
         dateLine(next),
         formatTime(time, uses24Hours),
-        reminder.repeat !== 'none' && repeatInWords(date, reminder)
+        reminder.repeat !== 'none' && repeatInWords(date, reminder, marketCycle)
       )}
     >
       {caveats.map((caveat) => (

@@ -15,6 +15,7 @@ import type { DatedReminder } from '@/core/reminders/search';
 import { ageInWords, noticesInWords } from '@/core/reminders/words';
 import { followsObservance } from '@/core/repeats/series';
 import { repeatInWords } from '@/core/repeats/words';
+import { marketCycle } from '@/data/marketCycle';
 import { catalogue } from '@/data/observances/catalogue';
 import { useDateLine } from '@/hooks/useMarketLabel';
 import { dotted, t } from '@/utils/i18n';
@@ -54,7 +55,7 @@ export const ReminderRow = memo(function ReminderRow({
       title={reminder.title}
       detail={dotted(
         formatTime(startAt.time, device.uses24Hours),
-        repeat !== 'none' && repeatInWords(startAt.date, reminder)
+        repeat !== 'none' && repeatInWords(startAt.date, reminder, marketCycle)
       )}
       {...TILES[reminder.kind]}
       onPress={() => (onPress ? onPress() : router.navigate(Links.reminder(reminder.id)))}

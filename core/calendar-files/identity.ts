@@ -14,9 +14,9 @@ export const eventKey = (uid: string) => `${uid.slice(-36)}#${hashText(uid)}`;
  * surname first as the phone is set, so a yearly reminder's words count in any order.
  */
 export function likenessOf(reminder: Omit<Imported, 'importKey'>): string {
-  const { title, kind, startAt, repeat, weekdays, nth, until } = reminder;
-  if (repeat !== 'yearly') {
-    return [startAt.date, startAt.time, repeat, weekdays, nth, until, title].join(' ');
+  const { title, kind, startAt, repeat, weekdays, weeksApart, nth, until } = reminder;
+  if (repeat !== 'yearly' || nth) {
+    return [startAt.date, startAt.time, repeat, weekdays, weeksApart, nth, until, title].join(' ');
   }
   const words = plainWords(title.replace(/['’]s\b|birthday/gi, '')).sort();
   return `${startAt.date.slice(5)} ${kind === 'birthday' ? kind : startAt.time} ${words.join(' ')}`;

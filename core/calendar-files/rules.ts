@@ -9,17 +9,16 @@ import {
   weekdayOf,
   yearOf,
 } from '@/core/dates/civil';
-import { followsObservance } from '@/core/repeats/series';
+import { datesIn, weekRange } from '@/core/dates/ranges';
+import { followsObservance, goesByMonth, SHORTEST_MONTH, weekdaysOf } from '@/core/repeats/series';
 import type { CivilDate, Weekday } from '@/types/date.types';
-import type { Repeat, RepeatRule } from '@/types/repeat.types';
+import { MAX_WEEKS_APART, WEEKDAY_NTHS, type Repeat, type RepeatRule } from '@/types/repeat.types';
 
 const DAY_CODES = ['SU', 'MO', 'TU', 'WE', 'TH', 'FR', 'SA'];
-export const SHORTEST_MONTH = 28;
 
 const BY_DAYS_APART: Record<number, Repeat> = {
   1: 'daily',
   4: 'marketDay',
-  7: 'weekly',
   8: 'eightDays',
 };
 
@@ -30,6 +29,12 @@ const daysUpTo = (day: number) =>
 /** The RRULE that gives exactly a repeat's dates, or null where there is none. */
 export function rruleFor(start: CivilDate, rule: RepeatRule): string | null {
   const day = dayOf(start);
+  const { nth, weeksApart = 1 } = rule;
+  const codes = weekdaysOf(start, rule).map((weekday) => DAY_CODES[weekday]);
+  if (nth && goesByMonth(rule)) {
+    const often = rule.repeat === 'monthly' ? 'MONTHLY' : `YEARLY;BYMONTH=${monthOf(start)}`;
+    return `FREQ=${often};BYDAY=${nth === 'last' ? -1 : nth}${codes[0]}`;
+  }
   switch (rule.repeat) {
     case 'daily':
       return 'FREQ=DAILY';
@@ -37,10 +42,9 @@ export function rruleFor(start: CivilDate, rule: RepeatRule): string | null {
       return 'FREQ=DAILY;INTERVAL=4';
     case 'eightDays':
       return 'FREQ=DAILY;INTERVAL=8';
-    case 'weekly': {
-      const weekdays = rule.weekdays?.length ? rule.weekdays : [weekdayOf(start)];
-      return `FREQ=WEEKLY;BYDAY=${weekdays.map((weekday) => DAY_CODES[weekday])}`;
-    }
+    case 'weekly':
+      if (weeksApart === 1) return `FREQ=WEEKLY;BYDAY=${codes}`;
+      return `FREQ=WEEKLY;INTERVAL=${weeksApart};BYDAY=${codes};WKST=${DAY_CODES[weekdayOf(start)]}`;
     case 'monthly':
       if (day <= SHORTEST_MONTH) return 'FREQ=MONTHLY';
       return `FREQ=MONTHLY;BYMONTHDAY=${day === 31 ? -1 : `${daysUpTo(day)};BYSETPOS=-1`}`;
@@ -52,8 +56,7 @@ export function rruleFor(start: CivilDate, rule: RepeatRule): string | null {
   }
 }
 
-export interface Pattern {
-  repeat: Repeat;
+export interface Pattern extends Pick<RepeatRule, 'repeat' | 'weeksApart' | 'nth'> {
   weekdays: Weekday[];
   /** What the repeat counts from. For "the last day", a month that has the full day. */
   anchor: CivilDate;
@@ -63,27 +66,54 @@ export interface Pattern {
 
 type Recur = InstanceType<typeof ICAL.Recur>;
 
-function byDays({ freq, interval, parts }: Recur, anchor: CivilDate): Pattern | null {
+function weekly(weeks: number, weekdays: Weekday[], anchor: CivilDate): Pattern | null {
+  if (!Number.isInteger(weeks) || weeks > MAX_WEEKS_APART) return null;
+  return { repeat: 'weekly', weekdays, weeksApart: weeks > 1 ? weeks : undefined, anchor };
+}
+
+function byDays({ freq, interval, parts, wkst }: Recur, start: CivilDate): Pattern | null {
   const { BYDAY: codes, ...others } = parts;
   if (Object.keys(others).length > 0) return null;
-  if (codes) {
-    const weekdays = codes.map((code) => DAY_CODES.indexOf(code)).sort();
-    const fits = interval === 1 && !weekdays.includes(-1);
-    return fits ? { repeat: 'weekly', weekdays: weekdays as Weekday[], anchor } : null;
+  if (!codes) {
+    const days = freq === 'WEEKLY' ? 7 * interval : interval;
+    const repeat = BY_DAYS_APART[days];
+    return repeat
+      ? { repeat, weekdays: [], anchor: start }
+      : weekly(days / 7, [weekdayOf(start)], start);
   }
-  const repeat = BY_DAYS_APART[freq === 'WEEKLY' ? 7 * interval : interval];
-  if (!repeat) return null;
-  return { repeat, weekdays: repeat === 'weekly' ? [weekdayOf(anchor)] : [], anchor };
+  if (!codes.every((code) => DAY_CODES.includes(code))) return null;
+  const weekdays = codes.map((code) => DAY_CODES.indexOf(code) as Weekday).sort();
+  if (interval === 1) return weekly(1, weekdays, start);
+  // The file's weeks begin on WKST, which ical.js counts from 1. Ours begin on the anchor.
+  const week = datesIn(weekRange(start, (wkst - 1) as Weekday));
+  const anchor = week.find((date) => weekdays.includes(weekdayOf(date)));
+  return anchor && freq === 'WEEKLY' ? weekly(interval, weekdays, anchor) : null;
+}
+
+/** Google and Apple write the second Tuesday as BYDAY=2TU, and Outlook as BYDAY=TU;BYSETPOS=2. */
+function weekdayOfMonth({ BYDAY: codes, BYSETPOS: places = [] }: Recur['parts']) {
+  const [, place, code = ''] = /^([+-]?\d)([A-Z]{2})$/.exec(`${places}${codes}`) ?? [];
+  const nth = WEEKDAY_NTHS.find((one) => (one === 'last' ? -1 : one) === Number(place));
+  return nth && { nth, weekdays: [DAY_CODES.indexOf(code) as Weekday] };
 }
 
 const monthLength = (date: CivilDate) => daysInMonth(yearOf(date), monthOf(date));
 
 function byMonths({ freq, interval, parts }: Recur, start: CivilDate): Pattern | null {
-  const { BYMONTH: months, BYMONTHDAY: days, BYSETPOS: place, ...others } = parts;
+  const { BYMONTH: months, BYMONTHDAY: days, BYDAY: codes, BYSETPOS: place, ...others } = parts;
   const step = freq === 'YEARLY' ? 12 * interval : interval;
   if (Object.keys(others).length > 0 || (step !== 1 && step !== 12)) return null;
-  if (months ? step === 1 || `${months}` !== `${monthOf(start)}` : days && freq === 'YEARLY') {
+  if (
+    months
+      ? step === 1 || `${months}` !== `${monthOf(start)}`
+      : (days ?? codes) && freq === 'YEARLY'
+  ) {
     return null;
+  }
+  const repeat = step === 1 ? 'monthly' : 'yearly';
+  if (codes) {
+    const weekday = !days && weekdayOfMonth(parts);
+    return weekday ? { repeat, anchor: start, ...weekday } : null;
   }
 
   const lengthIn = (year: number) => daysInMonth(year, monthOf(start));
@@ -97,7 +127,7 @@ function byMonths({ freq, interval, parts }: Recur, start: CivilDate): Pattern |
   let month = start;
   while (monthLength(month) < day) month = addMonths(month, -step);
   return {
-    repeat: step === 1 ? 'monthly' : 'yearly',
+    repeat,
     weekdays: [],
     anchor: civil(yearOf(month), monthOf(month), day),
     skipsShortMonths: !fallsBack && day > shortest,

@@ -10,13 +10,13 @@ import {
   toDayNumber,
 } from '@/core/dates/civil';
 import { toInstant, toWall, wallTime } from '@/core/dates/zones';
-import { firstDateFrom, seriesOf, type Series } from '@/core/repeats/series';
+import { firstDateFrom, seriesOf, SHORTEST_MONTH, type Series } from '@/core/repeats/series';
 import type { CivilDate, WallMoment, Weekday } from '@/types/date.types';
 import { memoize } from '@/utils/memoize';
 import { mod } from '@/utils/numbers';
 
 import type { Caveat, Here, Imported } from './import.types';
-import { SHORTEST_MONTH, type Pattern } from './rules';
+import type { Pattern } from './rules';
 import { Unfit, type Stamp, type Zone } from './stamps';
 
 /** When a reminder for a whole day rings. */
@@ -90,7 +90,8 @@ const driftFinder = memoize(
 );
 
 /** Whether "the day after" or "the day before" is the same day of the month every time. */
-function survivesShift({ repeat, anchor }: Pattern, shift: number): boolean {
+function survivesShift({ repeat, anchor, nth }: Pattern, shift: number): boolean {
+  if (nth) return false;
   const dates = [anchor, addDays(anchor, shift)];
   if (repeat === 'monthly')
     return dates.every(
@@ -101,8 +102,8 @@ function survivesShift({ repeat, anchor }: Pattern, shift: number): boolean {
 
 /** A repeating event on the phone's clock, at the local time of its next occurrence. */
 export function repeatingTiming(recurrence: Recurrence, here: Here): Timing {
-  const { start, anchor, repeat, weekdays, skipsShortMonths } = recurrence;
-  const series = seriesOf(anchor, { repeat, weekdays }, here.almanac);
+  const { start, anchor, repeat, weekdays, weeksApart, nth = null, skipsShortMonths } = recurrence;
+  const series = seriesOf(anchor, { repeat, weekdays, weeksApart, nth }, here.almanac);
   const until = lastDate(recurrence, series, here);
   const next = firstDateFrom(series, here.now.date > start.date ? here.now.date : start.date);
   if (!next) throw new Unfit('range');
@@ -128,6 +129,8 @@ export function repeatingTiming(recurrence: Recurrence, here: Here): Timing {
       repeat,
       startAt: { date, time: local.time },
       weekdays: weekdays.map((weekday) => mod(weekday + shift, 7) as Weekday).sort(),
+      weeksApart,
+      nth,
       marketDay: repeat === 'marketDay' ? here.almanac.market.on(date) : null,
       until: until && clampToCovered(moved(until)),
       skipped: [...skipped].map(moved).sort(),

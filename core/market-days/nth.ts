@@ -1,10 +1,9 @@
 import { civil, daysInMonth } from '@/core/dates/civil';
+import { nthInMonth } from '@/core/repeats/nth';
 import { MARKET_DAYS, type CivilDate, type MarketDay } from '@/types/date.types';
 import type { MarketNth } from '@/types/repeat.types';
 
 import type { MarketCycle } from './cycle';
-
-const WEEK = MARKET_DAYS.length;
 
 /** "The second Orie of March". Null where the month has no eighth. */
 export function nthMarketDay(
@@ -15,7 +14,6 @@ export function nthMarketDay(
   nth: MarketNth
 ): CivilDate | null {
   const first = 1 + cycle.daysUntil(civil(year, month, 1), day);
-  const count = 1 + Math.floor((daysInMonth(year, month) - first) / WEEK);
-  const place = nth === 'last' ? count : nth;
-  return place > count ? null : civil(year, month, first + (place - 1) * WEEK);
+  const found = nthInMonth(nth, first, MARKET_DAYS.length, daysInMonth(year, month));
+  return found === null ? null : civil(year, month, found);
 }

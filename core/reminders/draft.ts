@@ -1,8 +1,9 @@
-import { addMonths, weekdayOf, yearOf } from '@/core/dates/civil';
+import { addMonths, dayOf, yearOf } from '@/core/dates/civil';
 import { hourOf, wallTime } from '@/core/dates/zones';
-import { followsObservance, type Almanac } from '@/core/repeats/series';
+import { followsObservance, goesByMonth, weekdaysOf, type Almanac } from '@/core/repeats/series';
 import type { CivilDate, WallMoment, WallTime } from '@/types/date.types';
 import type { Occurrence } from '@/types/observance.types';
+import type { MarketNth, Repeat } from '@/types/repeat.types';
 import { parseWholeNumber } from '@/utils/typedNumbers';
 
 import { REMINDER_DEFAULTS, type Reminder } from './reminder';
@@ -64,6 +65,21 @@ export function withKind(draft: Draft, kind: Reminder['kind'], now: WallMoment):
   return withDate({ ...draft, kind, repeat }, draft.startAt.date, now);
 }
 
+/** "The second" of one repeat means nothing in another. */
+export const withRepeat = (draft: Draft, repeat: Repeat): Draft => ({
+  ...draft,
+  repeat,
+  nth: repeat === draft.repeat ? draft.nth : null,
+  repeatChosen: true,
+});
+
+/** Moves a repeat from its date to that date's weekday of the month, or back. */
+export function withWeekdayOfMonth(draft: Draft, byWeekday: boolean): Draft {
+  const week = Math.ceil(dayOf(draft.startAt.date) / 7);
+  const nth = week > 4 ? 'last' : (week as MarketNth);
+  return { ...draft, weekdays: [], nth: byWeekday ? nth : null, repeatChosen: true };
+}
+
 /** A meeting that merely mentions an observance keeps its own date. */
 export function withObservance(draft: Draft, { observance, date }: Occurrence, now: WallMoment) {
   const linked = withKind(
@@ -78,15 +94,16 @@ export function withObservance(draft: Draft, { observance, date }: Occurrence, n
 /** The reminder that a draft stands for: blanks filled from its date, and idle fields emptied. */
 export function reminderOf(draft: Draft, { market }: Almanac): Reminder {
   const { repeatChosen: _repeat, timeChosen: _time, ...fields } = draft;
-  const { repeat, weekdays, startAt } = draft;
-  const ownWeekdays = weekdays.length > 0 ? [...weekdays].sort() : [weekdayOf(startAt.date)];
+  const { repeat, startAt, weeksApart = 1 } = draft;
+  const weekdayNth = goesByMonth(draft) ? draft.nth : null;
   const onMarketDay = repeat === 'marketDay' || repeat === 'nthMarketDay';
   return {
     ...fields,
     title: draft.title.trim(),
-    weekdays: repeat === 'weekly' ? ownWeekdays : [],
+    weekdays: repeat === 'weekly' || weekdayNth ? [...weekdaysOf(startAt.date, draft)].sort() : [],
+    weeksApart: repeat === 'weekly' && weeksApart > 1 ? weeksApart : undefined,
     marketDay: onMarketDay ? (draft.marketDay ?? market.on(startAt.date)) : null,
-    nth: repeat === 'nthMarketDay' ? (draft.nth ?? 1) : null,
+    nth: repeat === 'nthMarketDay' ? (draft.nth ?? 1) : weekdayNth,
     until: repeat === 'none' ? null : draft.until,
     skipped: repeat === 'none' ? [] : [...draft.skipped].sort(),
     notices: [...draft.notices].sort((a, b) => b - a),
@@ -95,13 +112,17 @@ export function reminderOf(draft: Draft, { market }: Almanac): Reminder {
 }
 
 function timingOf(draft: Draft, almanac: Almanac): string {
-  const { startAt, repeat, weekdays, marketDay, nth, until, notices } = reminderOf(draft, almanac);
+  const { startAt, repeat, weekdays, weeksApart, marketDay, nth, until, notices } = reminderOf(
+    draft,
+    almanac
+  );
   const followed = followsObservance(draft) && draft.observanceId;
   return [
     startAt.date,
     startAt.time,
     repeat,
     weekdays,
+    weeksApart,
     marketDay,
     nth,
     until,

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
 import { civilDateSchema, wallTimeSchema, weekdaySchema } from '@/core/dates/schemas';
 import { MARKET_DAYS } from '@/types/date.types';
-import { MARKET_NTHS, REPEATS } from '@/types/repeat.types';
+import { MARKET_NTHS, MAX_WEEKS_APART, REPEATS } from '@/types/repeat.types';
 import { lineSchema } from '@/utils/lineSchema';
 
 export const REMINDER_KINDS = ['birthday', 'meeting', 'observance', 'other'] as const;
@@ -24,6 +24,7 @@ export const reminderSchema = v.object({
   startAt: v.object({ date: civilDateSchema, time: wallTimeSchema }),
   repeat: v.picklist(REPEATS),
   weekdays: v.array(weekdaySchema),
+  weeksApart: v.optional(wholeNumber(1, MAX_WEEKS_APART)),
   marketDay: v.nullable(v.picklist(MARKET_DAYS)),
   nth: v.nullable(v.picklist(MARKET_NTHS)),
   observanceId: v.nullable(v.string()),

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@/constants/Durations';
+import { LAST_YEAR } from '@/constants/Years';
 import {
   dayNumberOf,
   dayOf,
@@ -17,6 +18,8 @@ import type { CivilDate } from '@/types/date.types';
 import type { Repeat, RepeatRule } from '@/types/repeat.types';
 import { mod } from '@/utils/numbers';
 
+import { nthInMonth } from './nth';
+
 /** What repeats need to know beyond the Gregorian calendar. */
 export interface Almanac {
   market: MarketCycle;
@@ -29,9 +32,17 @@ export interface Almanac {
 export type Series = (from: number) => number;
 
 const LAST_DAY = toDayNumber(LAST_DATE);
+export const SHORTEST_MONTH = 28;
 
 export const followsObservance = (rule: RepeatRule) =>
   rule.repeat === 'yearly' && !!rule.observanceId;
+
+/** Whether a repeat can fall on a weekday of the month, such as the first Sunday. */
+export const goesByMonth = (rule: RepeatRule) =>
+  rule.repeat === 'monthly' || (rule.repeat === 'yearly' && !followsObservance(rule));
+
+export const weekdaysOf = (start: CivilDate, { weekdays }: RepeatRule) =>
+  weekdays?.length ? weekdays : [weekdayOf(start)];
 
 type Pattern = (start: CivilDate, rule: RepeatRule, almanac: Almanac) => Series;
 
@@ -48,13 +59,27 @@ const byMonth =
   (from) => {
     const date = new Date(from * DAY_MS);
     for (let months = date.getUTCFullYear() * 12 + date.getUTCMonth(); ; months++) {
-      const day = dayIn(Math.floor(months / 12), (months % 12) + 1);
+      const year = Math.floor(months / 12);
+      if (year > LAST_YEAR) return Infinity;
+      const day = dayIn(year, (months % 12) + 1);
       if (day >= from) return day;
     }
   };
 
-const dayOrLast = (year: number, month: number, day: number) =>
-  dayNumberOf(year, month, Math.min(day, daysInMonth(year, month)));
+/** The start's own day, or else the month's last; with `nth`, that weekday of the month. */
+function dayInMonth(start: CivilDate, { nth, weekdays }: RepeatRule) {
+  if (!nth) {
+    const day = dayOf(start);
+    return (year: number, month: number) =>
+      dayNumberOf(year, month, Math.min(day, daysInMonth(year, month)));
+  }
+  const weekday = weekdays?.[0] ?? weekdayOf(start);
+  return (year: number, month: number) => {
+    const eve = dayNumberOf(year, month, 0);
+    const first = 1 + mod(weekday - weekdayOfDayNumber(eve + 1), 7);
+    return eve + (nthInMonth(nth, first, 7, daysInMonth(year, month)) ?? -Infinity);
+  };
+}
 
 const dayNumberOr = (date: CivilDate | null, absent: number) => (date ? toDayNumber(date) : absent);
 
@@ -64,25 +89,25 @@ const PATTERNS: Record<Repeat, Pattern> = {
     return (from) => (from > only ? Infinity : only);
   },
   daily: () => (from) => from,
-  weekly(start, { weekdays }) {
-    const chosen = weekdays?.length ? weekdays : [weekdayOf(start)];
+  weekly(start, rule) {
+    const chosen = weekdaysOf(start, rule);
+    const [first, round] = [toDayNumber(start), 7 * (rule.weeksApart ?? 1)];
     return (from) => {
-      let day = from;
-      while (!chosen.includes(weekdayOfDayNumber(day))) day++;
-      return day;
+      for (let day = from; ; day++) {
+        if (mod(day - first, round) >= 7) day += mod(first - day, round);
+        if (chosen.includes(weekdayOfDayNumber(day))) return day;
+      }
     };
   },
-  monthly(start) {
-    const day = dayOf(start);
-    return byMonth((year, month) => dayOrLast(year, month, day));
-  },
-  yearly(start, { observanceId }, { hasObservance, observanceFrom }) {
+  monthly: (start, rule) => byMonth(dayInMonth(start, rule)),
+  yearly(start, rule, { hasObservance, observanceFrom }) {
+    const { observanceId } = rule;
     // If a later catalogue drops the observance, its reminder keeps ringing on the date it began.
     if (observanceId && hasObservance(observanceId)) {
       return (from) => dayNumberOr(observanceFrom(observanceId, fromDayNumber(from)), Infinity);
     }
-    const [own, day] = [monthOf(start), dayOf(start)];
-    return byMonth((year, month) => (month === own ? dayOrLast(year, month, day) : -Infinity));
+    const [own, dayIn] = [monthOf(start), dayInMonth(start, rule)];
+    return byMonth((year, month) => (month === own ? dayIn(year, month) : -Infinity));
   },
   marketDay: fromMarketDay(4),
   eightDays: fromMarketDay(8),

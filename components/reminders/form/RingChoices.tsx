@@ -7,19 +7,14 @@ import { Dialog } from '@/components/ui/Dialog';
 import type { IconName } from '@/components/ui/Icon';
 import { noticesInWords } from '@/core/reminders/words';
 import type { ReminderFormState } from '@/hooks/useReminderForm';
-import { t, type TextKey } from '@/utils/i18n';
+import { t } from '@/utils/i18n';
 import { toggled } from '@/utils/lists';
 
+import { amountOptions } from './amountOptions';
 import { SummaryRow } from './SummaryRow';
 
 const NOTICE_DAYS = [1, 2, 3, 4, 7, 14, 30];
 const SNOOZE_MINUTES = [5, 10, 15, 20, 25, 30];
-
-/** The usual amounts, with any other that an imported reminder brought. */
-const optionsOf = (usual: readonly number[], own: readonly number[], label: TextKey) =>
-  [...new Set([...usual, ...own])]
-    .sort((a, b) => a - b)
-    .map((count) => ({ value: count, label: t(label, { count }) }));
 
 interface Props {
   icon: IconName;
@@ -57,7 +52,7 @@ export function NoticeChoice({ draft, setDraft }: ReminderFormState) {
       </AppText>
       <ToggleChips
         label={title}
-        options={optionsOf(NOTICE_DAYS, draft.notices, 'dates.days')}
+        options={amountOptions(NOTICE_DAYS, draft.notices, 'dates.days')}
         values={draft.notices}
         onToggle={(days) => setDraft({ ...draft, notices: toggled(draft.notices, days) })}
       />
@@ -75,7 +70,7 @@ export function SnoozeChoice({ draft, setDraft }: ReminderFormState) {
     >
       <ChoiceChips
         label={title}
-        options={optionsOf(SNOOZE_MINUTES, [draft.snoozeMin], 'reminders.snooze.minutes')}
+        options={amountOptions(SNOOZE_MINUTES, [draft.snoozeMin], 'reminders.snooze.minutes')}
         value={draft.snoozeMin}
         onChange={(snoozeMin) => setDraft({ ...draft, snoozeMin })}
       />

@@ -55,7 +55,7 @@ export const calendarFiles = {
   reasons: {
     past: 'Already past',
     cancelled: 'Cancelled',
-    repeat: 'It repeats in a way that Emume cannot, such as every other week',
+    repeat: 'It repeats in a way that Emume cannot, such as every three months',
     shifted: 'In this time zone it falls on a different date from one time to the next',
     calendar: 'Its date is not in the Gregorian calendar',
     zone: 'Its time zone is unknown',

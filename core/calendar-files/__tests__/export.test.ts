@@ -36,6 +36,9 @@ const REPEATING = [
     skipped: ['2027-01-08', '2027-01-10'],
   }),
   aReminder('weekly', '2027-01-07 18:00', { repeat: 'weekly', weekdays: [0, 2] }),
+  aReminder('choir', '2027-01-07 18:00', { repeat: 'weekly', weekdays: [2, 5], weeksApart: 2 }),
+  aReminder('council', '2027-01-07 12:00', { repeat: 'monthly', weekdays: [0], nth: 1 }),
+  aReminder('harvest', '2026-11-30 10:00', { repeat: 'yearly', weekdays: [0], nth: 'last' }),
   aReminder('last Orie', '2027-01-07 10:00', {
     repeat: 'nthMarketDay',
     marketDay: 'orie',

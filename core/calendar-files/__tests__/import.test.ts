@@ -1,6 +1,7 @@
 import { MAX_REMINDERS, reminderSchema } from '@/core/reminders/reminder';
 import { aReminder } from '@/test-utils/agenda';
 import fc from 'fast-check';
+import { rrulestr } from 'rrule';
 import * as v from 'valibot';
 
 import { planImport } from '../importPlan';
@@ -104,9 +105,34 @@ describe.each(SAMPLES)('%s', (name) => {
 });
 
 test.each([
+  'FREQ=DAILY;INTERVAL=14',
+  'FREQ=WEEKLY;INTERVAL=3;COUNT=4',
+  'FREQ=WEEKLY;INTERVAL=2;BYDAY=SU,TU',
+  'FREQ=WEEKLY;INTERVAL=2;BYDAY=SU,TU;WKST=SU;COUNT=6',
+  'FREQ=MONTHLY;BYDAY=2TU;COUNT=5',
+  'FREQ=MONTHLY;BYDAY=+5TU',
+  'FREQ=MONTHLY;BYDAY=TU;BYSETPOS=-1',
+  'FREQ=YEARLY;BYMONTH=1;BYDAY=2TU',
+  'FREQ=YEARLY;BYDAY=TU;BYMONTH=1;BYSETPOS=2',
+])('%s has the dates that rrule gives', (rule) => {
+  const lines = ['DTSTART:20270112T100000', `RRULE:${rule}`];
+  const expected = rrulestr(lines.join('\n')).all((_, found) => found < 12);
+  expect(firesOf(read(event(...lines))[0].reminder, 12)).toEqual(
+    expected.map((date) => `${date.toISOString().slice(0, 10)} 10:00`)
+  );
+});
+
+test.each([
   'FREQ=DAILY;INTERVAL=3',
   'FREQ=HOURLY',
-  'FREQ=MONTHLY;BYDAY=2TU',
+  'FREQ=DAILY;INTERVAL=2;BYDAY=TU',
+  'FREQ=WEEKLY;INTERVAL=53',
+  'FREQ=MONTHLY;BYDAY=TU',
+  'FREQ=MONTHLY;BYDAY=2TU,4TU',
+  'FREQ=MONTHLY;BYDAY=-3TU',
+  'FREQ=MONTHLY;BYDAY=2TU;BYMONTHDAY=12',
+  'FREQ=MONTHLY;BYDAY=MO,TU;BYSETPOS=4',
+  'FREQ=YEARLY;BYDAY=2TU',
   'FREQ=MONTHLY;INTERVAL=3',
   'FREQ=MONTHLY;BYMONTHDAY=1,12',
   'FREQ=MONTHLY;BYMONTH=1',
@@ -124,6 +150,11 @@ test.each([
     ['2027-01-31 10:00', '2027-02-28 10:00', '2027-03-31 10:00', 'monthEnd'],
   ],
   [['DTSTART;TZID=Asia/Tokyo:20270201T050000', 'RRULE:FREQ=MONTHLY'], ['shifted']],
+  [['DTSTART;TZID=Asia/Tokyo:20270208T050000', 'RRULE:FREQ=MONTHLY;BYDAY=2MO'], ['shifted']],
+  [
+    ['DTSTART;TZID=Asia/Tokyo:20270201T050000', 'RRULE:FREQ=WEEKLY;INTERVAL=2;BYDAY=MO,SU'],
+    ['2027-01-31 21:00', '2027-02-06 21:00', '2027-02-14 21:00'],
+  ],
   [
     [
       'DTSTART;TZID=Asia/Tokyo:20270201T050000',

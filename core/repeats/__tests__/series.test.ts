@@ -4,7 +4,7 @@ import { RRuleSet } from 'rrule';
 import { addDays } from '@/core/dates/civil';
 import { almanacFor } from '@/data/almanac';
 import { rruleOf } from '@/dev/bench/reminders/rruleOf';
-import { aReminder } from '@/test-utils/agenda';
+import { almanac, aReminder } from '@/test-utils/agenda';
 import { anyDate } from '@/test-utils/arbitraries';
 
 import { firstDateFrom, seriesOf } from '../series';
@@ -34,15 +34,17 @@ test('random rules give the same dates as rrule', () => {
       'eightDays'
     ),
     weekdays: fc.subarray([0, 1, 2, 3, 4, 5, 6]),
+    weeksApart: fc.constantFrom(undefined, 2, 3, 52),
+    nth: fc.option(fc.constantFrom(1, 2, 3, 4, 5, 'last'), { freq: 2 }),
     askedAfter: fc.integer({ min: -400, max: 4000 }),
     endsAfter: fc.option(fc.integer({ min: -20, max: 2000 }), { freq: 2 }),
     skippedPlaces: fc.subarray([0, 1, 2, 3, 4]),
   });
   fc.assert(
-    fc.property(anyCase, ({ start, repeat, weekdays, askedAfter, endsAfter, skippedPlaces }) => {
+    fc.property(anyCase, ({ start, askedAfter, endsAfter, skippedPlaces, ...fields }) => {
       const from = addDays(start, askedAfter);
       const until = endsAfter === null ? null : [addDays(from, endsAfter), '2100-12-31'].sort()[0];
-      const reminder = aReminder('Any', `${start} 09:00`, { repeat, weekdays, until });
+      const reminder = aReminder('Any', `${start} 09:00`, { ...fields, until });
       const firstOf = (rule, count) =>
         rule.between(new Date(from), new Date('2100-12-31'), true, (_, found) => found < count);
       const text = (date) => date.toISOString().slice(0, 10);
@@ -105,6 +107,18 @@ test.each([
     '2027-03-29 2027-04-30 2027-06-29',
   ],
   [
+    'every other Tuesday, begun on a Thursday',
+    '2027-01-07',
+    { repeat: 'weekly', weekdays: [2], weeksApart: 2 },
+    '2027-01-12 2027-01-26 2027-02-09',
+  ],
+  [
+    'the first Sunday',
+    '2027-01-07',
+    { repeat: 'monthly', weekdays: [0], nth: 1 },
+    '2027-02-07 2027-03-07 2027-04-04',
+  ],
+  [
     'Easter',
     '2027-03-28',
     { repeat: 'yearly', observanceId: 'easter-sunday' },
@@ -126,6 +140,10 @@ test.each([
   expect(datesOf(start, rule, 3)).toEqual(dates.split(' '));
 });
 
+test('a stored rule that no month fits ends, and does not hang', () => {
+  expect(datesOf('2027-01-07', { repeat: 'monthly', nth: 8 }, 1)).toEqual([]);
+});
+
 describe('a feast that the user moves after sighting the moon', () => {
   const eid = { repeat: 'yearly', observanceId: 'eid-al-fitr' };
   const seenOn = (date) => ({ sightings: { 'eid-al-fitr@2027-03-09': date } });
@@ -143,8 +161,12 @@ describe('a feast that the user moves after sighting the moon', () => {
 test.each([
   [{ repeat: 'weekly', weekdays: [0, 3, 1] }, 'Every Mon, Wed, Sun'],
   [{ repeat: 'weekly' }, 'Every Sunday'],
+  [{ repeat: 'weekly', weeksApart: 2 }, 'Every 2 weeks on Sunday'],
+  [{ repeat: 'monthly', weekdays: [5], nth: 1 }, '1st Friday of each month'],
+  [{ repeat: 'yearly', nth: 'last' }, 'Last Sunday of each January'],
+  [{ repeat: 'marketDay', marketDay: null }, 'Every Eke'],
   [{ repeat: 'monthly', until: '2027-06-30' }, 'Every month on the 31st until 30 June 2027'],
   [{ repeat: 'nthMarketDay', marketDay: 'afo', nth: 'last' }, 'Last Afọ of each month'],
 ])('%j is put in words', (rule, words) => {
-  expect(repeatInWords('2027-01-31', rule)).toBe(words);
+  expect(repeatInWords('2027-01-31', rule, almanac.market)).toBe(words);
 });
