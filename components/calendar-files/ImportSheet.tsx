@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Segments } from '@/components/ui/Segments';
 import { Sheet } from '@/components/ui/Sheet';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { Space } from '@/constants/theme/Metrics';
 import { useServices } from '@/context/ServicesContext';
 import type { Finding } from '@/core/calendar-files/import.types';
@@ -33,6 +34,7 @@ export function ImportSheet({ plan, onClose }: { plan: ImportPlan; onClose(): vo
 
   async function add() {
     const undo = await addImported(services, plan.fresh);
+    ignoreSecondTap();
     onClose();
     undoToast(t('calendarFiles.preview.added', { count }), undo);
   }

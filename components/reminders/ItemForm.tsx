@@ -5,6 +5,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Button, RoundButton } from '@/components/ui/Button';
 import { DiscardGuard } from '@/components/ui/DiscardGuard';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { useUndoToast } from '@/hooks/useUndoToast';
 import { t } from '@/utils/i18n';
 
@@ -32,16 +33,21 @@ export function ItemForm<Item extends { title: string }>({
   const [finished, setFinished] = useState(false);
   const offerUndo = useUndoToast();
 
+  function finish() {
+    ignoreSecondTap();
+    setFinished(true);
+  }
+
   function save() {
     Keyboard.dismiss();
     const y = onSave();
-    if (y === null) setFinished(true);
+    if (y === null) finish();
     else scroller.current?.scrollTo({ y, animated: false });
   }
 
   function erase(item: Item) {
     offerUndo(t('reminders.deleted', { title: item.title }), remove([item]));
-    setFinished(true);
+    finish();
   }
 
   return (

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 
 interface Props extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'actions'> {
   /** Draws the sheet or dialog that the row opens. */
@@ -11,6 +12,12 @@ interface Props extends Pick<ListRowProps, 'title' | 'detail' | 'icon' | 'action
 /** A rarer field: a row that states its value, and opens its controls. */
 export function SummaryRow({ children, ...row }: Props) {
   const [open, setOpen] = useState(false);
+
+  function close() {
+    ignoreSecondTap();
+    setOpen(false);
+  }
+
   return (
     <>
       <ListRow
@@ -20,7 +27,7 @@ export function SummaryRow({ children, ...row }: Props) {
           setOpen(true);
         }}
       />
-      {open && children(() => setOpen(false))}
+      {open && children(close)}
     </>
   );
 }
