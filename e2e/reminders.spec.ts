@@ -38,6 +38,43 @@ test('a birthday needs only a name and a date of birth, and takes notices', asyn
   await expect(app.part('reminder')).not.toContainText('Turns');
 });
 
+test('fortnightly and first-Sunday meetings are set, and printed if asked for', async ({
+  app,
+  form,
+  page,
+}) => {
+  await app.open('/reminders', withReminders(aReminder('Doctor', '2027-01-12 10:00')));
+  async function addMeeting(title, choices, dates) {
+    await app.button('New reminder').click();
+    await form.field('Title').fill(title);
+    await form.choose('Meeting');
+    await app.button(/^Repeat/).click();
+    for (const choice of choices) await form.choose(choice);
+    await app.expectAccessible();
+    await app.button('Done').click();
+    await expect(app.part('fire')).toContainText(dates);
+    await app.button('Save').click();
+  }
+  await addMeeting('Choir', ['Weekly', '2 weeks'], ['7 Jan', '21 Jan', '4 Feb']);
+  await addMeeting(
+    'Council',
+    ['Monthly', 'A day of the week', 'Sunday'],
+    ['7 Feb', '7 Mar', '4 Apr']
+  );
+  await expect(app.text(/Every 2 weeks on Thursday/)).toBeVisible();
+  await expect(app.text(/1st Sunday of each month/)).toBeVisible();
+
+  await page.goto('/print');
+  await app.button('Print').click();
+  await form.flip('Your meetings');
+  await app.button('Print').click();
+  const pages = await page.evaluate(() => emume.printer.pages);
+  expect(pages.map((html) => html.match(/10:00 \w+/g))).toEqual([
+    null,
+    ['10:00 Choir', '10:00 Choir'],
+  ]);
+});
+
 test('a refused save shows the problem in view and keeps the form', async ({ app, form, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await app.open('/reminder/new');

@@ -14,7 +14,7 @@ import { t } from '@/utils/i18n';
 function Cell({ day }: { day: PrintedDay | null }) {
   const styles = useStyles();
   if (!day) return <View style={styles.cell} />;
-  const off = day.entries[0]?.holiday;
+  const off = day.entries[0]?.kind === 'holiday';
   return (
     <View style={[styles.cell, off && styles.off]}>
       <AppText variant="badge" ink={off ? 'accent' : 'text'} allowFontScaling={false}>
@@ -25,8 +25,8 @@ function Cell({ day }: { day: PrintedDay | null }) {
           {day.market}
         </AppText>
       )}
-      {day.entries.map(({ holiday }, i) => (
-        <View key={i} style={[styles.line, holiday && styles.holiday]} />
+      {day.entries.map(({ kind }, i) => (
+        <View key={i} style={[styles.line, styles[kind]]} />
       ))}
     </View>
   );
@@ -76,7 +76,8 @@ const useStyles = themedStyles((palette) => ({
     height: Space.xxs,
     marginTop: Space.xxs,
     borderRadius: Radius.full,
-    backgroundColor: palette.tints.neutral.outline,
   },
+  observance: { backgroundColor: palette.tints.neutral.outline },
+  meeting: { backgroundColor: palette.text },
   holiday: { backgroundColor: palette.tints.accent.solid },
 }));

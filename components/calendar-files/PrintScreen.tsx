@@ -34,8 +34,9 @@ export function PrintScreen() {
   const [month, setMonth] = useState(useToday());
   const [heading, setHeading] = useState(useStored(brandKitRecord)[0].name);
   const [marketDays, setMarketDays] = useState(useSetting('showMarketDays')[0]);
+  const [meetings, setMeetings] = useState(false);
   const [choice, setChoice] = useState<ObservanceChoice>('all');
-  const { page, fetch } = useMonthPage(month, choice, marketDays);
+  const { page, fetch } = useMonthPage(month, { choice, marketDays, meetings });
   const name = formatDate(month, 'monthYear');
   useAnnouncement(name);
 
@@ -98,6 +99,12 @@ export function PrintScreen() {
             title={t('calendarFiles.print.marketDays')}
             value={marketDays}
             onChange={setMarketDays}
+          />
+          <SwitchRow
+            title={t('calendarFiles.print.meetings')}
+            detail={t('calendarFiles.print.meetingsDetail')}
+            value={meetings}
+            onChange={setMeetings}
           />
         </RowGroup>
         <ChoiceChips

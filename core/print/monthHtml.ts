@@ -34,6 +34,7 @@ svg { flex: none; width: 48pt; height: 48pt }
 ul { flex: 1; min-height: 0; display: flex; flex-flow: column wrap; column-gap: 8pt;
   overflow: hidden; list-style: none }
 li { width: 100%; padding-top: 3pt; overflow-wrap: break-word }
+.meeting { font-weight: 700 }
 .off { background: ${tints.accent.wash} }
 .off h2, .holiday { color: ${tints.accent.text}; font-weight: 700 }
 footer { display: flex; align-items: center; padding-top: 8pt; font-size: 8pt; color: ${muted} }
@@ -46,10 +47,9 @@ function dayHtml(day: PrintedDay | null): string {
   if (!day) return '<div class="day"></div>';
   const { date, market, entries } = day;
   const items = entries.map(
-    ({ name, holiday, unsure }) =>
-      `<li${holiday ? ' class="holiday"' : ''}>${escaped(name)}${unsure ? '*' : ''}</li>`
+    ({ name, kind, unsure }) => `<li class="${kind}">${escaped(name)}${unsure ? '*' : ''}</li>`
   );
-  return `<div class="day${entries[0]?.holiday ? ' off' : ''}">
+  return `<div class="day${entries[0]?.kind === 'holiday' ? ' off' : ''}">
 <h2>${dayOf(date)} <small>${market ?? ''}</small></h2><ul>${items.join('')}</ul></div>`;
 }
 
@@ -57,7 +57,7 @@ function dayHtml(day: PrintedDay | null): string {
 export function monthHtml({ month, weekStart, heading, country, weeks }: MonthPage): string {
   const entries = weeks.flat().flatMap((day) => day?.entries ?? []);
   const keys = [
-    entries.some(({ holiday }) => holiday) &&
+    entries.some(({ kind }) => kind === 'holiday') &&
       `<span class="off holiday">${escaped(t('calendarFiles.print.holidayKey', { country }))}</span>`,
     entries.some(({ unsure }) => unsure) && t('calendarFiles.print.moonKey'),
   ];

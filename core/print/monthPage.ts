@@ -10,10 +10,11 @@ export type ObservanceChoice = (typeof OBSERVANCE_CHOICES)[number];
 
 export const MAX_HEADING = 60;
 const ENTRIES_A_DAY = 3;
+const MINOR = 1;
 
 interface PrintedEntry {
   name: string;
-  holiday: boolean;
+  kind: 'holiday' | 'meeting' | 'observance';
   /** Its date is an estimate, or depends on the moon. */
   unsure: boolean;
 }
@@ -21,7 +22,7 @@ interface PrintedEntry {
 export interface PrintedDay {
   date: CivilDate;
   market: string | null;
-  /** Holidays first. */
+  /** Holidays first, then meetings. */
   entries: PrintedEntry[];
 }
 
@@ -40,6 +41,7 @@ interface Sources {
   choice: ObservanceChoice;
   marketOn(date: CivilDate): string | null;
   daysOffOn(date: CivilDate): readonly ListedHoliday[];
+  meetingsOn(date: CivilDate): readonly string[];
   listingOf(date: CivilDate): DayListing;
   nameOf(observance: Observance): string;
 }
@@ -61,18 +63,23 @@ function printedDay(date: CivilDate, sources: Sources): PrintedDay {
   const top = topOf({ groups, hidden: [], running: [] }, ENTRIES_A_DAY - daysOff.length);
   // A cell drops what does not fit from its end.
   top.sort((a, b) => b.observance.priority - a.observance.priority);
+  // A date has dozens of minor saints. One is enough, and only where there is nothing greater.
+  const kept = top.filter(({ observance }, i) => i === 0 || observance.priority > MINOR);
   return {
     date,
     market: sources.marketOn(date),
     entries: [
       ...daysOff.map(({ name, estimated, moonDependent }) => ({
         name,
-        holiday: true,
+        kind: 'holiday' as const,
         unsure: estimated || moonDependent,
       })),
-      ...top.map(({ observance, basis }) => ({
+      ...sources
+        .meetingsOn(date)
+        .map((name) => ({ name, kind: 'meeting' as const, unsure: false })),
+      ...kept.map(({ observance, basis }) => ({
         name: nameOf(observance),
-        holiday: false,
+        kind: 'observance' as const,
         unsure: observance.moonDependent || basis === 'estimate',
       })),
     ],

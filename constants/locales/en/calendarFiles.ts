@@ -84,6 +84,8 @@ export const calendarFiles = {
     heading: 'Heading',
     headingHint: 'Your parish, school or shop. It can be left empty.',
     marketDays: 'Market days',
+    meetings: 'Your meetings',
+    meetingsDetail: 'Only reminders of the kind Meeting',
     observances: 'Observances',
     choices: { all: 'Top observances', religious: 'Religious only', none: 'Holidays only' },
     footnote: 'Observances follow the interests and religions that you chose in Settings.',

@@ -4,7 +4,7 @@ export const todos = {
   quickAddTo: 'Add to %{list}',
   added: 'Added “%{title}”',
   ticked: 'Done: %{title}',
-  tickedAndNext: 'Done. The next is due on %{date}.',
+  tickedAndNext: 'Done. Next due %{date}',
   skipMissed: 'Skip missed',
   skipped: 'Moved “%{title}” to its next date',
   empty: {

@@ -65,8 +65,9 @@ test.each([
   const successor = book.tick('Water').next;
   const undo = book.skipMissed(successor.id);
   expect(book.dues()).toEqual([next]);
+  book.save({ ...book.open()[0], title: 'Renamed' });
   undo();
-  expect(book.dues()).toEqual([successor.dueAt.date]);
+  expect(book.open()).toMatchObject([{ title: 'Renamed', dueAt: successor.dueAt }]);
 });
 
 describe('unticking', () => {
