@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { AlarmHost } from '@/components/alarms/AlarmHost';
 import { AppTheme } from '@/components/shell/AppTheme';
 import { RootStack } from '@/components/shell/RootStack';
+import { TapShield } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useLaunch } from '@/hooks/useLaunch';
 
@@ -17,6 +18,7 @@ export default function RootLayout() {
         <AppTheme>
           <ToastHost>
             <RootStack />
+            <TapShield />
             <AlarmHost />
           </ToastHost>
         </AppTheme>
