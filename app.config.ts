@@ -11,6 +11,9 @@ import { version } from './package.json';
 
 const BRAND = '#DC2A48';
 
+// The stores want a number that rises with each upload: 1.2.3 gives 1002003.
+const BUILD = version.split('.').reduce((sum, part) => sum * 1000 + Number(part), 0);
+
 export default function appConfig(): ExpoConfig {
   const variant = variantOf(process.env);
   const { name, appId, scheme, allowsCleartext, apiUrl, supportEmail } = variant;
@@ -24,6 +27,7 @@ export default function appConfig(): ExpoConfig {
     icon: './assets/images/icon.png',
     ios: {
       bundleIdentifier: appId,
+      buildNumber: String(BUILD),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
@@ -35,6 +39,7 @@ export default function appConfig(): ExpoConfig {
     },
     android: {
       package: appId,
+      versionCode: BUILD,
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: './assets/images/adaptive-icon.png',
