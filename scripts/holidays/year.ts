@@ -1,6 +1,8 @@
 import { dayNumberOf } from '@/core/dates/civil';
 import { ruleFor } from '@/data/calendars/rules';
+import { regionMatters, regionsOf } from '@/data/countries/regions';
 import type { Coverage } from '@/types/holiday.types';
+import { groupBy } from '@/utils/lists';
 
 import { feastName, withFlags, type Entry, type HolidayDay, type Traits } from './entries';
 import type { CountryEntries } from './files';
@@ -63,6 +65,25 @@ function withoutRepeats(days: readonly HolidayDay[]): HolidayDay[] {
   return kept;
 }
 
+/** A date that every region takes off is nationwide, under the name that most of them use. */
+function withSharedDays(country: string, days: readonly HolidayDay[]): readonly HolidayDay[] {
+  const all = regionsOf(country).map(({ code }) => code.slice(country.length + 1));
+  // Elsewhere the regions on record may be only those that differ from the rest of the country.
+  if (!regionMatters(country)) return days;
+  const daysOff = groupBy(
+    days.filter(({ traits }) => traits.type === 'public'),
+    ({ day }) => day
+  );
+  return days.map((holiday) => {
+    const same = (daysOff.get(holiday.day) ?? []).map(({ traits }) => traits);
+    const [widest] = same.toSorted((a, b) => b.regions.length - a.regions.length);
+    const isOffIn = (region?: string) => same.some((traits) => isKeptIn(traits, region));
+    if (holiday.traits !== widest || isOffIn() || !all.every(isOffIn)) return holiday;
+    const except = all.filter((region) => !widest.regions.includes(region)).sort();
+    return { ...holiday, traits: { ...widest, regions: [], except } };
+  });
+}
+
 /** A country's holidays in one year, corrected and in order of date. */
 export function holidaysIn({ country, table, corrections }: CountryEntries, year: number) {
   let days: HolidayDay[] = [];
@@ -78,7 +99,8 @@ export function holidaysIn({ country, table, corrections }: CountryEntries, year
   }
   days.push(...makeupsFor(country, days));
   const [first, last] = [dayNumberOf(year, 1, 1), dayNumberOf(year, 12, 31)];
-  return withoutRepeats(days.filter(({ day }) => day >= first && day <= last));
+  const inYear = days.filter(({ day }) => day >= first && day <= last);
+  return withSharedDays(country, withoutRepeats(inYear));
 }
 
 export function coverageOf({ corrections }: CountryEntries, year: number): Coverage {
