@@ -10,6 +10,7 @@ import { hijri } from './generated/hijri';
 const TABLES = { hijri, hebrew, chinese };
 const ADAR_I = 13;
 const ADAR_II = 14;
+const HALF_MONTH = 14;
 
 interface SecondDate {
   /** A Chinese year has the number of the Gregorian year in which it began. */
@@ -24,6 +25,20 @@ interface SecondDate {
 function hebrewNumber(month: Month): number {
   if (month.leap) return ADAR_I;
   return monthAt(hebrew, month.start - 1)?.leap ? ADAR_II : month.number;
+}
+
+/** A Hijri date where months begin `lagOf` days after the table has them, as the moon was seen. */
+export function sightedHijriDate(date: CivilDate, lagOf: (month: Month) => number): SecondDate {
+  const dayNumber = toDayNumber(date);
+  for (const near of [dayNumber + HALF_MONTH, dayNumber, dayNumber - HALF_MONTH]) {
+    const month = monthAt(hijri, near);
+    const day = month ? dayNumber - month.start - lagOf(month) + 1 : 0;
+    if (month && day > 0) {
+      // A month whose end was moved, and not its start, could run to a 31st day.
+      return { year: month.year, month: month.number, leap: false, day: Math.min(day, 30) };
+    }
+  }
+  return secondDate('hijri', date);
 }
 
 /** The date in daylight: Hijri and Hebrew days begin on the evening before. */
