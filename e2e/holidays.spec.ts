@@ -3,7 +3,13 @@ import { expect, following, test } from './support/app';
 const living = (code, region = null) => ({ settings: { countries: [{ code, region }] } });
 
 test('Easter Monday lengthens England’s break and not Scotland’s', async ({ app, page }) => {
-  await app.open('/holidays?view=breaks', living('GB'));
+  await app.open('/today', { ...living('GB'), now: '2027-03-26T08:00Z' });
+  await expect(app.part('next-day-off')).toContainText('Easter Monday · Except Scotland');
+  await app.tab('Holidays');
+  await app.tab('Long weekends');
+  await expect(
+    app.text(/includes Easter Monday, which is not a day off in Scotland/)
+  ).toBeVisible();
   await app.button('Choose a region').click();
   await page.getByRole('checkbox', { name: 'Scotland' }).click();
   await expect(app.part('breaks-ahead')).toContainText('Fri 26 Mar – Sun 28 Mar');
@@ -50,16 +56,40 @@ test('a holiday declared after the year was cached appears on the next visit', a
 test('an own day off joins the UAE’s National Day into five days', async ({ app, page }) => {
   await app.open('/holidays?view=breaks', living('AE'));
   await app.button('My days off').click();
-  await app.button('Add or remove a day').click();
+  await app.button('Add or remove a day').dblclick();
   await page.getByLabel('First day').fill('2027-12-01');
   await page.getByLabel('Name (optional)').fill('School closed');
-  await app.button('Save').click();
+  await app.button('Save').dblclick();
   await expect(app.part('own-day')).toContainText('Wed 1 Dec 2027');
   await app.expectAccessible();
   await app.button('Back').click();
   await expect(
     app.part('breaks-ahead').getByTestId('break').filter({ hasText: 'School closed' })
   ).toContainText(/^5daysWed 1 Dec – Sun 5 Dec.*Personal break/);
+});
+
+test('Eid moved by a day takes the days off and its reminder with it', async ({ app, page }) => {
+  const settings = { countries: following('AE'), secondCalendar: 'hijri' };
+  await app.open('/holidays', { settings, now: '2027-03-08T15:00Z' });
+  await expect(app.part('next-day-off')).toContainText(/Next day off · TomorrowTue 9 Mar/);
+  await app.button(/^Tue 9 .*Eid al-Fitr/i).click();
+  await app.button('Remind me').click();
+  await app.button('Save').click();
+  await app.button('Match local date').click();
+  await page.getByRole('radio', { name: 'Wed 10 Mar' }).click();
+  await app.button('Save').click();
+  await expect(app.part('date-hero')).toContainText(/10 March 2027.*1 Shawwal 1448/);
+  await app.button('Previous day').click();
+  await expect(app.part('date-hero')).toContainText('30 Ramadan 1448');
+  await app.button('Back').click();
+
+  await expect(app.part('next-day-off')).toContainText(/Next day off · In 2 daysWed 10 Mar/);
+  const moved = app.part('holiday').filter({ hasText: 'Moved by you' });
+  await expect(moved).toHaveText([/^Wed10/, /^Thu11/, /^Fri12/]);
+  await app.tab('Long weekends');
+  await expect(app.part('breaks-ahead')).toContainText('Wed 10 Mar – Sun 14 Mar');
+  await app.tab('Reminders');
+  await expect(app.text(/^Wed 10 Mar/)).toBeVisible();
 });
 
 test('the planner turns four days at Easter into ten, and names its limit', async ({

@@ -48,6 +48,7 @@ function CountryHolidays({ home }: { home: FollowedCountry }) {
   const calendar = country === home ? book.mine : book.calendarOf(code);
   const coverage = book.year(code, year)?.coverage;
   const hasRecords = !!coverage && coverage !== 'none';
+  const holidays = book.listed(code, year);
   const period = { calendar, year, today };
 
   const head = (
@@ -58,7 +59,7 @@ function CountryHolidays({ home }: { home: FollowedCountry }) {
         onChange={(next) => router.setParams({ year: next === yearOf(today) ? undefined : next })}
       />
       <YearStatus {...fetching} country={code} year={year} coverage={coverage} />
-      {hasRecords && <RegionPrompt {...country} />}
+      {hasRecords && <RegionPrompt {...country} holidays={holidays} />}
       {hasRecords && view === 'list' && year === yearOf(today) && <NextDayOff {...period} />}
     </Column>
   );
@@ -93,7 +94,7 @@ function CountryHolidays({ home }: { home: FollowedCountry }) {
       }
     >
       {view === 'list' ? (
-        <HolidayList {...period} head={head} holidays={book.listed(code, year)} />
+        <HolidayList {...period} head={head} holidays={holidays} />
       ) : (
         <Sections key={view}>
           {head}

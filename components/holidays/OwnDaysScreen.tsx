@@ -9,9 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { useToast } from '@/context/ToastContext';
 import { formatDate } from '@/core/dates/format';
 import { spellsOf, withoutSpell, withSpell, type OwnSpell } from '@/core/days-off/ownDays';
-import { countryName } from '@/data/countries/names';
 import { useMarketLabel } from '@/hooks/useMarketLabel';
-import { useViewer } from '@/hooks/useSetting';
 import { useStored } from '@/hooks/useStored';
 import { useToday } from '@/hooks/useToday';
 import { ownDaysOffRecord } from '@/services/holidays/holidays.records';
@@ -22,7 +20,6 @@ import { OwnWeekend } from './OwnWeekend';
 
 export function OwnDaysScreen() {
   const [own, update] = useStored(ownDaysOffRecord);
-  const country = countryName(useViewer().home ?? '');
   const marketLabel = useMarketLabel();
   const today = useToday();
   const toast = useToast();
@@ -66,18 +63,15 @@ export function OwnDaysScreen() {
   }
 
   return (
-    <Screen
-      title={t('holidays.own.title')}
-      footer={
+    <Screen title={t('holidays.own.title')}>
+      <OwnWeekend />
+      <Section title={t('holidays.own.changes')} footnote={t('holidays.own.note')}>
+        {/* In the footer, a double tap's second half would land on the form's Save. */}
         <Button
           icon="add"
           label={t('holidays.own.add')}
           onPress={() => router.navigate('/own-day')}
         />
-      }
-    >
-      <OwnWeekend />
-      <Section title={t('holidays.own.changes')} footnote={t('holidays.own.note', { country })}>
         {spells.length > 0 ? (
           <RowGroup>{comingFirst.map(row)}</RowGroup>
         ) : (

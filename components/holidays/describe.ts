@@ -9,21 +9,24 @@ import { plainWords } from '@/utils/searchText';
 
 const REGIONS_NAMED = 2;
 
-const named = (regions: readonly string[]) => firstFew(regions.map(regionName), REGIONS_NAMED);
+export const regionList = (regions: readonly string[]) =>
+  firstFew(regions.map(regionName), REGIONS_NAMED);
 
 export const kindOf = ({ workingDay, type }: KeptHoliday) => (workingDay ? 'workingDay' : type);
 
 /** "Only Scotland", "Except Scotland"; null for a day that the whole country keeps. */
 export function reachOf({ regions, exceptRegions }: KeptHoliday): string | null {
-  if (regions.length > 0) return t('holidays.only', { regions: named(regions) });
-  return exceptRegions.length > 0 ? t('holidays.except', { regions: named(exceptRegions) }) : null;
+  if (regions.length > 0) return t('holidays.only', { regions: regionList(regions) });
+  return exceptRegions.length > 0
+    ? t('holidays.except', { regions: regionList(exceptRegions) })
+    : null;
 }
 
 function placeOf({ countryCode, regions, exceptRegions }: KeptHoliday) {
   const country = countryName(countryCode);
-  if (regions.length > 0) return t('holidays.part', { country, regions: named(regions) });
+  if (regions.length > 0) return t('holidays.part', { country, regions: regionList(regions) });
   if (exceptRegions.length === 0) return country;
-  return t('holidays.mostOf', { country, regions: named(exceptRegions) });
+  return t('holidays.mostOf', { country, regions: regionList(exceptRegions) });
 }
 
 /** "Public holiday: Ghana, Kenya". A name that shares no word with the row's title is given too. */

@@ -23,7 +23,7 @@ export function mergeRegions(records: readonly Holiday[]): KeptHoliday[] {
   return [...merged.values()].sort((a, b) => compareText(a.date, b.date));
 }
 
-/** Without a region, only nationwide days are kept. */
+/** Without a region the national list is kept, with its days that some regions leave out. */
 export function isKeptBy({ regions, exceptRegions }: KeptHoliday, region: string | null): boolean {
   if (region === null) return regions.length === 0;
   return regions.length > 0 ? regions.includes(region) : !exceptRegions.includes(region);
@@ -31,6 +31,13 @@ export function isKeptBy({ regions, exceptRegions }: KeptHoliday, region: string
 
 export const isDayOffIn = (holiday: KeptHoliday, region: string | null) =>
   holiday.type === 'public' && isKeptBy(holiday, region);
+
+/** A region that has the date off under another name is no exception to a reader. */
+function trueExceptions({ date, exceptRegions }: KeptHoliday, all: readonly KeptHoliday[]) {
+  if (exceptRegions.length === 0) return exceptRegions;
+  const same = all.filter((other) => other.date === date);
+  return exceptRegions.filter((region) => !same.some((other) => isDayOffIn(other, region)));
+}
 
 /**
  * A region sees only its own days. Without one, every region's days are listed. A feast has one
@@ -41,7 +48,8 @@ export function listFor(holidays: readonly KeptHoliday[], region: string | null)
   const rows = new Map<string, ListedHoliday>();
   for (const holiday of holidays) {
     if (region !== null && !isKeptBy(holiday, region)) continue;
-    const row = { ...holiday, dayOff: isDayOffIn(holiday, region) };
+    const exceptRegions = trueExceptions(holiday, holidays);
+    const row = { ...holiday, exceptRegions, dayOff: isDayOffIn(holiday, region) };
     const feast = row.date + row.key;
     const twin = rows.get(feast);
     if (!twin || rank(row) > rank(twin)) {

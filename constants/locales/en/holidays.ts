@@ -106,7 +106,7 @@ export const holidays = {
     countryWeekend: 'Use my country’s weekend',
     wholeWeek: 'Leave at least one working day in the week.',
     changes: 'Added and removed days',
-    note: 'These count in your next day off, long weekends and leave plans for %{country}.',
+    note: 'These count in your next day off, long weekends and leave plans at home.',
     none: 'No changes yet',
     noneBody:
       'Add a school closure or a holiday that was just declared, or mark a holiday that you work.',
@@ -146,9 +146,10 @@ export const holidays = {
     of: '%{country}: which region?',
     search: 'Search regions',
     whole: 'Whole country',
-    wholeDetail: 'Only nationwide holidays count as days off',
+    wholeDetail: 'The national list counts, though a region may not keep all of it',
     choose: 'Choose a region',
     change: '%{region} · Change',
-    matters: 'Days off here differ by region.',
+    matters: 'Days off differ by region. Until you choose yours, the national list counts.',
+    notEverywhere: 'It includes %{name}, which is not a day off in %{regions}.',
   },
 };

@@ -95,6 +95,14 @@ describe('regions', () => {
     ]);
   });
 
+  test('a region that has the date off under another name is not called an exception', () => {
+    const february = mergeRegions([
+      aHoliday('2027-02-15', { exceptRegions: ['US-CA', 'US-FL'] }),
+      aHoliday('2027-02-15', { region: 'US-CA', name: 'Presidents’ Day' }),
+    ]);
+    expect(listFor(february, null)).toMatchObject([{ dayOff: true, exceptRegions: ['US-FL'] }]);
+  });
+
   test('a region sees only its own days', () => {
     expect(listFor(holidays, 'GB-SCT')).toMatchObject([{ type: 'bank', dayOff: false }]);
   });
