@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 
-import { yearsIn } from '@/core/calculator/periods';
 import type { FollowedCountry } from '@/core/countries/following';
 import { workCalendar } from '@/core/days-off/workCalendar';
+import { yearsIn } from '@/core/days-off/years';
 import { weekendHistory } from '@/data/countries/weekends';
 import type { DateRange } from '@/types/date.types';
 import { groupBy } from '@/utils/lists';

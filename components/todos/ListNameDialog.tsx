@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { ConfirmDialog } from '@/components/ui/Dialog';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_LISTS, todoListSchema, type TodoList } from '@/core/todos/todo';
 import { useTodoBook } from '@/hooks/useTodos';
@@ -19,9 +20,12 @@ export function ListNameDialog({ list, onClose }: { list: NamedList; onClose(): 
 
   function save() {
     const problem = problemWith(todoListSchema.entries.name, name);
-    if (problem) setError(problem);
-    else if (book.saveList(list.id, name)) onClose();
-    else setError(t('todos.errors.listsFull', { max: MAX_LISTS }));
+    if (problem) return setError(problem);
+    if (!book.saveList(list.id, name)) {
+      return setError(t('todos.errors.listsFull', { max: MAX_LISTS }));
+    }
+    ignoreSecondTap();
+    onClose();
   }
 
   return (

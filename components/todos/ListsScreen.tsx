@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { Space } from '@/constants/theme/Metrics';
 import type { TodoList } from '@/core/todos/todo';
 import { useStored } from '@/hooks/useStored';
@@ -99,6 +100,7 @@ export function ListsScreen() {
           confirmLabel={t('common.delete')}
           onClose={() => setDeleting(null)}
           onConfirm={() => {
+            ignoreSecondTap();
             setDeleting(null);
             offerUndo(t('reminders.deleted', { title: deleting.name }), book.removeList(deleting));
           }}

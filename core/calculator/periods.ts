@@ -1,4 +1,4 @@
-import { addDays, yearOf } from '@/core/dates/civil';
+import { addDays } from '@/core/dates/civil';
 import type { DateRange } from '@/types/date.types';
 
 /** The dates between two given in either order. Without the first, one date leaves an empty range. */
@@ -8,6 +8,3 @@ export function periodBetween({ from, to }: DateRange, withFirst = true): DateRa
     ? { from: to, to: addDays(from, -skipped) }
     : { from: addDays(from, skipped), to };
 }
-
-export const yearsIn = ({ from, to }: DateRange) =>
-  Array.from({ length: yearOf(to) - yearOf(from) + 1 }, (_, i) => yearOf(from) + i);

@@ -1,9 +1,8 @@
 import { dayNumberOf, fromDayNumber, toDayNumber, yearOf } from '@/core/dates/civil';
 import type { DayStatus, WorkCalendar } from '@/core/days-off/daysOff.types';
+import { yearsIn } from '@/core/days-off/years';
 import type { CivilDate, DateRange } from '@/types/date.types';
 import type { WeekendPeriod } from '@/types/holiday.types';
-
-import { yearsIn } from './periods';
 
 /** Every date of the range is working, a weekend day, or a holiday outside the weekend. */
 export function countWorkingDays(

@@ -32,7 +32,7 @@ function Choice<Value>({ hint, ...chips }: ChoiceProps<Value>) {
 export function WeeklyDetails({ draft, setDraft, reminder }: ReminderFormState) {
   const { weekdays, weeksApart = 1 } = reminder;
   const label = t('reminders.repeat.weekdays');
-  const date = formatDate(draft.startAt.date, 'weekdayDayMonth');
+  const date = formatDate(draft.startAt.date, 'short');
   return (
     <>
       <Field label={label}>

@@ -1,5 +1,6 @@
 import { Notice } from '@/components/ui/Notice';
 import { PickerSheet } from '@/components/ui/PickerSheet';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import type { City } from '@/core/clocks/cities';
 import { findCities, suggestCities } from '@/data/cities/search';
 import { countryName, flagOf } from '@/data/countries/names';
@@ -33,6 +34,7 @@ export function CitySheet({ onClose }: { onClose(): void }) {
         if (full) return;
         const [name = '', country = '', zone = ''] = value.split('|');
         add({ name, country, zone });
+        ignoreSecondTap();
         onClose();
       }}
     />

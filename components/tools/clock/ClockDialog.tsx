@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/Dialog';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { TextField } from '@/components/ui/TextField';
 import { useWorldClocks } from '@/hooks/useWorldClocks';
 import { clockLabelSchema, type WorldClock } from '@/services/tools/worldClocks.records';
@@ -15,10 +16,15 @@ export function ClockDialog({ clock, onClose }: { clock: WorldClock; onClose(): 
   const [tried, setTried] = useState(false);
   const read = v.safeParse(clockLabelSchema, text);
 
+  function finish() {
+    ignoreSecondTap();
+    onClose();
+  }
+
   function save() {
     if (!read.success) return setTried(true);
     rename(clock.id, read.output);
-    onClose();
+    finish();
   }
 
   return (
@@ -42,7 +48,7 @@ export function ClockDialog({ clock, onClose }: { clock: WorldClock; onClose(): 
         label={t('tools.world.remove')}
         onPress={() => {
           remove(clock);
-          onClose();
+          finish();
         }}
       />
     </ConfirmDialog>

@@ -61,6 +61,9 @@ export function WorkingMode({ entries: { from, to, place, countFirst }, change }
         />
       </PlaceRows>
       <SectionLabel title={t('tools.working.leftOut')} />
+      <AppText variant="meta" ink="muted">
+        {t('tools.working.officialOnly')}
+      </AppText>
       <Row wrap>
         <CountTile
           icon="weekend"

@@ -110,6 +110,7 @@ export const tools = {
     weekendDays: 'Weekend days',
     holidays: 'Weekday holidays',
     leftOut: 'Left out',
+    officialOnly: 'Official days only. Days off that you added yourself count as work here.',
     workedWeekend: 'Counted: a weekend day made a working day',
   },
   years: {

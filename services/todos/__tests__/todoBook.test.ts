@@ -151,3 +151,17 @@ test('at the limits, additions are refused and edits are not', async () => {
     true,
   ]);
 });
+
+test.each([0, 1, 2, 3])('a tick cut off after %i writes leaves one open repeat', async (writes) => {
+  const book = await bookWith([aTodo('Water', '2027-01-07', { repeat: 'weekly' })]);
+  book.services.storage.failAfter(writes);
+  book.tick('Water');
+  await book.services.vault.flush();
+  const { vault } = await book.phone.launch();
+  expect(
+    vault
+      .open(todosRecord)
+      .get()
+      .filter(({ done }) => !done)
+  ).toHaveLength(1);
+});
