@@ -13,7 +13,7 @@ import { goesByMonth } from '@/core/repeats/series';
 import { repeatInWords } from '@/core/repeats/words';
 import { marketCycle } from '@/data/marketCycle';
 import type { ReminderFormState } from '@/hooks/useReminderForm';
-import { useSetting, useWeekStart } from '@/hooks/useSetting';
+import { useSetting } from '@/hooks/useSetting';
 import { REPEATS } from '@/types/repeat.types';
 import { t } from '@/utils/i18n';
 
