@@ -31,7 +31,7 @@ export const reminders = {
       birthday: 'Whose birthday?',
       meeting: 'Which meeting?',
       observance: 'Which day?',
-      other: 'What should Emume remind you of?',
+      other: 'What is it for?',
     },
     kind: 'Kind',
     date: 'Date',
