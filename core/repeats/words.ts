@@ -32,7 +32,7 @@ export function repeatInWords(start: CivilDate, rule: RepeatRule, market: Market
     day: ordinal(dayOf(start)),
     month: formatDate(start, 'month'),
     market: t(`dates.market.${marketDay ?? market.on(start)}`),
-    nth: nth === 'last' ? t('reminders.repeat.last') : ordinal(nth ?? 1),
+    nth: nth === 'last' ? t('tools.nth.last') : ordinal(nth ?? 1),
   });
   return until ? t('reminders.repeat.until', { repeat, date: formatDate(until, 'long') }) : repeat;
 }

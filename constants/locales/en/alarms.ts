@@ -63,7 +63,8 @@ export const alarms = {
     ringTest: 'Ring a test alarm',
     testSet: 'It rings in %{count} seconds. Put the phone on silent and lock it.',
     androidLimit: 'After a restart, alarms ring only once you have unlocked the phone.',
-    iosLimit: 'After you travel, open Emume once so that alarms move to the new time zone.',
+    iosLimit:
+      'After you travel, open Emume once so that alarms move to the new time zone. If you hide Emume or lock it with Face ID, its alarms will not ring.',
   },
   conditions: {
     notifications: {

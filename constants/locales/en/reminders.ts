@@ -98,7 +98,6 @@ export const reminders = {
     weekday: 'Which day',
     marketDay: 'Which market day',
     nth: 'Which one in the month',
-    last: 'Last',
     shortMonths: 'In a shorter month it rings on the last day.',
     rareNth: 'Some months have no %{nth}, and it will not ring in those. Last never misses one.',
     ends: 'Set an end date',
