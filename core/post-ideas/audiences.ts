@@ -2,6 +2,7 @@ import type { Observance, Topic } from '@/types/observance.types';
 import type { Audience } from '@/types/post.types';
 
 const MAJOR = 4;
+export const NOTABLE = 3;
 
 const SCHOOL_FUN: readonly Topic[] = [
   'education',
@@ -15,7 +16,7 @@ const SCHOOL_FUN: readonly Topic[] = [
 ];
 
 const isMinorRite = ({ kind, tone, priority }: Observance) =>
-  priority < MAJOR && (kind === 'religious' || tone === 'solemn');
+  kind === 'religious' ? priority < MAJOR : tone === 'solemn' && priority < NOTABLE;
 
 const isAbout = ({ topics: [main] }: Observance, topics: readonly Topic[]) =>
   main !== undefined && topics.includes(main);

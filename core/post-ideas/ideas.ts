@@ -2,12 +2,13 @@ import { addDays, isCovered } from '@/core/dates/civil';
 import type { ListedHoliday } from '@/core/days-off/daysOff.types';
 import { interestsNeededBy } from '@/core/observances/interests';
 import { groupOf } from '@/core/observances/listing';
+import { isSober } from '@/core/posts/occasion';
 import type { CivilDate } from '@/types/date.types';
 import type { Catalogue, Observance, Viewer } from '@/types/observance.types';
 import type { Audience, Subject } from '@/types/post.types';
 import { compareText } from '@/utils/lists';
 
-import { SUITS } from './audiences';
+import { NOTABLE, SUITS } from './audiences';
 import { holidaySubject, observanceSubject } from './subjects';
 
 const POINTS = { priority: 2, worldwide: 3, home: 2, interest: 1 };
@@ -39,11 +40,25 @@ function scored({ source, observance }: Subject, { home, interests }: Viewer): I
   return { source, observance, score, atHome, matchesInterest };
 }
 
+/** Anyone can join in another country's fun day, but not in its campaigns or a town's festival. */
 function isCandidate(observance: Observance, viewer: Viewer): boolean {
+  if (observance.region && observance.priority < NOTABLE) return false;
   const group = groupOf(observance, viewer);
-  if (group !== 'interests') return group !== null;
-  return observance.kind === 'fun' || observance.kind === 'awareness';
+  return group === 'interests' ? observance.kind === 'fun' : group !== null;
 }
+
+function isMournedAtHome(day: Observance, { home }: Viewer): boolean {
+  const isWidelyKept = !day.region || day.priority >= NOTABLE;
+  return (
+    isSober(day) &&
+    day.topics[0] === 'remembrance' &&
+    isWidelyKept &&
+    day.countries.includes(home ?? '')
+  );
+}
+
+const isFrivolous = ({ kind, tone, priority }: Observance) =>
+  tone === 'festive' && (kind === 'fun' || priority < NOTABLE);
 
 const bestFirst = (a: Idea, b: Idea) =>
   b.score - a.score ||
@@ -71,8 +86,12 @@ function rank(dates: readonly CivilDate[], count: number, sources: IdeaSources):
         consider(holidaySubject(holiday, catalogue));
       }
     }
-    for (const occurrence of catalogue.on(date, viewer)) {
-      if (isCandidate(occurrence.observance, viewer)) consider(observanceSubject(occurrence));
+    const occurrences = catalogue.on(date, viewer);
+    const isGrave = occurrences.some(({ observance }) => isMournedAtHome(observance, viewer));
+    for (const occurrence of occurrences) {
+      const { observance } = occurrence;
+      if (isGrave && isFrivolous(observance)) continue;
+      if (isCandidate(observance, viewer)) consider(observanceSubject(occurrence));
     }
   }
   return [...best.values()].sort(bestFirst).slice(0, count);

@@ -5,6 +5,7 @@ import type { Subject } from '@/types/post.types';
 /** A subject with the facts that its post draws on. */
 export interface Occasion extends Subject {
   about: string | null;
+  isKeptAtHome: boolean;
   /** Whose day it is, for a national day. */
   nation: { name: string; isHome: boolean; flag: readonly string[] | null } | null;
 }

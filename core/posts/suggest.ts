@@ -66,10 +66,10 @@ function fittingTemplate(day: Observance): TemplateName {
   return usual === 'bunting' && day.tone !== 'festive' ? 'uli' : usual;
 }
 
-/** The templates on offer for a day, the most fitting first. */
+/** The templates on offer, the most fitting first. One photo cannot suit every day, so it never leads. */
 export function templatesFor(day: Observance, hasPhoto: boolean): TemplateName[] {
   const fitting = fittingTemplate(day);
-  const first: TemplateName[] = isSober(day) ? [fitting] : ['photo', fitting];
+  const first: TemplateName[] = isSober(day) ? [fitting] : [fitting, 'photo'];
   return [...new Set([...first, ...TEMPLATE_NAMES])].filter((name) =>
     name === 'photo' ? hasPhoto : !(isSober(day) && JOLLY.includes(name))
   );

@@ -1,6 +1,6 @@
 import type { postWording } from '@/constants/locales/en/postWording';
 import { PostLimits } from '@/constants/posts/Picture';
-import type { Observance } from '@/types/observance.types';
+import type { Observance, Topic } from '@/types/observance.types';
 import type { Audience } from '@/types/post.types';
 import { characterCount } from '@/utils/characters';
 import { t } from '@/utils/i18n';
@@ -34,7 +34,8 @@ const FEASTS: Record<Feast, RegExp> = {
   valentine: /^valentines-day$/,
   mothers: /^(\w\w-)?mother(s-day|ing-sunday)/,
   fathers: /^(\w\w-)?fathers-day/,
-  children: /^(\w\w-|world-)?childrens-day/,
+  children: /^(\w\w-)?childrens-day/,
+  worldChildren: /^world-childrens-day$/,
   teachers: /^(\w\w-|world-)?teachers-day/,
   workers: /^labour-day(-first-monday-of-may)?$/,
   women: /^international-womens-day$/,
@@ -43,25 +44,34 @@ const FEASTS: Record<Feast, RegExp> = {
 /** "Nigeria at 67" suits a young state. An old one is far older than its Independence Day. */
 const YOUNG_STATES_FROM = 1945;
 
-/** How long a body can be before it crowds the art. */
-const UNCROWDED = 175;
+/** The post has its date already. */
+const DATE_RULE = /, on the (first|second|third|fourth|last) \w+day (of|in) \w+(?=\.)/;
+
+/** Causes that a church would pray for. A solstice or a patent is not one. */
+const PRAYED_FOR: readonly Topic[] = ['health', 'rights', 'peace', 'family', 'education', 'faith'];
 
 /** The catalogue's notes often leave out their subject: "Marks the…". */
 const BARE_VERB =
-  /^(Marks|Celebrates|Promotes|Honours|Remembers|Draws|Recognises|Calls|Recalls|Encourages|Thanks|Supports|Stands|Teaches|Urges|Invites|Explains|Affirms|Reaffirms|Mourns|Highlights|Commemorates|Opposes|Defends|Asks|Acknowledges|Campaigns|Closes|Opens|Brings|Spreads|Speaks|Presses|Focuses|Restates|Joins|Works|Falls) /;
+  /^(Marks|Celebrates|Promotes|Honours|Remembers|Draws|Recognises|Calls|Recalls|Encourages|Thanks|Supports|Stands|Teaches|Urges|Invites|Explains|Affirms|Reaffirms|Mourns|Highlights|Commemorates|Opposes|Defends|Asks|Acknowledges|Campaigns|Closes|Opens|Brings|Spreads|Speaks|Presses|Focuses|Restates|Joins|Works|Falls|Began) /;
 
 /** "Happy Day of the Sea" is not English. */
 const UNGREETABLE = /^(?!International|World|Feast).* of |\b(Anniversary|Birthday|Awareness)\b/;
 
 const curled = (text: string) => text.replace(/(^|\s)'/g, '$1‘').replace(/'/g, '’');
-const plainName = ({ name }: Observance) => curled(name.replace(/ \(.*\)$/, ''));
 
-/** The catalogue's note, or just its first sentence if the whole needs more than `room`. */
-function factOf(about: string | null, room: number): string {
+/** Another country's fun day is not "national" to the page's readers. */
+function plainName({ observance: { name, kind }, isKeptAtHome }: Occasion): string {
+  const plain = curled(name.replace(/ \(.*\)$/, ''));
+  return kind === 'fun' && !isKeptAtHome ? plain.replace(/^National /, '') : plain;
+}
+
+/** The first sentence of the catalogue's note. The rest is history, which a post can do without. */
+function factOf({ about, observance }: Occasion): string {
   if (!about) return '';
-  const first = /^.*?[a-z\d)]{2}\.(?= [A-Z])/.exec(about)?.[0];
-  return curled(about.length > room && first ? first : about).replace(BARE_VERB, (verb) =>
-    t('posts.wording.thisDay', { verb: verb.toLowerCase() })
+  const first = /^.*?[a-z\d)]{2}\.(?= [A-Z])/.exec(about)?.[0] ?? about;
+  const span = (['Week', 'Month'] as const).find((word) => observance.name.endsWith(word)) ?? 'Day';
+  return curled(first.replace(DATE_RULE, '')).replace(BARE_VERB, (verb) =>
+    t(`posts.wording.this${span}`, { verb: verb.toLowerCase() })
   );
 }
 
@@ -82,9 +92,10 @@ function sentimentOf(day: Observance, audience: Audience | null): string {
 /** A page speaks in its own voice only on secular days that are not grave. */
 function signOffOf({ tone, religion, topics }: Observance, audience: Audience | null): string {
   if (!audience || religion || topics.length === 0 || topics.includes('remembrance')) return '';
-  return tone === 'festive' || tone === 'neutral'
-    ? t(`posts.wording.signOffs.${audience}.${tone}`)
-    : '';
+  if (tone === 'festive') return t(`posts.wording.signOffs.${audience}.festive`);
+  if (tone !== 'neutral' || audience === 'business') return '';
+  const isApt = audience !== 'church' || PRAYED_FOR.includes(topics[0]!);
+  return isApt ? t(`posts.wording.signOffs.${audience}.neutral`) : '';
 }
 
 /** As many of the sentences as fit a post, the last giving way first. */
@@ -105,11 +116,15 @@ function feastWording(feast: Feast, day: Observance, audience: Audience | null) 
 
 /** The title and body first offered. Only a festive day is ever called happy. */
 export function wordingFor(occasion: Occasion, audience: Audience | null) {
-  const { observance: day, nation, about } = occasion;
+  const { observance: day, nation, isKeptAtHome } = occasion;
   const feast = (Object.keys(FEASTS) as Feast[]).find((key) => FEASTS[key].test(day.id));
-  if (feast && (day.religion || day.tone === 'festive')) return feastWording(feast, day, audience);
+  // Where Easter has been and gone, a plain "Happy Easter" reads as a mistake.
+  const needsFullName = day.id.startsWith('orthodox-') && !isKeptAtHome;
+  if (feast && !needsFullName && (day.religion || day.tone === 'festive')) {
+    return feastWording(feast, day, audience);
+  }
 
-  const name = plainName(day);
+  const name = plainName(occasion);
   const isGreeted =
     day.tone === 'festive' && !day.topics.includes('remembrance') && !UNGREETABLE.test(name);
   const title = isGreeted ? t('posts.wording.happy', { name }) : name;
@@ -122,7 +137,6 @@ export function wordingFor(occasion: Occasion, audience: Audience | null) {
       body: joined(`${title}!`, sentiment, signOff),
     };
   }
-  const closing = signOff || sentiment;
-  const fact = factOf(about, UNCROWDED - closing.length);
-  return { title, body: fact ? joined(fact, closing) : joined(sentiment, signOff) };
+  const fact = factOf(occasion);
+  return { title, body: fact ? joined(fact, signOff || sentiment) : joined(sentiment, signOff) };
 }

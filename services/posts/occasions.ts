@@ -14,6 +14,7 @@ export function occasionOf({ source, observance }: Subject, viewer: Viewer): Occ
     source,
     observance,
     about: catalogue.notes(observance.id).about,
+    isKeptAtHome: observance.countries.includes(viewer.home ?? ''),
     nation: code
       ? {
           name: countryName(code),

@@ -5,6 +5,8 @@ export const postWording = {
   happy: 'Happy %{name}',
   nationAt: '%{country} at %{age}',
   thisDay: 'This day %{verb}',
+  thisWeek: 'This week %{verb}',
+  thisMonth: 'This month %{verb}',
   holiday: 'Wishing you a peaceful day.',
   feasts: {
     christmas: feast(
@@ -88,6 +90,10 @@ export const postWording = {
       'Happy Children’s Day',
       'May every child be safe, loved and free to dream big.'
     ),
+    worldChildren: feast(
+      'Happy World Children’s Day',
+      'Every child, everywhere, has the right to be safe, to learn and to be heard.'
+    ),
     teachers: feast(
       'Happy Teachers’ Day',
       'To every teacher: your patience and care change lives.'
@@ -112,7 +118,7 @@ export const postWording = {
     remembrance: 'We celebrate those who came before us.',
     rights: 'Here’s to freedom, dignity and a fair chance for everyone.',
     peace: 'Here’s to kindness between neighbours, near and far.',
-    nature: 'Step outside and enjoy the world we share.',
+    nature: 'Here’s to the living world that we share.',
     animals: 'Here’s to the creatures that share our world.',
     science: 'Stay curious. There is always more to discover.',
     technology: 'Here’s to bright ideas and the people who build them.',
@@ -120,7 +126,7 @@ export const postWording = {
     sport: 'Get moving, play fair and enjoy it.',
     work: 'Here’s to the skill and hard work that keep us all going.',
     business: 'Here’s to everyone who builds, makes and trades.',
-    travel: 'Here’s to new places and the stories we bring home.',
+    travel: 'Here’s to safe journeys, near and far.',
     culture: 'Here’s to the customs that bring us together.',
     season: 'Wishing you a bright and restful day.',
     play: 'Any excuse for a little fun. Enjoy it!',
@@ -136,7 +142,7 @@ export const postWording = {
     remembrance: 'We remember, with respect.',
     rights: 'Everyone deserves dignity and respect.',
     peace: 'Peace begins with each of us.',
-    nature: 'We share one planet. Let’s look after it.',
+    nature: 'We share one planet, and it is ours to look after.',
     animals: 'Every creature deserves our care.',
     science: 'The more we understand, the more we can do.',
     technology: 'Technology is at its best when it serves people.',
@@ -170,13 +176,10 @@ export const postWording = {
       'Christ is risen, alleluia! May the joy of the resurrection be with you and your family.',
   },
   signOffs: {
-    business: {
-      festive: 'With warm wishes from our whole team.',
-      neutral: 'Our whole team marks the day with you.',
-    },
+    business: { festive: 'With warm wishes from our whole team.' },
     church: {
       festive: 'With love and blessings from our church family.',
-      neutral: 'Let us keep it in our prayers.',
+      neutral: 'Let us remember this in our prayers.',
     },
     school: {
       festive: 'Best wishes from all our pupils and staff.',

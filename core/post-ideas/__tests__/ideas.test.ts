@@ -40,10 +40,12 @@ test('the score is twice the priority, 3 for worldwide, 2 for home and 1 for an 
   ]);
 });
 
-test('other countries offer only fun and awareness days; hidden and contested days never come', () => {
+test('other countries offer only fun days; hidden and contested days never come', () => {
   const rows = [
     { id: 'us-fun', kind: 'fun', countries: 'US' },
     { id: 'us-national', kind: 'national', countries: 'US' },
+    { id: 'us-campaign', kind: 'awareness', countries: 'US' },
+    { id: 'ng-regatta', kind: 'national', countries: 'NG', region: 'Bayelsa', priority: 2 },
     { id: 'disputed', tone: 'contested' },
     { id: 'feast', kind: 'religious', religion: 'hindu' },
   ];
@@ -67,13 +69,29 @@ test('a public holiday has priority 5 and counts once with its observance', () =
   expect(ideas[1].observance.tone).toBe('solemn');
 });
 
+test.each(['solemn', 'contested'])(
+  'a %s remembrance at home silences small festive days',
+  (tone) => {
+    const rows = [
+      { id: 'ng-vigil', countries: 'NG', tone, topics: 'remembrance', priority: 2 },
+      { id: 'chefs', kind: 'fun', tone: 'festive', priority: 3 },
+      { id: 'mothers', tone: 'festive', priority: 4 },
+      { id: 'statistics', tone: 'neutral', priority: 2 },
+    ];
+    const idsIn = (home) =>
+      idsOf(ideasOn(DAY, sourcesOf(rows, { viewer: viewerIn(home), audience: 'business' })));
+    expect(idsIn('NG')).toEqual(['mothers', 'statistics']);
+    expect(idsIn('GH')).toEqual(['mothers', 'chefs', 'statistics']);
+  }
+);
+
 test('the week is the next seven days, and ties go to home, then date, then name', () => {
   const rows = [
     { id: 'today' },
     { id: 'eighth', rule: '06-23' },
-    { id: 'us-b', rule: '06-16', priority: 3, countries: 'US' },
-    { id: 'us-c', rule: '06-16', priority: 3, countries: 'US' },
-    { id: 'us-a', rule: '06-17', priority: 3, countries: 'US' },
+    { id: 'us-b', rule: '06-16', priority: 3, kind: 'fun', countries: 'US' },
+    { id: 'us-c', rule: '06-16', priority: 3, kind: 'fun', countries: 'US' },
+    { id: 'us-a', rule: '06-17', priority: 3, kind: 'fun', countries: 'US' },
     { id: 'ng-z', rule: '06-22', priority: 2, countries: 'NG' },
   ];
   expect(idsOf(ideasForWeekAfter(DAY, sourcesOf(rows)))).toEqual(['ng-z', 'us-b', 'us-c', 'us-a']);

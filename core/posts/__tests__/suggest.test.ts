@@ -25,6 +25,8 @@ test.each([
   ['world-aids-day', 'World AIDS Day'],
   ['ng-independence-day', 'Nigeria at 67'],
   ['gh-independence-day', 'Ghana at 70'],
+  ['orthodox-easter', 'Happy Orthodox Easter'],
+  ['world-childrens-day', 'Happy World Children’s Day'],
   ['pl-independence-day', 'Happy Independence Day'],
 ])('in 2027 the title for %s is “%s”', (id, title) => {
   expect(postFor(id).title).toBe(title);
@@ -35,15 +37,29 @@ test('a day that is not festive does not start with bunting', () => {
   expect(postFor('world-refugee-day').template).toBe('uli');
 });
 
+test('a fun day is national only in its own country', () => {
+  const day = catalogue.all().find(({ name }) => name === 'National Popcorn Day');
+  const titleIn = (home) => suggestPost(occasion(day, viewerIn(home)), null, EMPTY_BRAND_KIT).title;
+  expect([titleIn('US'), titleIn('NG')]).toEqual([
+    'Happy National Popcorn Day',
+    'Happy Popcorn Day',
+  ]);
+});
+
+test('a week is not called a day, and a post does not recite its date rule', () => {
+  expect(postFor('world-breastfeeding-week').body).toMatch(/^This week promotes/);
+  expect(postFor('world-kidney-day').body).not.toContain('Thursday');
+});
+
 test('a church preaches at Easter, and only greets at Eid', () => {
   expect(postFor('easter-sunday', 'church').body).toContain('Christ is risen');
   expect(postFor('easter-sunday', 'business').body).not.toContain('Christ');
   expect(postFor('eid-al-fitr', 'church')).toEqual(postFor('eid-al-fitr'));
 });
 
-test('a brand’s colours and photo lead, except on a solemn day', () => {
+test('a brand’s colours lead, except on a solemn day, and its photo waits to be chosen', () => {
   const kit = { mainColour: '#FF00FF', photo: { name: 'cakes.jpeg', width: 4, height: 3 } };
-  expect(postFor('christmas-day', null, kit)).toMatchObject({ template: 'photo', theme: 'brand' });
+  expect(postFor('christmas-day', null, kit)).toMatchObject({ template: 'arch', theme: 'brand' });
   expect(postFor('holocaust-remembrance-day', null, kit)).toMatchObject({
     template: 'vigil',
     theme: 'slate',
