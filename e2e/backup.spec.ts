@@ -15,7 +15,7 @@ async function download(page, button) {
   return file.path();
 }
 
-test('back up, erase, go through first run and restore', async ({ app, page }) => {
+test('back up, erase, and restore from first run', async ({ app, page }) => {
   const chooser = app.button(/Choose a backup file/);
   await app.open('/backup');
   await choose(page, chooser, CALENDAR);
@@ -36,14 +36,14 @@ test('back up, erase, go through first run and restore', async ({ app, page }) =
   const stored = () =>
     page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('emume/')));
   await expect.poll(stored).toEqual([]);
-  for (let step = 0; step < 3; step++) await app.button('Continue').click();
-  await page.getByRole('main').getByRole('button').last().click();
+  await choose(page, chooser, saved);
+  await expect(app.text('May Emume remind you?')).toBeVisible();
+  await app.button('Continue').click();
+  await expect(page.getByRole('switch', { name: /Use its settings/ })).toBeChecked();
+  await app.button('Restore').click();
   await expect(page).toHaveURL(/today/);
 
   await page.goto('/backup');
-  await choose(page, chooser, saved);
-  await expect(page.getByRole('switch', { name: /Use its settings/ })).toBeChecked();
-  await app.button('Restore').click();
   await choose(page, chooser, BACKUP);
   await expect(page.getByTestId('part-todos')).toContainText('3 already here');
   await expect(page.getByText(/\d to add/)).toHaveCount(0);

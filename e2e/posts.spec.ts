@@ -91,6 +91,16 @@ test('a draft appears once edited, is shared with its holiday, and can be delete
   await expect(app.part('post-preview')).toHaveAccessibleName(/Closed until Monday/);
 });
 
+test('a double tap deletes one draft, and not the next as well', async ({ app, page }) => {
+  await app.open(CHRISTMAS);
+  await write(app, page);
+  await page.goto(postAt('boxing-day', '2027-12-26'));
+  await write(app, page);
+  await page.goto('/drafts');
+  await app.button('Delete the draft Happy Boxing Day').dblclick({ delay: 40 });
+  await expect(app.part('draft')).toHaveCount(1);
+});
+
 test('a body counts as a person counts it, and one too long is kept but not shared', async ({
   app,
   page,
@@ -156,6 +166,9 @@ test('a cancelled picker, a broken file and a 40-megapixel photo all keep the dr
     buffer: Buffer.from(huge, 'base64'),
   });
   await expect(app.button('Remove the background photo')).toBeEnabled({ timeout: 60_000 });
+  await app.button('Remove the background photo').click();
+  await app.button('Undo').click();
+  await expect(app.button('Remove the background photo')).toBeEnabled();
   await expectDraftAfterRestart(app, page);
   await expect(app.part('post-preview').locator('img')).toHaveJSProperty('naturalWidth', 2560);
   expect((await sharePicture(page)).colourAt(540, 40)).toBe('#FFFFFF');

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
@@ -8,6 +8,7 @@ import type { Product } from '@/services/billing/ports';
 import { t } from '@/utils/i18n';
 
 import { useStored } from './useStored';
+import { useTask } from './useTask';
 
 interface Unsettled {
   id: string;
@@ -23,9 +24,7 @@ export function useSupportShop() {
   const [{ owned, pending }] = useStored(entitlementRecord);
   const [shelf, setShelf] = useState<Product[] | 'loading' | 'unreachable'>('loading');
   const [unsettled, setUnsettled] = useState<Unsettled | null>(null);
-  const [busy, setBusy] = useState(false);
-  // State alone would let a second tap through before the next render.
-  const working = useRef(false);
+  const task = useTask();
   const keeper = entitlementKeeper(services);
 
   useEffect(() => {
@@ -36,18 +35,9 @@ export function useSupportShop() {
   // Once the store lists the purchase, its word replaces that of the payment sheet.
   if (unsettled && [...owned, ...pending].includes(unsettled.id)) setUnsettled(null);
 
-  async function alone(request: () => Promise<void>) {
-    if (working.current) return;
-    working.current = true;
-    setBusy(true);
-    await request();
-    working.current = false;
-    setBusy(false);
-  }
-
   return {
+    ...task,
     shelf,
-    busy,
     /** What the user should know of a payment that has given no perk. */
     cautionFor({ id }: Product) {
       if (pending.includes(id)) return 'pending';
@@ -55,13 +45,15 @@ export function useSupportShop() {
     },
     reload: () => setShelf('loading'),
     buy: ({ id }: Product) =>
-      alone(async () => {
+      task.run('support.outcome.failed', async () => {
         setUnsettled(null);
         const outcome = await keeper.buy(id);
         if (outcome === 'purchased') toast({ text: t('support.outcome.purchased') });
         else if (outcome !== 'cancelled') setUnsettled({ id, outcome });
       }),
     restore: () =>
-      alone(async () => toast({ text: t(`support.outcome.${await keeper.restore()}`) })),
+      task.run('support.outcome.restoreFailed', async () =>
+        toast({ text: t(`support.outcome.${await keeper.restore()}`) })
+      ),
   };
 }

@@ -8,10 +8,12 @@ import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { useServices } from '@/context/ServicesContext';
 import { useToast } from '@/context/ToastContext';
 import type { Tally } from '@/core/backup/merge';
 import { useDateLine } from '@/hooks/useMarketLabel';
+import { useSetting } from '@/hooks/useSetting';
 import { useTask } from '@/hooks/useTask';
 import type { PartLabel } from '@/services/backup/parts';
 import { isNewPhone, previewRestore, restore, type Backup } from '@/services/backup/restore';
@@ -43,7 +45,8 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose(): v
   const toast = useToast();
   const dateLine = useDateLine();
   const task = useTask();
-  const [withSettings, setWithSettings] = useState(() => isNewPhone(services.vault));
+  const isFirstRun = useSetting('countries')[0].length === 0;
+  const [withSettings, setWithSettings] = useState(() => isFirstRun || isNewPhone(services.vault));
   const rows = useMemo(
     () => previewRestore(services, backup, withSettings),
     [services, backup, withSettings]
@@ -51,6 +54,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose(): v
 
   async function confirm() {
     await restore(services, backup, withSettings);
+    ignoreSecondTap();
     onClose();
     toast({ text: t('backup.restore.done') });
   }

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { LongList } from '@/components/ui/LongList';
 import { Screen } from '@/components/ui/Screen';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { Links } from '@/constants/Links';
 import { Space } from '@/constants/theme/Metrics';
 import { useDateLine } from '@/hooks/useMarketLabel';
@@ -35,7 +36,11 @@ function DraftRow({ draft }: { draft: PostDraft }) {
             look="plain"
             icon="delete-outline"
             label={t('posts.drafts.delete', { name })}
-            onPress={() => deleteDraft(draft)}
+            onPress={() => {
+              // The next draft's button slides under the finger.
+              ignoreSecondTap();
+              deleteDraft(draft);
+            }}
           />
         }
       />

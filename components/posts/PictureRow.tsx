@@ -1,11 +1,11 @@
-import { useState } from 'react';
-
 import { RoundButton } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { ListRow } from '@/components/ui/ListRow';
 import { useServices } from '@/context/ServicesContext';
 import { useStored } from '@/hooks/useStored';
-import { pickBrandPicture, setBrandPicture } from '@/services/posts/brandPictures';
+import { useTask } from '@/hooks/useTask';
+import { useUndoToast } from '@/hooks/useUndoToast';
+import { pickBrandPicture, removeBrandPicture } from '@/services/posts/brandPictures';
 import { brandKitRecord } from '@/services/posts/posts.records';
 import type { PictureUse } from '@/types/post.types';
 import { t } from '@/utils/i18n';
@@ -16,38 +16,39 @@ const ICONS = { logo: 'verified', photo: 'add-photo-alternate' } as const;
 export function PictureRow({ use, onPicked }: { use: PictureUse; onPicked?(): void }) {
   const services = useServices();
   const isSet = useStored(brandKitRecord)[0][use] !== null;
-  const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const { busy, problem, run } = useTask();
+  const offerUndo = useUndoToast();
+  const attempt = (work: () => Promise<unknown>) => () => void run('posts.brand.pickFailed', work);
 
-  function follow(work: Promise<unknown>) {
-    setState('busy');
-    work.then(
-      () => setState('idle'),
-      () => setState('failed')
-    );
+  async function pick() {
+    if (await pickBrandPicture(services, use)) onPicked?.();
+  }
+
+  async function remove() {
+    const bringBack = await removeBrandPicture(services, use);
+    offerUndo(t(`posts.brand.${use}.removed`), attempt(bringBack));
   }
 
   return (
     <ListRow
       icon={ICONS[use]}
       title={t(`posts.brand.${use}.${isSet ? 'change' : 'add'}`)}
-      detail={t(state === 'busy' ? 'posts.brand.preparing' : `posts.brand.${use}.detail`)}
-      disabled={state === 'busy'}
-      onPress={() =>
-        follow(pickBrandPicture(services, use).then((picked) => picked && onPicked?.()))
-      }
+      detail={t(busy ? 'posts.brand.preparing' : `posts.brand.${use}.detail`)}
+      disabled={busy}
+      onPress={attempt(pick)}
       actions={
         isSet && (
           <RoundButton
             look="plain"
             icon="delete-outline"
             label={t(`posts.brand.${use}.remove`)}
-            disabled={state === 'busy'}
-            onPress={() => follow(setBrandPicture(services, use, null))}
+            disabled={busy}
+            onPress={attempt(remove)}
           />
         )
       }
     >
-      {state === 'failed' && <FieldError text={t('posts.brand.pickFailed')} />}
+      {problem && <FieldError text={problem} />}
     </ListRow>
   );
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { DailyNote } from '@/components/settings/DailyNote';
 import { AppText } from '@/components/ui/AppText';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { ChoiceChips } from '@/components/ui/Chip';
@@ -16,7 +17,6 @@ import { audienceRecord } from '@/services/posts/posts.records';
 import { AUDIENCES } from '@/types/post.types';
 import { t } from '@/utils/i18n';
 
-import { IdeaReminder } from './IdeaReminder';
 import { IdeaRow } from './IdeaRow';
 import { BrandKitLink, DraftsLink } from './PostLinks';
 
@@ -92,7 +92,7 @@ export function PostIdeasScreen() {
         <BrandKitLink />
       </RowGroup>
       <Picks period="week" ideas={ideas.week} />
-      <IdeaReminder />
+      <DailyNote note="postIdeas" />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, type View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -11,46 +11,40 @@ import { composePost } from '@/core/posts/compose';
 import { overlongField } from '@/core/posts/limits';
 import { useCopyText } from '@/hooks/useCopyText';
 import type { Post } from '@/hooks/usePost';
+import { useTask } from '@/hooks/useTask';
 import { t } from '@/utils/i18n';
+import { Refusal } from '@/utils/refusal';
 
 import { Darkroom, type Exposure } from './Darkroom';
-
-type Step = 'render' | 'share';
 
 export function ShareBar({ post: { occasion, design, content } }: { post: Post }) {
   const { imaging, sharing } = useServices();
   const copy = useCopyText();
   const [exposure, setExposure] = useState<Exposure | null>(null);
-  const [failed, setFailed] = useState<Step | null>(null);
-  const isBusy = useRef(false);
+  const task = useTask();
   const overlong = overlongField(design);
-  const problem = overlong ?? failed;
+  const problem = overlong ? t(`posts.editor.problems.${overlong}`) : task.problem;
 
-  async function share() {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    Keyboard.dismiss();
-    setFailed(null);
-    let step: Step = 'render';
+  async function render() {
     try {
       const view = await new Promise<View>((onDrawn, onGiveUp) =>
         setExposure({ scene: composePost(content), onDrawn, onGiveUp })
       );
-      const uri = await imaging.capture(view, PostPixels[content.size]);
-      step = 'share';
-      await sharing.shareFile({ uri, name: fileNameOf(occasion), mimeType: 'image/png' });
+      return await imaging.capture(view, PostPixels[content.size]);
     } catch {
-      setFailed(step);
+      throw new Refusal(t('posts.editor.problems.render'));
     }
-    setExposure(null);
-    isBusy.current = false;
+  }
+
+  async function share() {
+    Keyboard.dismiss();
+    const uri = await render().finally(() => setExposure(null));
+    await sharing.shareFile({ uri, name: fileNameOf(occasion), mimeType: 'image/png' });
   }
 
   return (
     <>
-      {problem && (
-        <Notice tint="danger" icon="error-outline" text={t(`posts.editor.problems.${problem}`)} />
-      )}
+      {problem && <Notice tint="danger" icon="error-outline" text={problem} />}
       <Row wrap>
         <Button
           look="quiet"
@@ -60,9 +54,9 @@ export function ShareBar({ post: { occasion, design, content } }: { post: Post }
         />
         <Button
           icon="share"
-          label={t(exposure ? 'posts.editor.sharing' : 'posts.editor.share')}
-          disabled={!!exposure || !!overlong}
-          onPress={() => void share()}
+          label={t(task.busy ? 'posts.editor.sharing' : 'posts.editor.share')}
+          disabled={task.busy || !!overlong}
+          onPress={() => task.run('posts.editor.problems.share', share)}
           style={styles.main}
         />
       </Row>

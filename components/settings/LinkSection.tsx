@@ -25,23 +25,28 @@ const PAGES = {
   '/support': ['volunteer-activism', 'support.title', 'settings.more.support'],
 } satisfies Record<string, [icon: IconName, title: TextKey, summary: TextKey]>;
 
+type Page = keyof typeof PAGES;
+
+export function LinkRow({ page }: { page: Page }) {
+  const [icon, name, summary] = PAGES[page];
+  return (
+    <ListRow
+      icon={icon}
+      title={t(name)}
+      detail={t(summary)}
+      onPress={() => router.navigate(page)}
+    />
+  );
+}
+
 /** A labelled card of rows that each open a screen. */
-export function LinkSection({ title, pages }: { title: string; pages: (keyof typeof PAGES)[] }) {
+export function LinkSection({ title, pages }: { title: string; pages: Page[] }) {
   return (
     <Section title={title}>
       <RowGroup>
-        {pages.map((page) => {
-          const [icon, name, summary] = PAGES[page];
-          return (
-            <ListRow
-              key={page}
-              icon={icon}
-              title={t(name)}
-              detail={t(summary)}
-              onPress={() => router.navigate(page)}
-            />
-          );
-        })}
+        {pages.map((page) => (
+          <LinkRow key={page} page={page} />
+        ))}
       </RowGroup>
     </Section>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { TaskProblem } from '@/components/backup/TaskProblem';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -31,6 +32,7 @@ export function SupportScreen() {
       <SupportPitch title={t('support.heading')} />
       <PerkStatus />
       <TierShelf shop={shop} />
+      <TaskProblem task={shop} />
       <Section title={t('support.purchases')}>
         <RowGroup>
           <ListRow

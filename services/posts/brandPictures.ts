@@ -29,3 +29,15 @@ export async function pickBrandPicture(services: Needs, use: PictureUse): Promis
   await setBrandPicture(services, use, { name, width, height });
   return true;
 }
+
+/** Returns the function that brings it back: after a restore, the phone may have no other copy. */
+export async function removeBrandPicture(services: Needs, use: PictureUse) {
+  const picture = services.vault.open(brandKitRecord).get()[use];
+  const base64 = picture && (await services.pictures.readBase64(picture.name));
+  await setBrandPicture(services, use, null);
+  return async () => {
+    if (!picture || !base64) return;
+    await services.pictures.writeBase64(picture.name, base64);
+    await setBrandPicture(services, use, picture);
+  };
+}

@@ -1,4 +1,5 @@
-import { ideasOn, type IdeaSources } from '@/core/post-ideas/ideas';
+import { formatDate } from '@/core/dates/format';
+import { ideasForWeekAfter, ideasOn, type IdeaSources } from '@/core/post-ideas/ideas';
 import { nameWithPlace } from '@/data/countries/places';
 import { catalogue } from '@/data/observances/catalogue';
 import { watchHolidays } from '@/services/holidays/book';
@@ -23,14 +24,17 @@ export const watchIdeaSources = memoize((vault: Vault) => {
   );
 }, 1);
 
-/** The morning reminder that names a date's best pick, or null when the date has none. */
+/** The morning reminder that names a date's best pick, or on a quiet day the week's. */
 export function postIdeaNote(vault: Vault, date: CivilDate) {
   const sources = watchIdeaSources(vault).get();
-  const [best] = ideasOn(date, sources);
+  const best = ideasOn(date, sources)[0] ?? ideasForWeekAfter(date, sources)[0];
   if (!best) return null;
   return {
     title: t('posts.note.title', { name: nameWithPlace(best.observance, sources.viewer) }),
-    body: t('posts.note.body'),
+    body:
+      best.source.date === date
+        ? t('posts.note.body')
+        : t('posts.note.ahead', { date: formatDate(best.source.date, 'short') }),
     source: best.source,
   };
 }

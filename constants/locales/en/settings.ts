@@ -43,6 +43,11 @@ export const settings = {
   firstRun: {
     step: 'Step %{step} of %{count}',
     finish: 'Open Today',
+    returning: 'Used Emume before?',
+    again: {
+      title: 'Let’s set up again',
+      body: 'Your settings could not be read, so Emume needs your choices once more. This keeps your reminders, to-dos and drafts.',
+    },
     country: {
       title: 'Every day marks something',
       body: 'Emume tells you what. It works offline, with no account, ads or tracking.',

@@ -3,7 +3,7 @@ import { posts } from '../posts';
 import { labelled } from './labelled';
 
 const { tabs } = common;
-const { brand, editor, ideas } = posts;
+const { brand, editor, ideas, morning } = posts;
 
 export const posting = {
   'post-ideas': {
@@ -18,8 +18,8 @@ export const posting = {
       Tap an idea under ${ideas.today} or ${ideas.week}.`,
     nextTask: 'Get an idea each morning',
     nextSteps: labelled`
-      In ${ideas.title}, find ${ideas.reminder}.
-      Turn on ${ideas.reminderSwitch}, and set the ${ideas.reminderTime}.`,
+      In ${ideas.title}, find ${morning.section}.
+      Turn on ${morning.title}, and set the ${morning.time}.`,
     tip: 'Ideas follow your country and interests. Turn on more interests to get more ideas.',
   },
   posts: {

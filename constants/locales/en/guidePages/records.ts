@@ -22,7 +22,7 @@ export const records = {
     nextTask: 'Bring it to a new phone',
     nextSteps: labelled`
       Install Emume on the new phone, and download the file there.
-      Open ${backup.title}, tap ${backup.restore.action}, and choose the file.
+      On the first screen, or later in ${backup.title}, tap ${backup.restore.action} and choose the file.
       Read what it will add, then tap ${backup.restore.confirm}.`,
     tip: 'Emume makes no backup by itself, so save a new one now and then. Anyone who has the file can read it.',
   },
