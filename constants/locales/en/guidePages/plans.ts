@@ -24,7 +24,7 @@ export const plans = {
     nextSteps: labelled`
       Find the feast in ${tabs.calendar}, and tap its name.
       Tap ${observances.detail.remind}, then ${common.save}. A yearly reminder follows the feast when its date moves.`,
-    tip: labelled`Tap a reminder to change or delete it. ${reminders.notices.label} also tells you some days before.`,
+    tip: labelled`Tap a reminder to change or delete it. ${reminders.notices.label} also tells you some days before. For a fortnightly meeting, choose ${repeat.choices.weekly} and set ${repeat.every}.`,
   },
   alarms: {
     title: 'Alarms, and what can stop them',
