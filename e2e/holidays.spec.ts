@@ -137,7 +137,7 @@ test('countries are followed with a region, reordered, unfollowed and brought ba
   await app.button('Change order').click();
   await app.button('Move United Kingdom up').click();
   await app.button('Done').click();
-  await app.button('Unfollow United Kingdom').click();
+  await app.button('Unfollow United Kingdom').dblclick();
   await expect(app.part('followed')).toHaveText([/Ghana/]);
   await app.button('Undo').click();
   await expect(app.part('followed')).toHaveText([/United KingdomWales/, /Ghana/]);

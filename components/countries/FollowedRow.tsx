@@ -1,10 +1,11 @@
 import { AppText } from '@/components/ui/AppText';
 import { RoundButton } from '@/components/ui/Button';
-import { useToast } from '@/context/ToastContext';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { withCountry, withoutCountry, type FollowedCountry } from '@/core/countries/following';
 import { countryName } from '@/data/countries/names';
 import { regionsOf } from '@/data/countries/regions';
 import { useCountries } from '@/hooks/useCountries';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import { t } from '@/utils/i18n';
 import { moved } from '@/utils/lists';
 
@@ -20,7 +21,7 @@ interface Props {
 /** A followed country other than home. */
 export function FollowedRow({ country, reordering, onChooseRegion }: Props) {
   const [countries, update] = useCountries();
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const { code, region } = country;
   const name = countryName(code);
   const place = countries.indexOf(country);
@@ -28,13 +29,11 @@ export function FollowedRow({ country, reordering, onChooseRegion }: Props) {
 
   function unfollow() {
     update((all) => withoutCountry(all, code));
-    toast({
-      text: t('holidays.countries.unfollowed', { name }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => update((all) => withCountry(all, country, place)),
-      },
-    });
+    // The next row's button moves under the finger.
+    ignoreSecondTap();
+    offerUndo(t('holidays.countries.unfollowed', { name }), () =>
+      update((all) => withCountry(all, country, place))
+    );
   }
 
   const mover = (step: -1 | 1) => (

@@ -7,12 +7,13 @@ import { RowGroup } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { Space } from '@/constants/theme/Metrics';
 import { useServices } from '@/context/ServicesContext';
-import { useToast } from '@/context/ToastContext';
 import { toWall } from '@/core/dates/zones';
 import { useDateLine } from '@/hooks/useMarketLabel';
 import { useStored, useWatched } from '@/hooks/useStored';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import { feedbackRecord, type KeptMessage } from '@/services/feedback/feedback.records';
 import { feedbackOutbox } from '@/services/feedback/outbox';
 import { spoken, t } from '@/utils/i18n';
@@ -26,20 +27,15 @@ export const Outbox = memo(function Outbox() {
   const sending = useWatched(outbox.sending);
   const [messages, update] = useStored(feedbackRecord);
   const dateLine = useDateLine();
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const queued = messages.filter(({ state }) => state === 'queued');
   const sent = messages.filter(({ state }) => state === 'sent').reverse();
 
   function remove(message: KeptMessage) {
     const others = (all: KeptMessage[]) => all.filter(({ id }) => id !== message.id);
     void update(others);
-    toast({
-      text: t('feedback.removed'),
-      action: {
-        label: t('common.undo'),
-        onPress: () => update((all) => [...others(all), message]),
-      },
-    });
+    ignoreSecondTap();
+    offerUndo(t('feedback.removed'), () => update((all) => [...others(all), message]));
   }
 
   function row(message: KeptMessage) {

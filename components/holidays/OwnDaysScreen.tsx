@@ -6,12 +6,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useToast } from '@/context/ToastContext';
+import { ignoreSecondTap } from '@/components/ui/TapShield';
 import { formatDate } from '@/core/dates/format';
 import { spellsOf, withoutSpell, withSpell, type OwnSpell } from '@/core/days-off/ownDays';
 import { useMarketLabel } from '@/hooks/useMarketLabel';
 import { useStored } from '@/hooks/useStored';
 import { useToday } from '@/hooks/useToday';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import { ownDaysOffRecord } from '@/services/holidays/holidays.records';
 import { dotted, spoken, t } from '@/utils/i18n';
 
@@ -22,7 +23,7 @@ export function OwnDaysScreen() {
   const [own, update] = useStored(ownDaysOffRecord);
   const marketLabel = useMarketLabel();
   const today = useToday();
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const spells = spellsOf(own.days);
   const comingFirst = [
     ...spells.filter(({ to }) => to >= today),
@@ -36,10 +37,8 @@ export function OwnDaysScreen() {
 
     function remove() {
       void update((all) => withoutSpell(all, spell));
-      toast({
-        text: t('holidays.own.removed', { name }),
-        action: { label: t('common.undo'), onPress: () => update((all) => withSpell(all, spell)) },
-      });
+      ignoreSecondTap();
+      offerUndo(t('holidays.own.removed', { name }), () => update((all) => withSpell(all, spell)));
     }
 
     return (

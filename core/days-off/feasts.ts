@@ -1,6 +1,5 @@
 import { addDays, clampToCovered, yearOf } from '@/core/dates/civil';
 import { includes } from '@/core/dates/ranges';
-import type { CivilDate } from '@/types/date.types';
 import {
   DAY_GROUPS,
   type Catalogue,
