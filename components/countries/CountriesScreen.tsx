@@ -1,24 +1,23 @@
 import { useState } from 'react';
 
 import { HomeCountrySetting } from '@/components/settings/HomeCountrySetting';
+import { HomeRegionRow } from '@/components/settings/HomeRegionRow';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { MAX_FOLLOWED } from '@/core/countries/following';
+import { MAX_FOLLOWED, withRegion } from '@/core/countries/following';
 import { regionsOf } from '@/data/countries/regions';
 import { useCountries } from '@/hooks/useCountries';
 import { t } from '@/utils/i18n';
 
 import { FollowedRow } from './FollowedRow';
 import { FollowSheet } from './FollowSheet';
-import { regionName } from './regionName';
 import { RegionSheet } from './RegionSheet';
 
 export function CountriesScreen() {
-  const [[home, ...others]] = useCountries();
+  const [[home, ...others], update] = useCountries();
   const [following, setFollowing] = useState(false);
   const [reordering, setReordering] = useState(false);
   const [regionFor, setRegionFor] = useState<string | null>(null);
@@ -39,11 +38,9 @@ export function CountriesScreen() {
       <RowGroup>
         <HomeCountrySetting />
         {home && regionsOf(home.code).length > 0 && (
-          <ListRow
-            icon="place"
-            title={regionName(home.region)}
-            detail={t('holidays.regions.title')}
-            onPress={() => setRegionFor(home.code)}
+          <HomeRegionRow
+            home={home}
+            onChange={(place) => update((all) => withRegion(all, place))}
           />
         )}
       </RowGroup>

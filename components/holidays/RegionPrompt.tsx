@@ -18,7 +18,7 @@ export function RegionPrompt({ code, region, holidays }: Props) {
   const [choosing, setChoosing] = useState(false);
   if (region || !regionMatters(code)) return null;
   const example = holidays.find(({ dayOff, exceptRegions }) => dayOff && exceptRegions.length > 0);
-  const sentences = [t('holidays.regions.matters')];
+  const sentences = [t('holidays.regions.matters'), t('holidays.regions.meanwhile')];
   if (example) {
     const regions = regionList(example.exceptRegions);
     sentences.push(t('holidays.regions.notEverywhere', { name: example.name, regions }));

@@ -149,7 +149,8 @@ export const holidays = {
     wholeDetail: 'The national list counts, though a region may not keep all of it',
     choose: 'Choose a region',
     change: '%{region} · Change',
-    matters: 'Days off differ by region. Until you choose yours, the national list counts.',
+    matters: 'Days off here differ by region.',
+    meanwhile: 'Until you choose yours, the national list counts.',
     notEverywhere: 'It includes %{name}, which is not a day off in %{regions}.',
   },
 };
