@@ -30,7 +30,7 @@ export const fromDayNumber = (days: number) => fromUtc(new Date(days * DAY_MS));
 /** A date that date-fns reads in UTC, so that the device's zone cannot shift or skip it. */
 export const toUtc = (date: CivilDate): Date => new UTCDateMini(toDayNumber(date) * DAY_MS);
 
-export function fromUtc(date: Date): CivilDate {
+function fromUtc(date: Date): CivilDate {
   return civil(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
 }
 

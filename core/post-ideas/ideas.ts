@@ -40,11 +40,13 @@ function scored({ source, observance }: Subject, { home, interests }: Viewer): I
   return { source, observance, score, atHome, matchesInterest };
 }
 
-/** Anyone can join in another country's fun day, but not in its campaigns or a town's festival. */
-function isCandidate(observance: Observance, viewer: Viewer): boolean {
-  if (observance.region && observance.priority < NOTABLE) return false;
+/** A page can join in another country's fun day, but not in its campaigns or a town's festival. */
+function isCandidate(observance: Observance, { viewer, audience }: IdeaSources): boolean {
+  const { kind, region, priority } = observance;
+  if (audience && region && priority < NOTABLE) return false;
   const group = groupOf(observance, viewer);
-  return group === 'interests' ? observance.kind === 'fun' : group !== null;
+  if (group !== 'interests') return group !== null;
+  return kind === 'fun' || (kind === 'awareness' && !audience);
 }
 
 function isMournedAtHome(day: Observance, { home }: Viewer): boolean {
@@ -90,8 +92,8 @@ function rank(dates: readonly CivilDate[], count: number, sources: IdeaSources):
     const isGrave = occurrences.some(({ observance }) => isMournedAtHome(observance, viewer));
     for (const occurrence of occurrences) {
       const { observance } = occurrence;
-      if (isGrave && isFrivolous(observance)) continue;
-      if (isCandidate(observance, viewer)) consider(observanceSubject(occurrence));
+      if (audience && isGrave && isFrivolous(observance)) continue;
+      if (isCandidate(observance, sources)) consider(observanceSubject(occurrence));
     }
   }
   return [...best.values()].sort(bestFirst).slice(0, count);

@@ -40,7 +40,7 @@ test('the score is twice the priority, 3 for worldwide, 2 for home and 1 for an 
   ]);
 });
 
-test('other countries offer only fun days; hidden and contested days never come', () => {
+test('other countries offer fun and awareness days; hidden and contested days never come', () => {
   const rows = [
     { id: 'us-fun', kind: 'fun', countries: 'US' },
     { id: 'us-national', kind: 'national', countries: 'US' },
@@ -49,9 +49,12 @@ test('other countries offer only fun days; hidden and contested days never come'
     { id: 'disputed', tone: 'contested' },
     { id: 'feast', kind: 'religious', religion: 'hindu' },
   ];
-  const viewer = viewerIn('NG', { interests: ['fun', 'national', 'awareness', 'religious'] });
-  const holidays = [holiday('disputed')];
-  expect(idsOf(ideasOn(DAY, sourcesOf(rows, { viewer, holidays })))).toEqual(['us-fun']);
+  expect(idsOf(ideasOn(DAY, sourcesOf(rows))).sort()).toEqual([
+    'ng-regatta',
+    'us-campaign',
+    'us-fun',
+  ]);
+  expect(idsOf(ideasOn(DAY, sourcesOf(rows, { audience: 'business' })))).toEqual(['us-fun']);
 });
 
 test('a public holiday has priority 5 and counts once with its observance', () => {
