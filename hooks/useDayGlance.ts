@@ -28,6 +28,8 @@ export interface DayGlance {
   count: number;
   /** The followed countries' public holidays, home's first. */
   daysOff: readonly ListedHoliday[];
+  /** The user has marked it as a day off of their own. */
+  isOwnDayOff: boolean;
   reminders: readonly Reminder[];
   /** The home holiday, or else the top observance. */
   headline: string | undefined;
@@ -56,6 +58,8 @@ export function useDayGlance(range: DateRange) {
         const daysOff = book.on(date).filter(({ dayOff }) => dayOff);
         const atHome = daysOff.find(({ countryCode }) => countryCode === viewer.home);
         const headline = atHome?.name ?? (first && nameWithPlace(first.observance, viewer));
+        const mine = book.mine.on(date);
+        const isOwnDayOff = mine.reason === 'ownDayOff';
         const top = topOf(listing, 3);
         const reminders = remindersByDate.get(date) ?? [];
         return {
@@ -63,6 +67,7 @@ export function useDayGlance(range: DateRange) {
           market,
           headline,
           daysOff,
+          isOwnDayOff,
           reminders,
           top,
           kinds: [...new Set(top.map(({ observance }) => observance.kind))],
@@ -72,6 +77,7 @@ export function useDayGlance(range: DateRange) {
             market,
             headline,
             daysOff.length > 0 && whoIsOff(daysOff),
+            isOwnDayOff && spoken(t('holidays.reasons.ownDayOff'), ...mine.names),
             reminders.length > 0 && t('reminders.count', { count: reminders.length })
           ),
         };

@@ -38,7 +38,7 @@ export const MonthCell = memo(function MonthCell({
   const [dayOff] = day.daysOff;
   const rings = day.reminders.length > 0;
   // Between a flag and a bell there is room for two dots.
-  const kinds = dayOff && rings ? day.kinds.slice(0, 2) : day.kinds;
+  const kinds = (dayOff || day.isOwnDayOff) && rings ? day.kinds.slice(0, 2) : day.kinds;
   return (
     <Tappable
       testID={`cell-${day.date}`}
@@ -66,8 +66,9 @@ export const MonthCell = memo(function MonthCell({
       )}
       <View style={[styles.dots, outside && styles.faded]}>
         {dayOff && <Flag code={dayOff.countryCode} variant="tiny" allowFontScaling={false} />}
-        {kinds.map((kind) => (
-          <KindDot key={kind} kind={kind} />
+        {!dayOff && day.isOwnDayOff && <Icon name="weekend" size="xs" ink="accent" />}
+        {kinds.map((kind, place) => (
+          <KindDot key={place} kind={kind} />
         ))}
         {rings && <Icon name="notifications" size="xs" ink="text" />}
       </View>

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Radius, Size, Space } from '@/constants/theme/Metrics';
 import { ToastContext, type ToastMessage } from '@/context/ToastContext';
@@ -12,6 +13,8 @@ import { Button } from './Button';
 import { hasLargeText } from './largeText';
 import { LIVE_REGION } from './speech';
 
+/** Enough for the tab bar with a pinned footer above it. */
+const CLEARANCE = 140;
 const STAY_MS = 6000;
 // Reaching Undo takes longer by swiping through a screen.
 const SCREEN_READER_STAY_MS = 20_000;
@@ -20,6 +23,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const [toast, setToast] = useState<(ToastMessage & { stay: number }) | null>(null);
   const [left] = useState(() => new Animated.Value(1));
+  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
   const calm = useCalmMotion();
   useAnnouncement(toast?.text);
 
@@ -50,7 +54,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={show}>
       {children}
-      <View role="status" {...LIVE_REGION} style={styles.dock}>
+      <View role="status" {...LIVE_REGION} style={[styles.dock, { bottom }]}>
         {toast && (
           <View testID="toast" style={[styles.toast, hasLargeText() && styles.stacked]}>
             <AppText variant="label" numberOfLines={4} style={styles.text}>
@@ -80,7 +84,6 @@ const useStyles = themedStyles((palette) => ({
     position: 'absolute',
     left: Space.lg,
     right: Space.lg,
-    bottom: 112,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

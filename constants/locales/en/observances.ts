@@ -65,7 +65,8 @@ export const observances = {
     unstarDone: 'Removed from your interests: %{interest}',
     move: 'Match local date',
     moveTitle: 'When is %{name} where you are?',
-    moveBody: 'This moves only this one date, with any reminder that follows it.',
+    moveBody:
+      'Reminders that follow it move too, as do your country’s estimated days off for it. Other years stay as they are.',
     badDate: {
       title: 'That date does not exist',
       body: 'This link does not name a real date. Dates are written like 2027-10-01.',
