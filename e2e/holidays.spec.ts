@@ -181,3 +181,11 @@ test('holidays show on Today, in every calendar view and in search', async ({ ap
   await app.button('I work this day').click();
   await expect(app.part('home-holiday')).toContainText('You work this day');
 });
+
+test('on Today a holiday and its observance share one row', async ({ app }) => {
+  const settings = { countries: following('GB', 'NG', 'IN') };
+  await app.open('/today', { settings, now: '2027-03-26T08:00Z' });
+  await expect(app.part(/^(observance|holiday)$/).filter({ hasText: 'Good Friday' })).toHaveText([
+    /Public holiday: United Kingdom, Nigeria, India/,
+  ]);
+});

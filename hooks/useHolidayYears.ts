@@ -1,4 +1,3 @@
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useRef, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
@@ -10,6 +9,7 @@ import type { DateRange } from '@/types/date.types';
 import { allOf } from '@/utils/cell';
 
 import { useSetting } from './useSetting';
+import { useWhileInFront } from './useWhileInFront';
 
 /** A year that the user only steps past is not fetched. */
 const SETTLE_MS = 400;
@@ -47,7 +47,7 @@ export function useHolidayYears(
   );
 
   const hasAsked = useRef(false);
-  useFocusEffect(
+  useWhileInFront(
     useCallback(() => {
       const timer = setTimeout(ask, hasAsked.current ? SETTLE_MS : 0);
       hasAsked.current = true;

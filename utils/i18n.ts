@@ -2,6 +2,8 @@ import { I18n } from 'i18n-js';
 
 import { en } from '@/constants/locales/en';
 
+import { memoize } from './memoize';
+
 type Paths<Tree> = {
   [Key in keyof Tree & (string | number)]: Tree[Key] extends string | { one: string; other: string }
     ? `${Key}`
@@ -16,9 +18,11 @@ const i18n = new I18n({ en }, { defaultLocale: 'en', enableFallback: true });
 i18n.interpolate = (_, message, values) =>
   message.replace(/%\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder);
 
+const fixedText = memoize((key: TextKey): string => i18n.t(key), Infinity);
+
 /** A `count` among the values picks the plural form. */
 export const t = (key: TextKey, values?: Record<string, string | number>): string =>
-  i18n.t(key, values);
+  values ? i18n.t(key, values) : fixedText(key);
 
 type Part = string | false | null | undefined;
 

@@ -1,15 +1,13 @@
-import { useCallback, useDeferredValue, useState } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { DateHero } from '@/components/day/DateHero';
 import { MissingHolidays } from '@/components/holidays/MissingHolidays';
 import { DayReminders } from '@/components/reminders/DayReminders';
-import { InterestsSheet } from '@/components/settings/InterestsSheet';
 import { RoundButton } from '@/components/ui/Button';
 import { isNarrow } from '@/components/ui/largeText';
 import { Column, Row } from '@/components/ui/Layout';
 import { Page, PinnedFooter, Sections } from '@/components/ui/Screen';
-import { SearchField } from '@/components/ui/SearchField';
 import { Segments } from '@/components/ui/Segments';
 import { FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
 import { formatDate } from '@/core/dates/format';
@@ -19,14 +17,13 @@ import { useFollowedYears } from '@/hooks/useHolidayYears';
 import { useWeekStart } from '@/hooks/useSetting';
 import { useStored } from '@/hooks/useStored';
 import { calendarViewRecord } from '@/services/settings/settings.records';
-import type { CivilDate } from '@/types/date.types';
 import { t } from '@/utils/i18n';
 
+import { CalendarSearch } from './CalendarSearch';
 import { DayAgenda } from './DayAgenda';
 import { DayLink } from './DayLink';
 import { MonthView } from './MonthView';
 import { PeriodTitle } from './PeriodTitle';
-import { SearchResults } from './SearchResults';
 import { SwipeArea } from './SwipeArea';
 import { WeekView } from './WeekView';
 import { YearView } from './YearView';
@@ -34,9 +31,7 @@ import { YearView } from './YearView';
 export function CalendarScreen() {
   const { today, date, select } = useCalendarDate();
   const [view, updateView] = useStored(calendarViewRecord);
-  const [query, setQuery] = useState('');
-  const [filtering, setFiltering] = useState(false);
-  const sought = useDeferredValue(query.trim());
+  const [searching, setSearching] = useState(false);
   const range = viewRange(view, date, useWeekStart());
   const holidays = useFollowedYears(range);
   function step(count: number) {
@@ -47,15 +42,6 @@ export function CalendarScreen() {
       AccessibilityInfo.announceForAccessibility(formatDate(next, 'full'));
     }
   }
-
-  const jump = useCallback(
-    (found: CivilDate) => {
-      Keyboard.dismiss();
-      setQuery('');
-      select(found);
-    },
-    [select]
-  );
 
   const narrow = isNarrow();
   const arrows = (
@@ -105,26 +91,13 @@ export function CalendarScreen() {
     >
       <Sections>
         <Column gap="md">
-          <Row>
-            <Column grow>
-              <SearchField label={t('calendar.search.label')} value={query} onChange={setQuery} />
-            </Column>
-            <RoundButton
-              icon="tune"
-              label={t('settings.interests.title')}
-              onPress={() => setFiltering(true)}
-            />
-          </Row>
-          {view === 'year' && <MissingHolidays {...holidays} />}
-          {sought ? (
-            <SearchResults
-              query={sought}
-              view={view}
-              from={range.from}
-              to={range.to}
-              onJump={jump}
-            />
-          ) : (
+          <CalendarSearch
+            {...range}
+            view={view}
+            onSelect={select}
+            onSearching={setSearching}
+            notice={view === 'year' && <MissingHolidays {...holidays} />}
+          >
             <SwipeArea onSwipe={step}>
               {view === 'day' && (
                 <>
@@ -137,16 +110,15 @@ export function CalendarScreen() {
               {view === 'month' && <MonthView date={date} today={today} onSelect={select} />}
               {view === 'year' && <YearView date={date} today={today} onSelect={select} />}
             </SwipeArea>
-          )}
+          </CalendarSearch>
           {view !== 'year' && <MissingHolidays {...holidays} />}
         </Column>
       </Sections>
-      {view === 'year' && !sought && (
+      {view === 'year' && !searching && (
         <PinnedFooter>
           <DayLink date={date} summary />
         </PinnedFooter>
       )}
-      {filtering && <InterestsSheet onClose={() => setFiltering(false)} />}
     </Page>
   );
 }

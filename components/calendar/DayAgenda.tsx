@@ -2,6 +2,8 @@ import { FeastRow } from '@/components/holidays/FeastRow';
 import { HolidaySection } from '@/components/holidays/HolidaySection';
 import { DayObservances } from '@/components/observances/DayObservances';
 import { PostButton } from '@/components/posts/PostButton';
+import { apartFrom } from '@/core/days-off/feasts';
+import { useDayListing } from '@/hooks/useDayListing';
 import { useHolidays } from '@/hooks/useHolidays';
 import type { CivilDate } from '@/types/date.types';
 
@@ -9,7 +11,8 @@ import type { CivilDate } from '@/types/date.types';
 export function DayAgenda({ date, underHero }: { date: CivilDate; underHero?: boolean }) {
   const book = useHolidays();
   const inHero = underHero && book.countries[0]?.code;
-  const holidays = book.on(date).filter((day) => !day.dayOff || day.countryCode !== inHero);
+  const apart = apartFrom(book.on(date), useDayListing()(date));
+  const holidays = apart.filter((day) => !day.dayOff || day.countryCode !== inHero);
   // Only a day off goes above the observances: some region of India marks most days of the year.
   const leads = holidays.some(({ dayOff }) => dayOff);
   const section = (

@@ -1,10 +1,13 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Radius } from '@/constants/theme/Metrics';
 import { themedStyles } from '@/hooks/themedStyles';
 import { KINDS, type Kind } from '@/types/observance.types';
 
-export const KindDot = ({ kind }: { kind: Kind }) => <View style={useStyles()[kind]} />;
+export const KindDot = memo(function KindDot({ kind }: { kind: Kind }) {
+  return <View style={useStyles()[kind]} />;
+});
 
 const useStyles = themedStyles(({ tints }) =>
   Object.fromEntries(

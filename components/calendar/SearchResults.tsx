@@ -33,14 +33,17 @@ export const SearchResults = memo(function SearchResults({ query, view, from, to
   const [widened, setWidened] = useState({ query, limit: FIRST_PAGE });
   const limit = widened.query === query ? widened.limit : FIRST_PAGE;
   const { inRange, elsewhere, more } = useMatches(query, { from, to }, limit);
+  const testID = `results-for-${query}`;
 
   if (inRange.length + elsewhere.length === 0) {
     return (
-      <EmptyState
-        icon="search-off"
-        title={t('calendar.search.nothing')}
-        body={t('common.noMatches')}
-      />
+      <Column testID={testID}>
+        <EmptyState
+          icon="search-off"
+          title={t('calendar.search.nothing')}
+          body={t('common.noMatches')}
+        />
+      </Column>
     );
   }
 
@@ -77,7 +80,7 @@ export const SearchResults = memo(function SearchResults({ query, view, from, to
   );
 
   return (
-    <Column gap="xl">
+    <Column gap="xl" testID={testID}>
       <Section title={t(`calendar.search.inView.${view}`)} testID="found-in-view">
         {inRange.length > 0 ? (
           rows(inRange)

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -9,6 +9,7 @@ import { formatDate } from '@/core/dates/format';
 import { includes, monthsOf } from '@/core/dates/ranges';
 import { heatOf } from '@/core/days-off/heat';
 import { useHolidays } from '@/hooks/useHolidays';
+import { useIsPastFirstDraw } from '@/hooks/useIsPastFirstDraw';
 import { useMarketLabel } from '@/hooks/useMarketLabel';
 import { useWeekStart } from '@/hooks/useSetting';
 import type { DateRange } from '@/types/date.types';
@@ -19,13 +20,16 @@ import { HeatLegend } from './HeatLegend';
 import { MiniMonth } from './MiniMonth';
 import { YearList } from './YearList';
 
-export function YearView({ date, today, onSelect }: SelectionProps) {
+const MONTHS_IN_SIGHT = 6;
+
+export const YearView = memo(function YearView({ date, today, onSelect }: SelectionProps) {
   const weekStart = useWeekStart();
   const marketLabel = useMarketLabel();
   const book = useHolidays();
   const [asList, setAsList] = useState(false);
   const year = yearOf(date);
   const heat = useMemo(() => heatOf(book, year), [book, year]);
+  const months = monthsOf(year).slice(0, useIsPastFirstDraw() ? undefined : MONTHS_IN_SIGHT);
 
   function describe(month: DateRange) {
     const count = [...heat.keys()].filter((day) => includes(month, day)).length;
@@ -54,7 +58,7 @@ export function YearView({ date, today, onSelect }: SelectionProps) {
         <YearList key={year} date={date} />
       ) : (
         <View style={styles.months}>
-          {monthsOf(year).map((month, i) => (
+          {months.map((month, i) => (
             <MiniMonth
               key={i}
               first={month.from}
@@ -70,7 +74,7 @@ export function YearView({ date, today, onSelect }: SelectionProps) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   months: {

@@ -9,12 +9,12 @@ import { RoundButton } from '@/components/ui/Button';
 import { Screen, Sections } from '@/components/ui/Screen';
 import { addDays, FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
 import { formatDate, relativeDay } from '@/core/dates/format';
+import { apartFrom } from '@/core/days-off/feasts';
 import { useDayListing } from '@/hooks/useDayListing';
 import { useHolidays } from '@/hooks/useHolidays';
 import { useFollowedYears } from '@/hooks/useHolidayYears';
 import { useToday } from '@/hooks/useToday';
 import type { CivilDate } from '@/types/date.types';
-import { DAY_GROUPS } from '@/types/observance.types';
 import { t } from '@/utils/i18n';
 
 import { DateHero } from './DateHero';
@@ -33,12 +33,8 @@ interface Props {
 export function DayDetail({ date, focus }: Props) {
   const listing = useDayListing()(date);
   const fetching = useFollowedYears({ from: date, to: date });
-  // A holiday whose observance is listed shows in that row.
-  const listed = DAY_GROUPS.flatMap((group) => listing.groups[group]);
   const holidays = useHolidays().on(date);
-  const apart = holidays.filter(({ key }) =>
-    listed.every(({ observance }) => observance.id !== key)
-  );
+  const apart = apartFrom(holidays, listing);
   const foldedFocus = apart.some(({ key }) => key === focus) ? undefined : focus;
 
   function step(days: number) {
@@ -76,7 +72,7 @@ export function DayDetail({ date, focus }: Props) {
           renderRow={(feast) => <HolidayEntry feast={feast} focus={focus} />}
         />
         <ObservanceGroups
-          focus={focus}
+          focus={foldedFocus}
           isShown={({ observance }, rank, group) =>
             group !== 'interests' ||
             rank < INTERESTS_SHOWN ||

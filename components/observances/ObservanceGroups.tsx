@@ -1,9 +1,10 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { countryName } from '@/data/countries/names';
+import { useIsPastFirstDraw } from '@/hooks/useIsPastFirstDraw';
 import { useViewer } from '@/hooks/useSetting';
 import {
   DAY_GROUPS,
@@ -12,55 +13,69 @@ import {
   type Occurrence,
 } from '@/types/observance.types';
 import { t } from '@/utils/i18n';
+import { toggled } from '@/utils/lists';
 
-const isInTopThree = (_: Occurrence, rank: number) => rank < 3;
+/** Under a date, or under the row that the user came for, a phone has room for no more. */
+const ROWS_IN_SIGHT = 5;
 
 interface Props {
   listing: DayListing;
-  /** Which rows show before "Show all". Unless told, each group's top three. */
-  isShown?(occurrence: Occurrence, rank: number, group: DayGroup): boolean;
+  /** Which rows show before "Show all". */
+  isShown(occurrence: Occurrence, rank: number, group: DayGroup): boolean;
   /** The id of an observance whose group starts open. */
   focus?: string;
   renderRow(occurrence: Occurrence): ReactNode;
 }
 
-/** A day's observances: the world, home, followed countries, then interests. */
-export function ObservanceGroups(props: Props) {
-  return DAY_GROUPS.map(
-    (group) =>
-      props.listing.groups[group].length > 0 && <Group key={group} group={group} {...props} />
-  );
-}
-
-function Group({
-  group,
-  listing,
-  isShown = isInTopThree,
-  focus,
+const KeptRow = memo(function KeptRow({
+  occurrence,
   renderRow,
-}: Props & { group: DayGroup }) {
+}: Pick<Props, 'renderRow'> & { occurrence: Occurrence }) {
+  return renderRow(occurrence);
+});
+
+/** A day's observances: the world, home, followed countries, then interests. */
+export function ObservanceGroups({ listing: { groups }, isShown, focus, renderRow }: Props) {
   const country = countryName(useViewer().home ?? '');
-  const all = listing.groups[group];
-  const first = all.filter((occurrence, rank) => isShown(occurrence, rank, group));
-  const [open, setOpen] = useState(all.some(({ observance }) => observance.id === focus));
-  return (
-    <Section title={t(`observances.groups.${group}`, { country })} testID={`group-${group}`}>
-      <RowGroup>
-        {(open ? all : first).map((occurrence) => (
-          <Fragment key={occurrence.observance.id}>{renderRow(occurrence)}</Fragment>
-        ))}
-        {all.length > first.length && (
-          <Button
-            inline
-            look="plain"
-            aria-expanded={open}
-            label={
-              open ? t('observances.showFewer') : t('observances.showAll', { count: all.length })
-            }
-            onPress={() => setOpen(!open)}
-          />
-        )}
-      </RowGroup>
-    </Section>
-  );
+  const isFocus = ({ observance }: Occurrence) => observance.id === focus;
+  const [opened, setOpened] = useState(DAY_GROUPS.filter((group) => groups[group].some(isFocus)));
+  const sections = DAY_GROUPS.map((group) => {
+    const [all, open] = [groups[group], opened.includes(group)];
+    const first = all.filter((occurrence, rank) => isShown(occurrence, rank, group));
+    return { group, open, rows: open ? all : first, folds: all.length > first.length };
+  });
+  const inOrder = sections.flatMap(({ rows }) => rows);
+  const focusAt = inOrder.findIndex(isFocus);
+  // A focus further down the screen can be scrolled to only once all of these have their place.
+  const belowFold = useIsPastFirstDraw(!!focus && focusAt < 0)
+    ? []
+    : inOrder.slice(focusAt + 1 + ROWS_IN_SIGHT);
+
+  return sections.map(({ group, open, rows, folds }) => {
+    const drawn = rows.filter((row) => !belowFold.includes(row));
+    if (drawn.length === 0) return null;
+    const count = groups[group].length;
+    return (
+      <Section
+        key={group}
+        title={t(`observances.groups.${group}`, { country })}
+        testID={`group-${group}`}
+      >
+        <RowGroup>
+          {drawn.map((row) => (
+            <KeptRow key={row.observance.id} occurrence={row} renderRow={renderRow} />
+          ))}
+          {folds && (
+            <Button
+              inline
+              look="plain"
+              aria-expanded={open}
+              label={open ? t('observances.showFewer') : t('observances.showAll', { count })}
+              onPress={() => setOpened(toggled(opened, group))}
+            />
+          )}
+        </RowGroup>
+      </Section>
+    );
+  });
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { DeadEnd } from '@/components/shell/DeadEnd';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { RowGroup } from '@/components/ui/Card';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Column } from '@/components/ui/Layout';
@@ -111,7 +112,9 @@ function Editor({ occasion }: { occasion: Occasion }) {
       {occasion.observance.moonDependent && (
         <Notice tint="neutral" icon="nightlight-round" text={t('posts.editor.moon')} />
       )}
-      <MoreActions post={post} />
+      <BelowFold>
+        <MoreActions post={post} />
+      </BelowFold>
     </FormScreen>
   );
 }

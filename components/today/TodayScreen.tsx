@@ -5,6 +5,7 @@ import { DateHero } from '@/components/day/DateHero';
 import { NextDayOff } from '@/components/holidays/NextDayOff';
 import { PostIdeasCard } from '@/components/posts/PostIdeasCard';
 import { DueTodayLine } from '@/components/reminders/DueToday';
+import { BelowFold } from '@/components/ui/BelowFold';
 import { Button, RoundButton } from '@/components/ui/Button';
 import { hasLargeText } from '@/components/ui/largeText';
 import { Column } from '@/components/ui/Layout';
@@ -40,7 +41,9 @@ export function TodayScreen() {
         <DueTodayLine />
       </Column>
       <DayAgenda date={today} underHero />
-      <PostIdeasCard />
+      <BelowFold>
+        <PostIdeasCard />
+      </BelowFold>
     </Screen>
   );
 }

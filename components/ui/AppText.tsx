@@ -1,17 +1,18 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import type { Palette, TintName } from '@/constants/theme/Palettes';
+import type { TintName } from '@/constants/theme/Palettes';
 import { TextStyles, type TextVariant } from '@/constants/theme/TextStyles';
-import { usePalette } from '@/context/PaletteContext';
+import { themedStyles } from '@/hooks/themedStyles';
+import { mapValues } from '@/utils/mapValues';
 
-const PLAIN_INKS = ['text', 'muted', 'icon', 'link', 'onFill'] as const;
-type PlainInk = (typeof PLAIN_INKS)[number];
-export type Ink = PlainInk | TintName;
+export type Ink = 'text' | 'muted' | 'icon' | 'link' | 'onFill' | TintName;
 
-const isPlain = (ink: Ink): ink is PlainInk => (PLAIN_INKS as readonly Ink[]).includes(ink);
-
-export const inkColor = (palette: Palette, ink: Ink) =>
-  isPlain(ink) ? palette[ink] : palette.tints[ink].text;
+export const useInkStyles = themedStyles(({ text, muted, icon, link, onFill, tints }) =>
+  mapValues(
+    { text, muted, icon, link, onFill, ...mapValues(tints, (tint) => tint.text) },
+    (color) => ({ color })
+  )
+);
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -27,15 +28,15 @@ const MAX_SCALE: Partial<Record<TextVariant, number>> = {
   figure: 1.5,
   heading: 1.7,
 };
-const CENTERED = { textAlign: 'center' } as const;
 
 export function AppText({ variant = 'body', ink = 'text', center, style, ...rest }: Props) {
-  const color = inkColor(usePalette(), ink);
   return (
     <Text
       maxFontSizeMultiplier={MAX_SCALE[variant]}
-      style={[TextStyles[variant], { color }, center && CENTERED, style]}
+      style={[styles[variant], useInkStyles()[ink], center && styles.centered, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TextStyles, centered: { textAlign: 'center' } });

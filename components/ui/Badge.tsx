@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Radius, Space } from '@/constants/theme/Metrics';
 import type { TintName } from '@/constants/theme/Palettes';
-import { usePalette } from '@/context/PaletteContext';
 
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon, useWashStyles, type IconName } from './Icon';
 
 interface Props {
   label: string;
@@ -15,7 +14,7 @@ interface Props {
 
 export function Badge({ label, tint = 'neutral', icon }: Props) {
   return (
-    <View style={[styles.badge, { backgroundColor: usePalette().tints[tint].wash }]}>
+    <View style={[styles.badge, useWashStyles()[tint]]}>
       {icon && <Icon name={icon} size="xs" ink={tint} />}
       <AppText variant="badge" ink={tint} style={styles.label}>
         {label}

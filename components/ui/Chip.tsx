@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Radius, Space } from '@/constants/theme/Metrics';
 import type { TintName } from '@/constants/theme/Palettes';
-import { usePalette } from '@/context/PaletteContext';
 import { themedStyles } from '@/hooks/themedStyles';
+import { mapValues } from '@/utils/mapValues';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -49,7 +49,7 @@ interface ChipsProps<Value> extends GroupProps<Value> {
 
 function Chips<Value>({ label, options, chosen, several, onPress }: ChipsProps<Value>) {
   const styles = useStyles();
-  const { tints } = usePalette();
+  const chosenStyles = useChosenStyles();
   return (
     <View role={several ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
       {options.map(({ value, tint = 'accent', ...option }) => {
@@ -63,12 +63,7 @@ function Chips<Value>({ label, options, chosen, several, onPress }: ChipsProps<V
             onPress={() => onPress(value)}
             style={styles.target}
           >
-            <View
-              style={[
-                styles.chip,
-                on && { backgroundColor: tints[tint].wash, borderColor: tints[tint].solid },
-              ]}
-            >
+            <View style={[styles.chip, on && chosenStyles[tint]]}>
               {several && <Icon name={on ? 'check' : 'add'} size="sm" ink={on ? tint : 'muted'} />}
               <AppText variant="chip" ink={on ? tint : 'muted'} style={styles.label}>
                 {option.label}
@@ -80,6 +75,10 @@ function Chips<Value>({ label, options, chosen, several, onPress }: ChipsProps<V
     </View>
   );
 }
+
+const useChosenStyles = themedStyles(({ tints }) =>
+  mapValues(tints, ({ wash, solid }) => ({ backgroundColor: wash, borderColor: solid }))
+);
 
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: Space.sm },

@@ -1,5 +1,8 @@
 import { SymbolView, type SFSymbol } from 'expo-symbols';
 
+import { IconSize } from '@/constants/theme/Metrics';
+
+import { useInkStyles } from './AppText';
 import { MaterialGlyph, type GlyphProps, type IconName } from './MaterialGlyph';
 
 // Navigation and common actions look native. Pictures of subjects are the same on every phone.
@@ -32,15 +35,17 @@ const SYMBOLS: Partial<Record<IconName, SFSymbol>> = {
 const MARGIN = 0.1;
 
 export function Glyph(props: GlyphProps) {
+  const { color } = useInkStyles()[props.ink];
   const symbol = SYMBOLS[props.name];
   if (!symbol) return <MaterialGlyph {...props} />;
-  const margin = props.size * MARGIN;
+  const size = IconSize[props.size];
+  const margin = size * MARGIN;
   return (
     <SymbolView
       accessibilityElementsHidden
       name={symbol}
-      size={props.size - 2 * margin}
-      tintColor={props.color}
+      size={size - 2 * margin}
+      tintColor={color}
       style={{ margin }}
     />
   );

@@ -1,10 +1,12 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconSize, Radius } from '@/constants/theme/Metrics';
 import type { TintName } from '@/constants/theme/Palettes';
-import { usePalette } from '@/context/PaletteContext';
+import { themedStyles } from '@/hooks/themedStyles';
+import { mapValues } from '@/utils/mapValues';
 
-import { inkColor, type Ink } from './AppText';
+import type { Ink } from './AppText';
 import { Glyph } from './Glyph';
 import type { IconName } from './MaterialGlyph';
 
@@ -17,9 +19,14 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 'md', ink = 'icon' }: IconProps) {
-  return <Glyph name={name} size={IconSize[size]} color={inkColor(usePalette(), ink)} />;
-}
+export const Icon = memo(function Icon({ name, size = 'md', ink = 'icon' }: IconProps) {
+  return <Glyph name={name} size={size} ink={ink} />;
+});
+
+/** Each tint's pale ground. */
+export const useWashStyles = themedStyles(({ tints }) =>
+  mapValues(tints, ({ wash }) => ({ backgroundColor: wash }))
+);
 
 const TILE_ICON = { small: 'md', medium: 'lg', large: 'xl' } as const;
 
@@ -30,9 +37,8 @@ interface TileProps {
 }
 
 export function IconTile({ name, tint = 'neutral', size = 'medium' }: TileProps) {
-  const backgroundColor = usePalette().tints[tint].wash;
   return (
-    <View style={[styles.tile, styles[size], { backgroundColor }]}>
+    <View style={[styles.tile, styles[size], useWashStyles()[tint]]}>
       <Icon name={name} size={TILE_ICON[size]} ink={tint} />
     </View>
   );

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Space } from '@/constants/theme/Metrics';
+import { mapValues } from '@/utils/mapValues';
 
 interface Props extends ViewProps {
   gap?: keyof typeof Space;
@@ -9,12 +10,19 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 'row', grow, style, ...rest }: Props) {
-  return <View style={[{ gap: Space[gap] }, grow && styles.grow, style]} {...rest} />;
+  return <View style={[gaps[gap], grow && styles.grow, style]} {...rest} />;
 }
 
-export function Row({ gap = 'sm', wrap, style, ...rest }: Props & { wrap?: boolean }) {
-  return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...rest} />;
+export function Row({ gap = 'sm', wrap, grow, style, ...rest }: Props & { wrap?: boolean }) {
+  return (
+    <View
+      style={[gaps[gap], grow && styles.grow, styles.row, wrap && styles.wrap, style]}
+      {...rest}
+    />
+  );
 }
+
+const gaps = StyleSheet.create(mapValues(Space, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

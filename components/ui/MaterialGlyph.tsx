@@ -1,12 +1,29 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import type { ColorValue } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
+
+import { IconSize } from '@/constants/theme/Metrics';
+import { mapValues } from '@/utils/mapValues';
+
+import { useInkStyles, type Ink } from './AppText';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
 export interface GlyphProps {
   name: IconName;
-  size: number;
-  color: ColorValue;
+  size: keyof typeof IconSize;
+  ink: Ink;
 }
 
-export const MaterialGlyph = (props: GlyphProps) => <MaterialIcons aria-hidden {...props} />;
+/** One `Text`. The font is in before any screen, so the library's check for it would be waste. */
+export function MaterialGlyph({ name, size, ink }: GlyphProps) {
+  const style = [sizes[size], useInkStyles()[ink]];
+  return (
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
+  );
+}
+
+const sizes = StyleSheet.create(
+  mapValues(IconSize, (fontSize) => ({ fontSize, fontFamily: MaterialIcons.getFontFamily() }))
+);

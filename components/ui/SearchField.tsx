@@ -15,6 +15,7 @@ interface Props {
   label: string;
   value: string;
   onChange(text: string): void;
+  onFocus?(): void;
 }
 
 export function SearchField(props: Props) {

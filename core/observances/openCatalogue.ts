@@ -2,6 +2,7 @@ import { toDayNumber } from '@/core/dates/civil';
 import type { DateRule } from '@/core/feasts/rule.types';
 import type { CivilDate } from '@/types/date.types';
 import type { WholeCatalogue } from '@/types/observance.types';
+import { lazy } from '@/utils/memoize';
 
 import { EVERYWHERE } from './codes';
 import type { CompiledCatalogue } from './compiled.types';
@@ -9,6 +10,7 @@ import { openDays } from './days';
 import { during, firstFrom } from './occurrences';
 import { openPages } from './pages';
 import { openSearch } from './search';
+import { readIndex } from './searchIndex';
 import { stretchOf } from './stretch';
 
 /** Opening costs next to nothing: each part is decoded when it is first wanted. */
@@ -19,10 +21,12 @@ export function openCatalogue(
 ): WholeCatalogue {
   const pages = openPages(compiled, ruleFor);
   const { on, running } = openDays(pages);
+  const index = lazy(() => readIndex(compiled.words()));
   return {
     on,
     running,
-    search: openSearch(pages, compiled.words, countryNames),
+    search: openSearch(pages, index, countryNames),
+    prepareSearch: () => void index(),
     get: (id) => pages.find(id)?.observance ?? null,
     notes(id) {
       const entry = pages.find(id);

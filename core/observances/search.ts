@@ -7,7 +7,7 @@ import { FIXED_PAGES, fixedPage } from './codes';
 import { during, firstFrom, lastEver } from './occurrences';
 import type { Pages } from './pages';
 import { rank } from './ranking';
-import { indexWords, queryWords, readIndex, type SearchIndex, spaced } from './searchIndex';
+import { indexWords, queryWords, type SearchIndex, spaced } from './searchIndex';
 import { canReach, stretchOf } from './stretch';
 
 /** No name needs more; pasted text must not stall the screen. */
@@ -55,10 +55,9 @@ function rangeGuesser(pages: Pages, index: SearchIndex, range: DateRange) {
 /** `countryNames` gives, by code, all that a country is called. */
 export function openSearch(
   pages: Pages,
-  words: () => string,
+  loadIndex: () => SearchIndex,
   countryNames: () => [code: string, names: string][]
 ): Catalogue['search'] {
-  const loadIndex = lazy(() => readIndex(words()));
   const countryWords = lazy(() =>
     countryNames().map(([code, names]) => ({ code, words: spaced(indexWords(names)) }))
   );

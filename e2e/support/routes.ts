@@ -43,7 +43,7 @@ const DEAD_ENDS = ['/+not-found', '/alarm'];
 
 /** Every route, named as its file in app/ is. */
 export const ROUTES = readdirSync('app', { recursive: true })
-  .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+  .filter((file) => file.endsWith('.tsx') && !/(_layout|\+native-intent)\.tsx$/.test(file))
   .map((file) => `/${file.replaceAll('\\', '/').replace(/\(.+?\)\/|(\/index)?\.tsx$/g, '')}`)
   .sort();
 
