@@ -1,7 +1,6 @@
 import { DueTodayTiles } from '@/components/reminders/DueToday';
 import { SupportHero } from '@/components/support/SupportHero';
 import { AppText } from '@/components/ui/AppText';
-import { BelowFold } from '@/components/ui/BelowFold';
 import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/context/ServicesContext';
 import { t } from '@/utils/i18n';
@@ -21,13 +20,11 @@ export function MoreScreen() {
         title={t('settings.more.app')}
         pages={['/settings', '/alarm-check', '/guide', '/feedback', '/about']}
       />
-      <BelowFold>
-        <LinkSection title={t('privacy.data')} pages={['/backup', '/calendar-files', '/privacy']} />
-        <SupportHero />
-        <AppText variant="meta" ink="muted" center>
-          {t('settings.version', { version: device.appVersion })}
-        </AppText>
-      </BelowFold>
+      <LinkSection title={t('privacy.data')} pages={['/backup', '/calendar-files', '/privacy']} />
+      <SupportHero />
+      <AppText variant="meta" ink="muted" center>
+        {t('settings.version', { version: device.appVersion })}
+      </AppText>
     </Screen>
   );
 }
