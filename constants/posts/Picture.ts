@@ -14,7 +14,7 @@ export const StoryBars = { top: 250, bottom: 340 };
 export const PostFonts = {
   heavy: Fonts.extrabold,
   strong: Fonts.bold,
-  plain: 'Montserrat_500Medium',
+  plain: Fonts.regular,
   serif: 'YoungSerif_400Regular',
 } as const;
 

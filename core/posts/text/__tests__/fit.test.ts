@@ -7,7 +7,7 @@ import { fontThatSpells } from '../measure';
 const FILES = {
   heavy: 'montserrat/800ExtraBold/Montserrat_800ExtraBold',
   strong: 'montserrat/700Bold/Montserrat_700Bold',
-  plain: 'montserrat/500Medium/Montserrat_500Medium',
+  plain: 'montserrat/400Regular/Montserrat_400Regular',
   serif: 'young-serif/400Regular/YoungSerif_400Regular',
 };
 const BODY = { font: 'plain', size: 34, leading: 1.4 };
