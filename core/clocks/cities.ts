@@ -12,6 +12,8 @@ export interface City {
 interface CityTable {
   areas: string;
   cities: string;
+  /** In order, the names left out of `cities`: one accent would make Hermes double its size. */
+  spellings: string;
 }
 
 /** Every word follows a space, so that `includes` finds the start of one. */
@@ -19,10 +21,14 @@ export const searchKey = (text: string) => ` ${plainWords(text).join(' ')}`;
 
 const plainKey = (name: string) => ` ${name.toLowerCase()}`;
 
-/** Folding accents is slow on a phone, so a name that needs it carries its key. */
-export function cityLine(name: string, area: number): string {
-  const key = searchKey(name);
-  return key === plainKey(name) ? `${name}|${area}` : `${name}|${area}|${key}`;
+/** Folding accents is slow on a phone, so a name that needs it is listed by its key. */
+export function cityLines(cities: readonly { name: string; area: number }[]) {
+  const needsKey = (name: string) => searchKey(name) !== plainKey(name);
+  const lines = cities.map(({ name, area }) =>
+    needsKey(name) ? `|${area}|${searchKey(name)}` : `${name}|${area}`
+  );
+  const spellings = cities.map(({ name }) => name).filter(needsKey);
+  return { cities: lines.join('\n'), spellings: spellings.join('\n') };
 }
 
 /**
@@ -43,9 +49,10 @@ export function citySearch(
       fullNames: [name, ...(others ? others.split(' ', 1) : [])].map(searchKey),
     };
   });
+  const spellings = table.spellings.split('\n').reverse();
   const rows = table.cities.split('\n').map((line) => {
     const cells = line.split('|');
-    const name = cells[0]!;
+    const name = cells[0] || spellings.pop()!;
     return { name, area: areas[Number(cells[1])]!, key: cells[2] ?? plainKey(name) };
   });
 

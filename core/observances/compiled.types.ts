@@ -33,8 +33,8 @@ export type Schedule = readonly [
   years?: readonly [first: number, last: number],
 ];
 
-/** `sources` are positions in `CompiledCatalogue.sources`. */
-export type CompiledNotes = [sources: number[], otherNames?: string[], about?: string];
+/** `citation` is a position in `CompiledCatalogue.citations`. */
+export type CompiledNotes = [citation: number, otherNames?: string[], about?: string];
 
 export interface Source {
   title: string;
@@ -51,12 +51,15 @@ export interface CompiledCatalogue {
   /** Each is the cells of its `CompiledRow`s in one flat list, which Hermes loads fastest. */
   pages: readonly (() => readonly string[])[];
   schedules: readonly Schedule[];
-  /** For each page, the `CompiledNotes` of its rows as JSON, one to a line. */
+  /** For each page, the `CompiledNotes` of its rows, one to a line, as JSON without its brackets. */
   notes: () => readonly string[];
   /** A line for each page, with the `idHash` of each of its rows. */
   ids: () => string;
-  /** Read by searchIndex.ts. */
+  /** These two are read by searchIndex.ts. */
   words: () => string;
+  profiles: () => string;
+  /** Each set of sources that some row cites, as positions in `sources` parted by commas. */
+  citations: () => readonly string[];
   sources: () => readonly Source[];
   /** By retired id, the id that took its place. */
   successors: () => Readonly<Record<string, string>>;

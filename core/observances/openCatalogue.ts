@@ -21,7 +21,7 @@ export function openCatalogue(
 ): WholeCatalogue {
   const pages = openPages(compiled, ruleFor);
   const { on, running } = openDays(pages);
-  const index = lazy(() => readIndex(compiled.words()));
+  const index = lazy(() => readIndex(compiled.words(), compiled.profiles()));
   return {
     on,
     running,

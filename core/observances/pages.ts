@@ -46,6 +46,7 @@ export function openPages(compiled: CompiledCatalogue, ruleFor: (text: string) =
   const secularYears = memoize((text: string) => readYears(text, false), Infinity);
   const extrasOf = memoize((json: string): RowExtras => (json ? JSON.parse(json) : {}), Infinity);
   const notes = lazy(compiled.notes);
+  const citations = lazy(compiled.citations);
   const sources = lazy(compiled.sources);
   const successors = lazy(() => new Map(Object.entries(compiled.successors())));
   const hashes = lazy(() => withLineStarts(compiled.ids()));
@@ -125,11 +126,13 @@ export function openPages(compiled: CompiledCatalogue, ruleFor: (text: string) =
 
   function notesOf({ page, row }: Entry): ObservanceNotes {
     const line = notes()[page]!.split('\n')[row]!;
-    const [cited, otherNames, about] = JSON.parse(line) as CompiledNotes;
+    const [citation, otherNames, about] = JSON.parse(`[${line}]`) as CompiledNotes;
     return {
       about: about ?? null,
       otherNames: otherNames ?? [],
-      sources: cited.map((position) => sources()[position]!),
+      sources: citations()
+        [citation]!.split(',')
+        .map((position) => sources()[+position]!),
     };
   }
 

@@ -52,16 +52,16 @@ export const spaced = (words: readonly string[]) => ` ${words.join(' ')} `;
 
 const yearCode = (year: number) => (year - FIRST_YEAR).toString(16).padStart(2, '0');
 
-/** An empty line follows the last row of each page. */
-export function writeIndexLine(
-  names: readonly string[],
+export const writeProfile = (
   priority: number,
   { shownFrom, shownTo }: ShownYears,
   places: string
-): string {
+) => `${priority}${yearCode(shownFrom)}${yearCode(shownTo)}${places}`;
+
+/** `profile` is a position among the profiles. An empty line follows the last row of each page. */
+export function writeIndexLine(names: readonly string[], profile: number): string {
   const words = new Set(names.map((name) => spaced(indexWords(name))));
-  const profile = `${priority}${yearCode(shownFrom)}${yearCode(shownTo)}${places}`;
-  return `${['', ...words, ''].join(NAME_EDGE)}|${profile}\n`;
+  return `${['', ...words, ''].join(NAME_EDGE)}|${profile.toString(36)}\n`;
 }
 
 function readProfile(code: string): Profile {
@@ -76,7 +76,7 @@ function readProfile(code: string): Profile {
   };
 }
 
-export function readIndex(text: string): SearchIndex {
+export function readIndex(text: string, profileLines: string): SearchIndex {
   const index: SearchIndex = {
     text,
     starts: [],
@@ -84,10 +84,9 @@ export function readIndex(text: string): SearchIndex {
     pages: [],
     firstLines: [0],
     profileOf: [],
-    profiles: [],
+    profiles: profileLines.split('\n').map(readProfile),
   };
   const { starts, wordEnds, pages, firstLines, profileOf, profiles } = index;
-  const known = new Map<string, number>();
   let line = 0;
   for (let at = 0; at < text.length; at++) {
     if (text[at] === '\n') {
@@ -99,12 +98,7 @@ export function readIndex(text: string): SearchIndex {
     wordEnds[line] = wordEnd;
     pages[line] = firstLines.length - 1;
     at = text.indexOf('\n', wordEnd);
-    const code = text.slice(wordEnd + 1, at);
-    let profile = known.get(code);
-    if (profile === undefined) {
-      profile = profiles.push(readProfile(code)) - 1;
-      known.set(code, profile);
-    }
+    const profile = parseInt(text.slice(wordEnd + 1, at), 36);
     profileOf[line] = profile;
     profiles[profile]!.lines.push(line++);
   }

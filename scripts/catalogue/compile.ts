@@ -15,8 +15,9 @@ import type {
   Schedule,
 } from '@/core/observances/compiled.types';
 import { compareOccurrences } from '@/core/observances/order';
-import { writeIndexLine } from '@/core/observances/searchIndex';
+import { writeIndexLine, writeProfile } from '@/core/observances/searchIndex';
 import type { Occurrence } from '@/types/observance.types';
+import { groupBy } from '@/utils/lists';
 
 import type { Contents } from './contents';
 import { everyDateOf, type Row } from './rows';
@@ -33,7 +34,9 @@ const isBlank = (cell: unknown) => ['""', '[]', '{}'].includes(JSON.stringify(ce
 /** Blank cells at the end of a line are left off. */
 const writeLines = (lines: readonly unknown[][]) =>
   lines
-    .map((cells) => asciiJson(cells.slice(0, cells.findLastIndex((cell) => !isBlank(cell)) + 1)))
+    .map((cells) =>
+      asciiJson(cells.slice(0, cells.findLastIndex((cell) => !isBlank(cell)) + 1)).slice(1, -1)
+    )
     .join('\n');
 
 const anOccurrenceOf = (observance: Row): Occurrence => ({
@@ -57,10 +60,13 @@ function closerOf(row: Row, rows: readonly Row[]): Row | undefined {
   return days.find(({ rule }) => rule === closing) ?? days[0];
 }
 
-function groupByRule(rows: readonly Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) groups.set(row.rule, [...(groups.get(row.rule) ?? []), row]);
-  return groups;
+const groupByRule = (rows: readonly Row[]) => groupBy(rows, ({ rule }) => rule);
+
+/** Texts that many rows have, kept once. */
+function sharedTexts(rows: readonly Row[], textOf: (row: Row) => string) {
+  const texts = [...new Set(rows.map(textOf))];
+  const positions = new Map(texts.map((text, position) => [text, position]));
+  return { texts, positionOf: (row: Row) => positions.get(textOf(row))! };
 }
 
 export function compile(contents: Contents): CompiledCatalogue {
@@ -113,13 +119,17 @@ export function compile(contents: Contents): CompiledCatalogue {
     ];
   }
 
+  const citations = sharedTexts(pages.flat(), (row) =>
+    row.sources.map((key) => sourceKeys.indexOf(key)).join()
+  );
+  const profiles = sharedTexts(pages.flat(), (row) => writeProfile(row.priority, row, row.places));
   const notesOf = (row: Row): CompiledNotes => [
-    row.sources.map((key) => sourceKeys.indexOf(key)),
+    citations.positionOf(row),
     row.otherNames,
     row.about,
   ];
   const wordsOf = (row: Row) =>
-    writeIndexLine([row.name, ...row.otherNames], row.priority, row, row.places);
+    writeIndexLine([row.name, ...row.otherNames], profiles.positionOf(row));
 
   return {
     pages: pages.map((page) => () => page.flatMap(cellsOf)),
@@ -127,6 +137,8 @@ export function compile(contents: Contents): CompiledCatalogue {
     notes: () => pages.map((page) => writeLines(page.map(notesOf))),
     ids: () => pages.map((page) => page.map(({ id }) => idHash(id)).join('')).join('\n'),
     words: () => pages.map((page) => page.map(wordsOf).join('')).join('\n'),
+    profiles: () => profiles.texts.join('\n'),
+    citations: () => citations.texts,
     sources: () => [...sources.values()],
     successors: () =>
       Object.fromEntries([...retired].flatMap(([id, next]) => (next ? [[id, next]] : []))),

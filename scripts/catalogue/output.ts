@@ -40,6 +40,8 @@ function outputOf(contents: Contents, shipped: readonly string[]): Files {
     notes: `() => ${list(compiled.notes().map(template))}`,
     ids: `() => ${template(compiled.ids())}`,
     words: `() => ${template(compiled.words())}`,
+    profiles: `() => ${template(compiled.profiles())}`,
+    citations: `() => ${jsonList(compiled.citations())}`,
     sources: `() => ${jsonList(compiled.sources())}`,
     successors: `() => (${JSON.stringify(compiled.successors(), null, 2)})`,
   };
