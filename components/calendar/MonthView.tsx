@@ -5,7 +5,8 @@ import { Flag } from '@/components/countries/Flag';
 import { DayReminders } from '@/components/reminders/DayReminders';
 import { AppText } from '@/components/ui/AppText';
 import { BelowFold } from '@/components/ui/BelowFold';
-import { Row } from '@/components/ui/Layout';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
 import { Space } from '@/constants/theme/Metrics';
 import { isCovered, monthOf } from '@/core/dates/civil';
 import { weekdayName } from '@/core/dates/format';
@@ -43,7 +44,7 @@ const WeekdayInitials = memo(function WeekdayInitials() {
   );
 });
 
-const Legend = memo(function Legend() {
+const Legend = memo(function Legend({ ownDays }: { ownDays: boolean }) {
   const { home } = useViewer();
   return (
     <Row aria-hidden wrap style={styles.legend}>
@@ -61,6 +62,14 @@ const Legend = memo(function Legend() {
           {t('holidays.types.public')}
         </AppText>
       </Row>
+      {ownDays && (
+        <Row gap="xs">
+          <Icon name="weekend" size="xs" ink="accent" />
+          <AppText variant="tiny" ink="muted">
+            {t('holidays.reasons.ownDayOff')}
+          </AppText>
+        </Row>
+      )}
     </Row>
   );
 });
@@ -68,8 +77,10 @@ const Legend = memo(function Legend() {
 const DayLists = memo(function DayLists({ date }: { date: CivilDate }) {
   return (
     <BelowFold>
-      <DayReminders date={date} />
-      <DayAgenda date={date} />
+      <Column gap="lg" testID={`lists-of-${date}`}>
+        <DayReminders date={date} />
+        <DayAgenda date={date} />
+      </Column>
     </BelowFold>
   );
 });
@@ -103,7 +114,7 @@ export const MonthView = memo(function MonthView({ date, today, onSelect }: Sele
             )}
           </View>
         ))}
-        <Legend />
+        <Legend ownDays={weeks.flat().some((day) => isCovered(day) && glanceAt(day).isOwnDayOff)} />
       </View>
       <DayLink date={date} />
       <DayLists date={listed} />

@@ -13,6 +13,7 @@ import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Links } from '@/constants/Links';
 import type { CalendarView } from '@/core/dates/views';
+import { useIsPastFirstDraw } from '@/hooks/useIsPastFirstDraw';
 import { useDateLine } from '@/hooks/useMarketLabel';
 import { useMatches, type Match } from '@/hooks/useMatches';
 import type { CivilDate, DateRange } from '@/types/date.types';
@@ -33,6 +34,7 @@ export const SearchResults = memo(function SearchResults({ query, view, from, to
   const [widened, setWidened] = useState({ query, limit: FIRST_PAGE });
   const limit = widened.query === query ? widened.limit : FIRST_PAGE;
   const { inRange, elsewhere, more } = useMatches(query, { from, to }, limit);
+  const room = useIsPastFirstDraw() ? Infinity : FIRST_PAGE;
   const testID = `results-for-${query}`;
 
   if (inRange.length + elsewhere.length === 0) {
@@ -83,16 +85,16 @@ export const SearchResults = memo(function SearchResults({ query, view, from, to
     <Column gap="xl" testID={testID}>
       <Section title={t(`calendar.search.inView.${view}`)} testID="found-in-view">
         {inRange.length > 0 ? (
-          rows(inRange)
+          rows(inRange.slice(0, room))
         ) : (
           <AppText variant="note" ink="muted">
             {t('calendar.search.noneInView')}
           </AppText>
         )}
       </Section>
-      {elsewhere.length > 0 && (
+      {elsewhere.length > 0 && room > inRange.length && (
         <Section title={t('calendar.search.elsewhere')} testID="found-elsewhere">
-          {rows(elsewhere)}
+          {rows(elsewhere.slice(0, room - inRange.length))}
         </Section>
       )}
       {more && (
