@@ -49,12 +49,10 @@ test('other countries offer fun and awareness days; hidden and contested days ne
     { id: 'disputed', tone: 'contested' },
     { id: 'feast', kind: 'religious', religion: 'hindu' },
   ];
-  expect(idsOf(ideasOn(DAY, sourcesOf(rows))).sort()).toEqual([
-    'ng-regatta',
-    'us-campaign',
-    'us-fun',
-  ]);
-  expect(idsOf(ideasOn(DAY, sourcesOf(rows, { audience: 'business' })))).toEqual(['us-fun']);
+  const viewer = viewerIn('NG', { interests: ['fun', 'national', 'awareness', 'religious'] });
+  const sources = sourcesOf(rows, { viewer, holidays: [holiday('disputed')] });
+  expect(idsOf(ideasOn(DAY, sources)).sort()).toEqual(['ng-regatta', 'us-campaign', 'us-fun']);
+  expect(idsOf(ideasOn(DAY, { ...sources, audience: 'business' }))).toEqual(['us-fun']);
 });
 
 test('a public holiday has priority 5 and counts once with its observance', () => {
