@@ -10,7 +10,7 @@ import type { Post } from '@/hooks/usePost';
 import type { PostDesign } from '@/types/post.types';
 import { t } from '@/utils/i18n';
 
-import { FramedPost } from './PostFrames';
+import { FramedPost, PostSlot } from './PostFrames';
 
 const TILE_WIDTH = 68;
 const TILES_IN_VIEW = 5;
@@ -42,7 +42,9 @@ const Tile = memo(function Tile({
   return (
     <Tappable role="radio" aria-checked={chosen} onPress={() => edit({ template })}>
       <View style={[styles.ring, chosen && styles.chosen]}>
-        <FramedPost content={content} width={TILE_WIDTH} />
+        <PostSlot width={TILE_WIDTH}>
+          <FramedPost content={content} width={TILE_WIDTH} />
+        </PostSlot>
       </View>
       <AppText variant="badge" ink={chosen ? 'accent' : 'muted'} center style={styles.name}>
         {t(`posts.templates.${template}`)}

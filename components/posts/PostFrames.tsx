@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { PostPixels } from '@/constants/posts/Picture';
@@ -8,6 +8,7 @@ import { composePost } from '@/core/posts/compose';
 import type { Occasion } from '@/core/posts/occasion';
 import type { PostContent } from '@/core/posts/scene.types';
 import { themedStyles } from '@/hooks/themedStyles';
+import { useIsPastFirstDraw } from '@/hooks/useIsPastFirstDraw';
 import { useOccasion, usePost } from '@/hooks/usePost';
 import type { PostSource } from '@/types/post.types';
 
@@ -60,11 +61,17 @@ function SourceThumbnail({ source }: { source: PostSource }) {
   return occasion && <OccasionThumbnail occasion={occasion} />;
 }
 
-/** A day's post in small. Its list appears first, and the picture follows. */
-export function PostThumbnail({ source }: { source: PostSource }) {
-  const isDue = useDeferredValue(true, false);
-  return <View style={useStyles().thumbnail}>{isDue && <SourceThumbnail source={source} />}</View>;
+/** Holds the place of a small square post. Its screen appears first, and the picture follows. */
+export function PostSlot({ width, children }: { width: number; children: ReactNode }) {
+  const style = [useStyles().slot, { width: width + 2, height: width + 2 }];
+  return <View style={style}>{useIsPastFirstDraw() && children}</View>;
 }
+
+export const PostThumbnail = ({ source }: { source: PostSource }) => (
+  <PostSlot width={THUMBNAIL_WIDTH}>
+    <SourceThumbnail source={source} />
+  </PostSlot>
+);
 
 const useStyles = themedStyles((palette) => ({
   frame: {
@@ -73,11 +80,6 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.hairline,
   },
-  thumbnail: {
-    width: THUMBNAIL_WIDTH + 2,
-    height: THUMBNAIL_WIDTH + 2,
-    borderRadius: Radius.tile,
-    backgroundColor: palette.inset,
-  },
+  slot: { borderRadius: Radius.tile, backgroundColor: palette.inset },
   preview: { alignSelf: 'center' },
 }));
