@@ -115,6 +115,12 @@ module.exports = defineConfig([
           message: "Hermes's local Date keeps a stale zone. Use core/dates with the clock's zone.",
         })),
         ...MISSING_SYNTAX.map((selector) => ({ selector, message: NOT_IN_HERMES })),
+        {
+          selector:
+            ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=/^ +$/]',
+          message:
+            'A space is text, which React Native refuses outside a Text. Put it in the string.',
+        },
       ],
     },
   },

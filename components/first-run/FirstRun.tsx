@@ -119,7 +119,6 @@ export function FirstRun() {
         {step === 'permissions' && <PermissionsStep />}
       </Sections>
       <PinnedFooter>
-        {' '}
         <Button
           label={t(index === LAST && !backup ? 'settings.firstRun.finish' : 'common.continue')}
           onPress={advance}
