@@ -4,7 +4,7 @@ import { civilDateSchema, weekdaySchema } from '@/core/dates/schemas';
 import { daysBetween } from '@/core/dates/civil';
 import { datesIn, includes } from '@/core/dates/ranges';
 import type { DateRange } from '@/types/date.types';
-import { characterCount } from '@/utils/characters';
+import { fitsIn } from '@/utils/characters';
 import { compareText } from '@/utils/lists';
 
 import type { OwnDay, OwnDaysOff } from './daysOff.types';
@@ -14,9 +14,8 @@ export const OWN_LIMITS = { weekendDays: 6, nameLength: 60, spellDays: 120, days
 /** Days in a row that share a name, as the user enters and sees them. */
 export type OwnSpell = DateRange & Omit<OwnDay, 'date'>;
 
-// One character can carry any number of accents, so the stored size needs a bound of its own.
-const fitsName = (name: string) =>
-  name.length <= OWN_LIMITS.nameLength * 4 && characterCount(name) <= OWN_LIMITS.nameLength;
+/** Every day of a spell stores its name, and all of them share one row of storage. */
+const UNITS_A_CHARACTER = 4;
 
 export const ownDaysOffSchema: v.GenericSchema<unknown, OwnDaysOff> = v.object({
   // With no working day in the week, a break would never end.
@@ -38,7 +37,7 @@ export function withSpell(own: OwnDaysOff, spell: OwnSpell): OwnDaysOff {
 
 /** Why a spell cannot be added, if it cannot. */
 export function spellProblem(own: OwnDaysOff, spell: OwnSpell) {
-  if (!fitsName(spell.name.trim())) return 'nameLength';
+  if (!fitsIn(spell.name.trim(), OWN_LIMITS.nameLength, UNITS_A_CHARACTER)) return 'nameLength';
   if (spell.to < spell.from) return 'order';
   if (daysBetween(spell.from, spell.to) >= OWN_LIMITS.spellDays) return 'spellDays';
   return withSpell(own, spell).days.length > OWN_LIMITS.days ? 'days' : null;

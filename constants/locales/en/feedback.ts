@@ -4,6 +4,8 @@ export const feedback = {
   label: 'Your message',
   placeholder: 'A wrong date, a missing day, an idea…',
   length: '%{length} of %{max} characters',
+  empty: 'Write a message first.',
+  tooLong: 'Keep the message to %{max} characters.',
   privacy:
     'Only your message, its time and a random number for it are sent. If you would like a reply, say how to reach you.',
   send: 'Send',
