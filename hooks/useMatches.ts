@@ -11,7 +11,7 @@ import type { CivilDate, DateRange } from '@/types/date.types';
 import type { Occurrence } from '@/types/observance.types';
 import { compareText } from '@/utils/lists';
 import { memoize } from '@/utils/memoize';
-import { plainWords } from '@/utils/searchText';
+import { matcherFor, plainWords, searchKey } from '@/utils/searchText';
 
 import { useHolidays } from './useHolidays';
 import { useReminderSearch } from './useReminders';
@@ -22,18 +22,17 @@ export type Match = { date: CivilDate; id?: string } & (
 );
 
 const NAMES_KEPT = 1500;
-const spacedWords = memoize((text: string) => ` ${plainWords(text).join(' ')}`, NAMES_KEPT);
+const keyOf = memoize(searchKey, NAMES_KEPT);
 
 /** The followed countries' holidays, in the years of a range, by their name and country. */
 function holidaysMatching(book: HolidayBook, query: string, range: DateRange): Match[] {
-  const starts = plainWords(query).map((word) => ` ${word}`);
-  if (starts.length === 0) return [];
+  if (plainWords(query).length === 0) return [];
+  const matches = matcherFor(query, keyOf);
   const found = yearsIn(range)
     .flatMap((year) => book.followedIn(year))
-    .filter(({ name, countryCode: code }) => {
-      const text = spacedWords(`${name} ${countryName(code)} ${COUNTRY_OTHER_NAMES[code] ?? ''}`);
-      return starts.every((start) => text.includes(start));
-    });
+    .filter(({ name, countryCode: code }) =>
+      matches(`${name} ${countryName(code)} ${COUNTRY_OTHER_NAMES[code] ?? ''}`)
+    );
   return byFeast(found).map((feast) => ({ date: feast[0].date, id: feast[0].key, feast }));
 }
 

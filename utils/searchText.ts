@@ -29,11 +29,14 @@ export function plainWords(text: string): string[] {
     .filter(Boolean);
 }
 
+/** Every word follows a space, so that `includes` finds the start of one. Names sort by it too. */
+export const searchKey = (text: string) => ` ${plainWords(text).join(' ')}`;
+
 /** A test of whether each word of the query begins some word of a text. */
-export function matcherFor(query: string): (text: string) => boolean {
-  const wanted = plainWords(query);
+export function matcherFor(query: string, keyOf = searchKey): (text: string) => boolean {
+  const starts = plainWords(query).map((word) => ` ${word}`);
   return (text) => {
-    const words = plainWords(text);
-    return wanted.every((start) => words.some((word) => word.startsWith(start)));
+    const key = keyOf(text);
+    return starts.every((start) => key.includes(start));
   };
 }

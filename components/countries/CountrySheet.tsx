@@ -3,7 +3,7 @@ import { COUNTRY_NAMES, COUNTRY_OTHER_NAMES, flagOf } from '@/data/countries/nam
 import { t } from '@/utils/i18n';
 import { compareText } from '@/utils/lists';
 import { lazy } from '@/utils/memoize';
-import { plainWords } from '@/utils/searchText';
+import { searchKey } from '@/utils/searchText';
 
 const countryItems = lazy(() =>
   Object.entries(COUNTRY_NAMES)
@@ -12,7 +12,7 @@ const countryItems = lazy(() =>
       title,
       symbol: flagOf(value),
       keywords: COUNTRY_OTHER_NAMES[value],
-      order: plainWords(title).join(' '),
+      order: searchKey(title),
     }))
     .sort((a, b) => compareText(a.order, b.order))
 );

@@ -1,4 +1,4 @@
-import { plainWords } from '@/utils/searchText';
+import { plainWords, searchKey } from '@/utils/searchText';
 
 export interface City {
   name: string;
@@ -15,9 +15,6 @@ interface CityTable {
   /** In order, the names left out of `cities`: one accent would make Hermes double its size. */
   spellings: string;
 }
-
-/** Every word follows a space, so that `includes` finds the start of one. */
-export const searchKey = (text: string) => ` ${plainWords(text).join(' ')}`;
 
 const plainKey = (name: string) => ` ${name.toLowerCase()}`;
 

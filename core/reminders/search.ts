@@ -5,7 +5,7 @@ import { MARKET_DAYS, type CivilDate, type DateRange } from '@/types/date.types'
 import { t } from '@/utils/i18n';
 import { compareText } from '@/utils/lists';
 import { lazy, memoize } from '@/utils/memoize';
-import { plainWords } from '@/utils/searchText';
+import { matcherFor, plainWords } from '@/utils/searchText';
 
 import { MAX_REMINDERS, type Reminder } from './reminder';
 
@@ -44,9 +44,9 @@ export function searchReminders(
   today: CivilDate,
   almanac: Almanac
 ): Record<'inRange' | 'elsewhere', DatedReminder[]> {
-  const wanted = plainWords(query).map((word) => ` ${word}`);
-  const found = (wanted.length > 0 ? reminders : [])
-    .filter(({ title }) => wanted.every((start) => wordsOf(title).includes(start)))
+  const matches = matcherFor(query, wordsOf);
+  const found = (plainWords(query).length > 0 ? reminders : [])
+    .filter(({ title }) => matches(title))
     .map((reminder) => ({ reminder, date: dateToShow(reminder, range, today, almanac) }))
     .sort((a, b) => compareText(a.date, b.date));
   return {

@@ -1,13 +1,12 @@
 import type { Region } from '@/types/holiday.types';
+import { compareText } from '@/utils/lists';
 import { memoize } from '@/utils/memoize';
-import { plainWords } from '@/utils/searchText';
+import { searchKey } from '@/utils/searchText';
 
 import { REGION_NAMES } from './regionNames';
 
 // A test of the holiday table derives this list, and fails when it is out of date.
 const REGION_MATTERS = 'AU BA BQ CA CH DE ES FM GB IN MY'.split(' ');
-
-const sortKey = (region: Region) => plainWords(region.name).join(' ');
 
 /** In alphabetical order. Empty where holidays are the same throughout the country. */
 export const regionsOf = memoize(
@@ -17,7 +16,7 @@ export const regionsOf = memoize(
         const [code, name = ''] = entry.split('=');
         return { code: `${country}-${code}`, name };
       })
-      .sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1)),
+      .sort((a, b) => compareText(searchKey(a.name), searchKey(b.name))),
   32
 );
 

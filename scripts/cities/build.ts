@@ -3,8 +3,9 @@ import path from 'node:path';
 
 import { rawTimeZones } from '@vvo/tzdb';
 
-import { cityLines, searchKey } from '@/core/clocks/cities';
+import { cityLines } from '@/core/clocks/cities';
 import { isCountry } from '@/data/countries/names';
+import { searchKey } from '@/utils/searchText';
 import { parseTsv } from '@/utils/tsv';
 
 const FILE = path.join(__dirname, '../../data/cities/generated/cities.ts');
