@@ -8,7 +8,7 @@ import {
   type WorldClock,
 } from '@/services/tools/worldClocks.records';
 import { t } from '@/utils/i18n';
-import { moved } from '@/utils/lists';
+import { nextOrder, reordered } from '@/utils/lists';
 
 import { useStored } from './useStored';
 import { useUndoToast } from './useUndoToast';
@@ -35,12 +35,11 @@ export function useWorldClocks() {
         city: name,
         country,
         label: name,
-        order: (clocks.at(-1)?.order ?? -1) + 1,
+        order: nextOrder(clocks),
       }),
     rename: (id: string, label: string) =>
       void update((all) => all.map((clock) => (clock.id === id ? { ...clock, label } : clock))),
-    move: (from: number, to: number) =>
-      void update(() => moved(clocks, from, to).map((clock, order) => ({ ...clock, order }))),
+    move: (from: number, to: number) => void update(() => reordered(clocks, from, to)),
     remove(clock: WorldClock) {
       void update((all) => all.filter(({ id }) => id !== clock.id));
       offerUndo(t('tools.world.removed', { name: clock.label }), () => keep(clock));

@@ -21,3 +21,14 @@ export function moved<Item>(items: readonly Item[], from: number, to: number): I
 
 /** By code unit: right for ISO dates and folded text, and far quicker on Hermes than a collator. */
 export const compareText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** The `order` that puts an item after all of these. */
+export const nextOrder = (items: readonly { order: number }[]) =>
+  Math.max(-1, ...items.map(({ order }) => order)) + 1;
+
+/** As `moved`, for items in order that each store their place. */
+export const reordered = <Item extends { order: number }>(
+  items: readonly Item[],
+  from: number,
+  to: number
+) => moved(items, from, to).map((item, order) => ({ ...item, order }));

@@ -1,3 +1,5 @@
+import { nextOrder } from '@/utils/lists';
+
 export interface Tally {
   added: number;
   present: number;
@@ -55,7 +57,7 @@ export function mergeInOrder<Item extends { id: string; order: number }>(
   limit: number,
   likeness: (item: Item) => string
 ) {
-  const next = Math.max(-1, ...mine.map(({ order }) => order)) + 1;
+  const next = nextOrder(mine);
   const placed = theirs
     .map((item) => ({ ...item, order: item.order + next }))
     .sort((a, b) => a.order - b.order);

@@ -3,7 +3,7 @@ import { findIana } from 'windows-iana';
 
 import { SECOND_MS } from '@/constants/Durations';
 import { parseCivil } from '@/core/dates/civil';
-import { isKnownZone, parseWallTime, toInstant } from '@/core/dates/zones';
+import { instantInUtc, isKnownZone, parseWallTime, toInstant } from '@/core/dates/zones';
 import type { CivilDate, Instant, WallMoment, WallTime } from '@/types/date.types';
 import { memoize } from '@/utils/memoize';
 
@@ -29,8 +29,6 @@ export class Unfit extends Error {
   }
 }
 
-const utc: Zone = ({ date, time }) => Date.parse(`${date}T${time}:00Z`);
-
 const unknownZone: Zone = () => {
   throw new Unfit('zone');
 };
@@ -49,7 +47,7 @@ function definedZone(block: Block): Zone {
   const rules = new ICAL.Timezone(ICAL.Component.fromString(source));
   return (moment) => {
     const time = ICAL.Time.fromDateTimeString(`${moment.date}T${moment.time}:00`);
-    return utc(moment) - rules.utcOffset(time) * SECOND_MS;
+    return instantInUtc(moment) - rules.utcOffset(time) * SECOND_MS;
   };
 }
 
@@ -81,7 +79,7 @@ export function stampReader(blocks: readonly Block[], phoneZone: string): StampR
       const time = hour ? parseWallTime(`${hour}:${minute}`) : null;
       if (!date || (hour && !time)) throw new Unfit('date');
       if (!time) return { date, time, zone: null };
-      if (inUtc) return { date, time, zone: utc };
+      if (inUtc) return { date, time, zone: instantInUtc };
       return { date, time, zone: id ? zoneNamed(id) : usual };
     });
   };

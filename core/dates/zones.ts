@@ -83,9 +83,13 @@ export function toWall(instant: Instant, zone: string): WallMoment {
   };
 }
 
+/** The instant at which clocks in UTC show this moment. */
+export const instantInUtc = ({ date, time }: WallMoment): Instant =>
+  toDayNumber(date) * DAY_MS + hourOf(time) * HOUR_MS + minuteOf(time) * MINUTE_MS;
+
 /** A time that a clock change skips lands as far after the change; a doubled one is the first. */
-export function toInstant({ date, time }: WallMoment, zone: string): Instant {
-  const local = toDayNumber(date) * DAY_MS + hourOf(time) * HOUR_MS + minuteOf(time) * MINUTE_MS;
+export function toInstant(moment: WallMoment, zone: string): Instant {
+  const local = instantInUtc(moment);
   const before = offsetAt(local - DAY_MS, zone);
   const after = offsetAt(local + DAY_MS, zone);
   if (before === after || offsetAt(local - before, zone) === before) return local - before;

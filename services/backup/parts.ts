@@ -7,7 +7,12 @@ import { MAX_FOLLOWED, type FollowedCountry } from '@/core/countries/following';
 import { OWN_LIMITS } from '@/core/days-off/ownDays';
 import { MAX_REMINDERS } from '@/core/reminders/reminder';
 import { isCountry } from '@/data/countries/names';
-import { feedbackDraftRecord, feedbackRecord } from '@/services/feedback/feedback.records';
+import {
+  feedbackDraftRecord,
+  feedbackRecord,
+  MAX_QUEUED,
+  SENT_KEPT,
+} from '@/services/feedback/feedback.records';
 import { ownDaysOffRecord } from '@/services/holidays/holidays.records';
 import { draftFor } from '@/services/posts/drafts';
 import { audienceRecord, brandKitRecord, postDraftsRecord } from '@/services/posts/posts.records';
@@ -24,9 +29,6 @@ import { timerRecord } from '@/services/tools/timer.records';
 import { MAX_WORLD_CLOCKS, worldClocksRecord } from '@/services/tools/worldClocks.records';
 import type { Instant } from '@/types/date.types';
 import { compareText } from '@/utils/lists';
-
-/** As many as the outbox holds, queued and sent together. */
-const MAX_FEEDBACK = 25;
 
 /** What a merge may know beyond its own kind of record. */
 export interface Restoring {
@@ -98,7 +100,7 @@ export const PARTS: readonly Part[] = [
     return { value: Object.fromEntries(value), tally };
   }),
   counted('feedback', feedbackRecord, (mine, theirs) =>
-    mergeItems(mine, theirs, { idOf: ({ id }) => id, limit: MAX_FEEDBACK })
+    mergeItems(mine, theirs, { idOf: ({ id }) => id, limit: MAX_QUEUED + SENT_KEPT })
   ),
   counted('countries', settingsRecord, (mine, theirs, { withSettings }) => {
     const rules = { idOf: ({ code }: FollowedCountry) => code, limit: MAX_FOLLOWED };

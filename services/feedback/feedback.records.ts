@@ -4,6 +4,9 @@ import { StorageKeys } from '@/constants/StorageKeys';
 import { feedbackMessageSchema } from '@/core/feedback/message';
 import { defineValue } from '@/services/storage/records';
 
+export const MAX_QUEUED = 20;
+export const SENT_KEPT = 5;
+
 const keptMessageSchema = v.object({
   ...feedbackMessageSchema.entries,
   state: v.picklist(['queued', 'sent']),

@@ -9,10 +9,7 @@ import { allOf, createCell, type Watchable } from '@/utils/cell';
 import { t } from '@/utils/i18n';
 import { memoize } from '@/utils/memoize';
 
-import { feedbackRecord, type KeptMessage } from './feedback.records';
-
-const MAX_QUEUED = 20;
-const SENT_KEPT = 5;
+import { feedbackRecord, MAX_QUEUED, SENT_KEPT, type KeptMessage } from './feedback.records';
 
 const isQueued = ({ state }: KeptMessage) => state === 'queued';
 

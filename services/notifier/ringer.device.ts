@@ -1,6 +1,7 @@
 import { createURL } from 'expo-linking';
 import * as v from 'valibot';
 
+import { instantInUtc } from '@/core/dates/zones';
 import { FIRE_EVENTS, type PhoneReport, type PlannedFire } from '@/core/schedule/schedule.types';
 import type { NativeRinger, RingerAlarm } from '@/modules/alarm';
 import { lazy } from '@/utils/memoize';
@@ -29,7 +30,7 @@ const missedUrl = lazy(() => createURL('/alarm-check'));
 
 export function putInRinger(ringer: NativeRinger, { id, at, title, details }: PlannedFire) {
   const { body, digest, snoozeMin } = details;
-  const wall = details.wall && Date.parse(`${details.wall.date}T${details.wall.time}:00Z`);
+  const wall = details.wall && instantInUtc(details.wall);
   const alarm: RingerAlarm = {
     id,
     digest,

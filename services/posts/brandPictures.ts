@@ -1,3 +1,4 @@
+import { pictureNames } from '@/core/backup/brandKit';
 import type { BaseServices } from '@/services/base.types';
 import { newId } from '@/services/storage/ids';
 import type { KeptPicture, PictureUse } from '@/types/post.types';
@@ -15,8 +16,7 @@ export async function setBrandPicture(
 ) {
   const store = vault.open(brandKitRecord);
   if (!(await store.update((kit) => ({ ...kit, [use]: picture })))) return;
-  const { logo, photo } = store.get();
-  await pictures.eraseAll([logo, photo].flatMap((kept) => kept?.name ?? []));
+  await pictures.eraseAll(pictureNames(store.get()));
 }
 
 /** False if the user cancelled. It rejects if the picture cannot be read or kept. */

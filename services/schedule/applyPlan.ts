@@ -5,8 +5,7 @@ import type { Lane, PendingFire, PlannedFire } from '@/core/schedule/schedule.ty
 import type { Room } from '@/core/schedule/slots';
 import type { Clock } from '@/services/clock/ports';
 import type { Notifier, RingPermissions } from '@/services/notifier/ports';
-
-import { succeeds } from './attempts';
+import { succeeds } from '@/utils/attempts';
 
 interface Job {
   notifier: Notifier;

@@ -13,11 +13,11 @@ import { followUpTracks, Owners, testTrack } from '@/core/schedule/tracks';
 import type { Services } from '@/services/services.types';
 import { timerRecord } from '@/services/tools/timer.records';
 import type { Instant } from '@/types/date.types';
+import { succeeds } from '@/utils/attempts';
 import { createCell } from '@/utils/cell';
 import { lazy } from '@/utils/memoize';
 
 import { applyPlan } from './applyPlan';
-import { succeeds } from './attempts';
 import { ledgerRecord } from './schedule.records';
 import { watchTracks } from './sources';
 import { ledgerStatus, linkFor, planStatus, UNKNOWN_STATUS, type ScheduleStatus } from './status';

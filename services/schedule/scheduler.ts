@@ -2,9 +2,9 @@ import { MINUTE_MS, SECOND_MS } from '@/constants/Durations';
 import type { Ledger } from '@/core/schedule/ledger';
 import type { Answer } from '@/core/schedule/schedule.types';
 import type { RingCondition } from '@/services/notifier/ports';
+import { worked } from '@/utils/attempts';
 import { allOf, type Watchable } from '@/utils/cell';
 
-import { worked } from './attempts';
 import { createReconciler, type ScheduleServices } from './reconciler';
 import type { Ring, ScheduleStatus } from './status';
 

@@ -1,5 +1,6 @@
 import { ASIDE_PREFIX, CACHE_PREFIX } from '@/constants/StorageKeys';
 import type { AsideCopy } from '@/core/backup/file';
+import { worked } from '@/utils/attempts';
 import { createCell } from '@/utils/cell';
 import { hashText } from '@/utils/hash';
 
@@ -98,16 +99,11 @@ export function createDisk(backend: KeyValueStore) {
 
   /** Waits its turn, and after a failure drops the caches and tries once more. */
   function attempt(work: () => Promise<void>): Promise<boolean> {
-    const succeeds = () =>
-      work().then(
-        () => true,
-        () => false
-      );
     writer = writer.then(async () => {
-      if (await succeeds()) return true;
+      if (await worked(work())) return true;
       const cached = keysUnder(CACHE_PREFIX);
       for (const key of cached) put(key, undefined);
-      return cached.length > 0 && succeeds();
+      return cached.length > 0 && worked(work());
     });
     return writer;
   }

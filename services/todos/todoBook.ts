@@ -16,7 +16,7 @@ import { watchViewer } from '@/services/settings/viewer';
 import { newId } from '@/services/storage/ids';
 import { withItems, without } from '@/utils/byId';
 import { t } from '@/utils/i18n';
-import { moved } from '@/utils/lists';
+import { nextOrder, reordered } from '@/utils/lists';
 import { memoize } from '@/utils/memoize';
 
 import { todoListsRecord, todosRecord } from './todos.records';
@@ -36,9 +36,7 @@ export const todoBook = memoize(({ vault, clock }: BaseServices) => {
   /** Renames the list with this id, or adds it at the end. */
   function saveList(id: string, name: string): boolean {
     const all = lists.get();
-    const order =
-      all.find((list) => list.id === id)?.order ??
-      Math.max(-1, ...all.map((list) => list.order)) + 1;
+    const order = all.find((list) => list.id === id)?.order ?? nextOrder(all);
     return replaceWithin(MAX_LISTS, lists, withItems(all, [{ id, name: name.trim(), order }]));
   }
 
@@ -90,9 +88,7 @@ export const todoBook = memoize(({ vault, clock }: BaseServices) => {
     saveList,
 
     moveList(from: number, to: number) {
-      void lists.update((all) =>
-        moved(inListOrder(all), from, to).map((list, order) => ({ ...list, order }))
-      );
+      void lists.update((all) => reordered(inListOrder(all), from, to));
     },
 
     /** Deletes a list with its to-dos, and gives the function that brings them back. */
