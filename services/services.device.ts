@@ -15,7 +15,7 @@ export function deviceServices(): Omit<Services, 'homeScreen'> {
   const base = { vault: createVault(AsyncStorage), clock: deviceClock(), device: thisDevice() };
   return {
     ...base,
-    ...deviceBillingServices(base),
+    ...deviceBillingServices(),
     ...deviceFileServices(base),
     ...deviceHolidayServices(base),
     ...deviceNotifierServices(base),

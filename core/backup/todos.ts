@@ -1,6 +1,6 @@
 import { MAX_LISTS, MAX_TODOS, type Todo, type TodoList } from '@/core/todos/todo';
 
-import { mergeById, mergeInOrder } from './merge';
+import { mergeInOrder, mergeItems } from './merge';
 
 type Lists = readonly TodoList[];
 
@@ -22,5 +22,5 @@ export function mergeTodos(
     const home = lists.find(({ name }) => name === old?.name) ?? lists[0];
     return home ? { ...todo, listId: home.id } : todo;
   }
-  return mergeById(mine, theirs.map(rehomed), MAX_TODOS, ({ importKey }) => importKey);
+  return mergeItems(mine, theirs.map(rehomed), { idOf: ({ id }) => id, limit: MAX_TODOS });
 }

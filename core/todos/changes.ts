@@ -25,7 +25,7 @@ function movedOn(todo: Todo, from: CivilDate, { instant, wall, almanac }: Occasi
 }
 
 function successorOf(todo: Todo, id: string, now: Occasion): Todo | null {
-  const { successorId: _successor, importKey: _import, ...inherited } = todo;
+  const { successorId: _successor, ...inherited } = todo;
   const next = movedOn(inherited, addDays(todo.dueAt?.date ?? now.wall.date, 1), now);
   return next && { ...next, id, untouched: true };
 }

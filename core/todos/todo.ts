@@ -36,8 +36,6 @@ export const todoSchema = v.object({
   successorId: v.optional(v.string()),
   /** Made by a tick and not edited since, so unticking may take it back. */
   untouched: v.optional(v.boolean()),
-  /** What an import knows the to-do by, so that a second import adds no copy. */
-  importKey: v.optional(v.string()),
 });
 
 export type Todo = v.InferOutput<typeof todoSchema>;

@@ -71,11 +71,11 @@ test.each([
 });
 
 describe('unticking', () => {
-  const weekly = aTodo('Bins', '2027-01-07', { repeat: 'weekly', importKey: 'uid-1' });
+  const weekly = aTodo('Bins', '2027-01-07', { repeat: 'weekly' });
 
   test('takes back an untouched successor, of which two ticks make one', async () => {
     const book = await bookWith([weekly]);
-    expect(book.tick('Bins').next.importKey).toBeUndefined();
+    expect(book.tick('Bins').next.dueAt.date).toBe('2027-01-14');
     book.tick('Bins');
     book.untick('Bins');
     expect(book.all()).toMatchObject([{ id: 'Bins', done: false, completedAt: null }]);
