@@ -36,7 +36,7 @@ export function nextPublicHoliday(
   return { holiday: null, missingYear: null };
 }
 
-/** Home's next year is fetched unasked only in December, or once this year's holidays are over. */
+/** Whether to fetch home's next year unasked: it is December, or no holiday is left in this one. */
 export const isNextYearDue = (home: WorkCalendar, today: CivilDate) =>
   monthOf(today) === 12 ||
   !!home.publicHolidays(yearOf(today))?.every(({ date }) => date < today || !home.on(date).off);

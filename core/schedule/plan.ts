@@ -57,9 +57,8 @@ function firstOpenDay(since: Instant, zone: string): (time: WallTime) => number 
 }
 
 /**
- * Fills the system's slots: snoozes and timers; reminders' fires within 30 days, nearest first; a
- * week of notes; each other reminder's next fire, however distant; the month's other notes; then
- * later repeats. A notice to open the app goes ahead of the first fire left out.
+ * Fills the system's slots in the order that docs/alarms.md gives. If some fire finds none, a
+ * notice asks the user to open the app before it is due.
  */
 export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan {
   const { now, zone, spent, depth } = setting;
