@@ -27,14 +27,23 @@ const compressedOf = memoize(
 
 const acceptsGzip = memoize((header: string) => negotiate(header, ['gzip']) !== null, 32);
 
+/** By the code as it was sent, in either case. */
+const countryFor = memoize((sent: unknown) => {
+  const code = String(sent).toUpperCase();
+  return isCountry(code) ? { code, table: tableOf(code) } : null;
+}, 1000);
+
+const YEARS = new Map<unknown, number>();
+for (let year = FIRST_YEAR; year <= LAST_YEAR; year++) YEARS.set(String(year), year);
+
 export async function holidayRoute(app: FastifyInstance) {
   app.get<{ Querystring: Record<string, unknown> }>('/holidays', ({ query, headers }, reply) => {
-    const country = String(query.country).toUpperCase();
-    if (!isCountry(country)) return refuse(reply, 400, BAD_COUNTRY);
-    const year = /^\d{4}$/.test(String(query.year)) ? Number(query.year) : 0;
-    if (year < FIRST_YEAR || year > LAST_YEAR) return refuse(reply, 400, BAD_YEAR);
+    const country = countryFor(query.country);
+    if (!country) return refuse(reply, 400, BAD_COUNTRY);
+    const year = YEARS.get(query.year);
+    if (!year) return refuse(reply, 400, BAD_YEAR);
 
-    const table = tableOf(country);
+    const { code, table } = country;
     const tag = `"${year}-${table.version}"`;
     const coverage = table.coverage(year);
     // The tag is weak, since it stands for the list whether or not it is compressed.
@@ -48,7 +57,7 @@ export async function holidayRoute(app: FastifyInstance) {
     if (headers['if-none-match']?.includes(tag)) return void raw.writeHead(304, head).end();
 
     const packed = coverage !== 'none' && acceptsGzip(headers['accept-encoding'] ?? '');
-    const body = packed ? compressedOf(country)(year) : table.json(year);
+    const body = packed ? compressedOf(code)(year) : table.json(year);
     if (packed) head.push('content-encoding', 'gzip');
     head.push('content-type', JSON_TYPE, 'content-length', String(body.length));
     raw.writeHead(200, head).end(body, 'latin1');

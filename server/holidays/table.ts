@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { FIRST_YEAR } from '@/constants/Years';
 import type { Coverage, Holiday } from '@/types/holiday.types';
 import { memoize } from '@/utils/memoize';
 import { pad2 } from '@/utils/numbers';
@@ -39,7 +40,8 @@ const ascii = (json: string) =>
 export const tableOf = memoize((countryCode: string) => {
   const text = readFileSync(servedFile(countryCode), 'utf8');
   const { holidays, lists }: ServedCountry = JSON.parse(text);
-  const byYear = new Map(lists.flatMap((list) => list.years.map((year) => [year, list])));
+  const byYear: ServedCountry['lists'] = [];
+  for (const list of lists) for (const year of list.years) byYear[year - FIRST_YEAR] = list;
   // The date comes last, so that a record is two pieces.
   const openings = holidays.map(({ name, type, regions = [null], ...rest }) =>
     regions.map((region) =>
@@ -48,7 +50,7 @@ export const tableOf = memoize((countryCode: string) => {
       )
     )
   );
-  const listOf = (year: number) => byYear.get(year) ?? NO_RECORDS;
+  const listOf = (year: number) => byYear[year - FIRST_YEAR] ?? NO_RECORDS;
 
   return {
     version: createHash('sha1').update(text).digest('base64url').slice(0, 12),
