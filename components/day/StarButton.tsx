@@ -1,14 +1,14 @@
 import { Button } from '@/components/ui/Button';
-import { useToast } from '@/context/ToastContext';
 import { interestsNeededBy } from '@/core/observances/interests';
 import { useSetting } from '@/hooks/useSetting';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import type { Observance } from '@/types/observance.types';
 import { t } from '@/utils/i18n';
 
 /** Switches on the interests that show an observance, or switches off the narrowest of them. */
 export function StarButton({ observance }: { observance: Observance }) {
   const [interests, setInterests] = useSetting('interests');
-  const toast = useToast();
+  const offerUndo = useUndoToast();
   const needed = interestsNeededBy(observance);
   const narrowest = needed.at(-1) ?? observance.kind;
   const starred = needed.every((key) => interests.includes(key));
@@ -20,10 +20,9 @@ export function StarButton({ observance }: { observance: Observance }) {
         ? interests.filter((key) => key !== narrowest)
         : [...new Set([...interests, ...needed])]
     );
-    toast({
-      text: t(`observances.detail.${starred ? 'unstarDone' : 'starDone'}`, { interest }),
-      action: { label: t('common.undo'), onPress: () => setInterests(interests) },
-    });
+    offerUndo(t(`observances.detail.${starred ? 'unstarDone' : 'starDone'}`, { interest }), () =>
+      setInterests(interests)
+    );
   }
 
   return (

@@ -5,14 +5,12 @@ import { Size } from '@/constants/theme/Metrics';
 import { TextStyles } from '@/constants/theme/TextStyles';
 import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
 import { t } from '@/utils/i18n';
+import { parseWholeNumber } from '@/utils/typedNumbers';
 
 import { RoundButton } from './Button';
 import { FieldError } from './Field';
 import { Column, Row } from './Layout';
 import { TextBox } from './TextField';
-
-const isYear = (text: string) =>
-  /^\s*\d{4}\s*$/.test(text) && +text >= FIRST_YEAR && +text <= LAST_YEAR;
 
 /** Steps through the covered years, or takes one that is typed. */
 export function YearStepper({ year, onChange }: { year: number; onChange(year: number): void }) {
@@ -27,6 +25,12 @@ export function YearStepper({ year, onChange }: { year: number; onChange(year: n
     AccessibilityInfo.announceForAccessibility(String(next));
   }
 
+  function take(text: string) {
+    const next = parseWholeNumber(text) ?? 0;
+    if (next >= FIRST_YEAR && next <= LAST_YEAR) choose(next);
+    else setDraft({ text, over: year });
+  }
+
   return (
     <Column gap="xs">
       <Row>
@@ -39,7 +43,7 @@ export function YearStepper({ year, onChange }: { year: number; onChange(year: n
         <TextBox
           label={t('common.year')}
           value={typed?.text ?? String(year)}
-          onChange={(text) => (isYear(text) ? choose(+text) : setDraft({ text, over: year }))}
+          onChange={take}
           onBlur={() => typed && setDraft({ ...typed, left: true })}
           wrong={wrong}
           inputMode="numeric"

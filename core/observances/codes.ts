@@ -7,6 +7,7 @@ import {
   type Topic,
   TOPICS,
 } from '@/types/observance.types';
+import { hashText } from '@/utils/hash';
 import { pad2 } from '@/utils/numbers';
 
 import type { CompiledRow } from './compiled.types';
@@ -32,11 +33,9 @@ export const ROW_CELLS: CompiledRow['length'] = 6;
 
 export const HASH_LENGTH = 4;
 
-/** FNV-1a, shortened. It narrows the search for an id; two ids may share one. */
+/** It narrows the search for an id; two ids may share one. */
 export function idHash(id: string): string {
-  let hash = 0x811c9dc5;
-  for (let i = 0; i < id.length; i++) hash = Math.imul(hash ^ id.charCodeAt(i), 0x01000193);
-  return ((hash >>> 0) % 36 ** HASH_LENGTH).toString(36).padStart(HASH_LENGTH, '0');
+  return (hashText(id) % 36 ** HASH_LENGTH).toString(36).padStart(HASH_LENGTH, '0');
 }
 
 type Traits = Pick<Observance, 'priority' | 'kind' | 'tone' | 'religion' | 'saint' | 'topics'>;
