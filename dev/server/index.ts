@@ -18,5 +18,11 @@ runCommand(async () => {
     : createMemoryStore((message) => console.log('Feedback:', message));
   const app = buildApp(settings, store);
   app.register(cors, { origin: LOCAL_PAGE, exposedHeaders: [COVERAGE_HEADER, 'etag'] });
+  // The holiday route writes to the raw response.
+  app.addHook('preHandler', async (_, reply) => {
+    for (const [name, value] of Object.entries(reply.getHeaders())) {
+      reply.raw.setHeader(name, String(value));
+    }
+  });
   await serve(app, settings);
 });

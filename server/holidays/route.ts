@@ -47,16 +47,16 @@ export async function holidayRoute(app: FastifyInstance) {
     const tag = `"${year}-${table.version}"`;
     const coverage = table.coverage(year);
     // The tag is weak, since it stands for the list whether or not it is compressed.
-    const head = ['etag', `W/${tag}`, 'cache-control', CACHE_CONTROL, 'vary', 'accept-encoding'];
-    head.push(COVERAGE_HEADER, coverage);
-    const fromHooks = reply.getHeaders();
-    for (const name in fromHooks) head.push(name, String(fromHooks[name]));
+    const head = ['etag', `W/${tag}`, 'cache-control', CACHE_CONTROL, COVERAGE_HEADER, coverage];
+    const compressible = coverage !== 'none';
+    if (compressible) head.push('vary', 'accept-encoding');
 
-    // `reply.send` would measure and encode as UTF-8 a list known to be ASCII.
+    // `reply.send` would measure and encode as UTF-8 a list known to be ASCII. A hook that adds
+    // headers to this route must therefore set them on `reply.raw`.
     const { raw } = reply.hijack();
     if (headers['if-none-match']?.includes(tag)) return void raw.writeHead(304, head).end();
 
-    const packed = coverage !== 'none' && acceptsGzip(headers['accept-encoding'] ?? '');
+    const packed = compressible && acceptsGzip(headers['accept-encoding'] ?? '');
     const body = packed ? compressedOf(code)(year) : table.json(year);
     if (packed) head.push('content-encoding', 'gzip');
     head.push('content-type', JSON_TYPE, 'content-length', String(body.length));
