@@ -18,8 +18,8 @@ export function createPhone({
   now = '2027-01-07T08:00Z',
   zone = 'Africa/Lagos',
   settings = {},
+  storage = memoryStorage(),
 } = {}) {
-  const storage = memoryStorage();
   const memory = new Map();
   const remember = rememberIn({
     getItem: (key) => memory.get(key),

@@ -1,6 +1,3 @@
-import { readdirSync } from 'node:fs';
-import { resolve } from 'node:path';
-
 import * as v from 'valibot';
 
 import { MAX_REMINDERS } from '@/core/reminders/reminder';
@@ -14,6 +11,7 @@ import { defineCollection } from '@/services/storage/records';
 import { todoListsRecord, todosRecord } from '@/services/todos/todos.records';
 import { aList, aReminder, aTodo } from '@/test-utils/agenda';
 import { createPhone } from '@/test-utils/phone';
+import { everyRecordKind } from '@/test-utils/recordKinds';
 
 import { backupText } from '../backUp';
 import { eraseEverything } from '../erase';
@@ -51,10 +49,7 @@ const rowFor = (app, label, withSettings = false) =>
   previewRestore(app, openBackup(SAMPLE), withSettings).find((row) => row.label === label);
 
 test('every kind of record is backed up, or listed here as left out', () => {
-  const names = readdirSync('services', { recursive: true })
-    .filter((path) => path.endsWith('.records.ts'))
-    .flatMap((path) => Object.values(jest.requireActual(resolve('services', path))))
-    .flatMap((exported) => (exported.decode ? exported.name : []));
+  const names = everyRecordKind().map(({ name }) => name);
   const accounted = [...PARTS.map(({ kind }) => kind.name), ...Object.keys(LEFT_OUT)];
   expect(names.sort()).toEqual(accounted.sort());
 });
