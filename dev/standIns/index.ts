@@ -1,6 +1,6 @@
 import type { Clock } from '@/services/clock/ports';
 import type { Services } from '@/services/services.types';
-import type { KeyValueStore } from '@/services/storage/disk';
+import type { KeyValueStore } from '@/services/storage/rows';
 import { createVault } from '@/services/storage/vault';
 import type { Device } from '@/services/system/ports';
 

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@/services/storage/disk';
+import type { KeyValueStore } from '@/services/storage/rows';
 
 /** Storage that can be made to refuse writes, as a full phone does. */
 export function fallibleStorage(backend: KeyValueStore) {

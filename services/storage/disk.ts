@@ -4,15 +4,8 @@ import { worked } from '@/utils/attempts';
 import { createCell } from '@/utils/cell';
 import { hashText } from '@/utils/hash';
 
-import { createJournal, type Entry } from './journal';
-
-/** The part of AsyncStorage that the app uses. */
-export interface KeyValueStore {
-  getAllKeys(): Promise<readonly string[]>;
-  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
-  multiSet(entries: [string, string][]): Promise<void>;
-  multiRemove(keys: readonly string[]): Promise<void>;
-}
+import { createJournal } from './journal';
+import { createRows, type Entry, type KeyValueStore } from './rows';
 
 /** Entries to store as one, and what to do at the moment when they are. */
 interface Transaction {
@@ -20,7 +13,6 @@ interface Transaction {
   onStored(): void;
 }
 
-const NAMESPACE = 'emume/';
 /** Android stores a row of over 2 MB but cannot read it back, and a character can take 3 bytes. */
 const MAX_ROW_LENGTH = 650_000;
 
@@ -33,8 +25,12 @@ export const asideEntry = ({ key, text }: AsideCopy) =>
  */
 export function createDisk(backend: KeyValueStore) {
   const texts = new Map<string, string>();
-  const pending = new Set<string>();
+  /** The keys to send, each with the text that it last had when storage was whole. */
+  const pending = new Map<string, string | undefined>();
+  /** Those of them that are stored together or not at all. */
+  const tied = new Set<string>();
   const unsaved = createCell(false);
+  const { readInto, write } = createRows(backend);
   const journal = createJournal(write);
   let writer = Promise.resolve(true);
 
@@ -43,52 +39,64 @@ export function createDisk(backend: KeyValueStore) {
     else texts.set(key, text);
   }
 
-  function put(key: string, text: string | undefined) {
+  /** For a change that is harmless if cut short. It needs no journal, and so no spare room. */
+  function putAlone(key: string, text: string | undefined) {
     if (texts.get(key) === text) return;
+    if (!pending.has(key)) pending.set(key, texts.get(key));
     mirror(key, text);
-    pending.add(key);
   }
 
-  async function write(batch: readonly Entry[]) {
-    const removals = batch.flatMap(([key, text]) => (text === undefined ? NAMESPACE + key : []));
-    const writes = batch.flatMap(([key, text]): [string, string][] =>
-      text === undefined ? [] : [[NAMESPACE + key, text]]
-    );
-    if (removals.length > 0) await backend.multiRemove(removals);
-    if (writes.length > 0) await backend.multiSet(writes);
+  function put(key: string, text: string | undefined) {
+    if (texts.get(key) !== text && !key.startsWith(CACHE_PREFIX)) tied.add(key);
+    putAlone(key, text);
   }
 
   const entriesOf = (keys: string[]) => keys.map((key): Entry => [key, texts.get(key)]);
 
-  async function send(keys: string[]) {
+  async function send(keys: string[], store = write) {
     const batch = entriesOf(keys);
+    await store(batch);
+    for (const [key, text] of batch) {
+      pending.set(key, text);
+      if (texts.get(key) !== text) continue;
+      pending.delete(key);
+      tied.delete(key);
+    }
+  }
+
+  async function writeAsOne(batch: readonly Entry[]) {
+    await journal.begin(batch.map(([key]) => [key, pending.get(key)]));
     await write(batch);
-    for (const [key, text] of batch) if (texts.get(key) === text) pending.delete(key);
+    await journal.seal();
   }
 
   async function sendPending() {
-    const copies = () => [...pending].filter((key) => key.startsWith(ASIDE_PREFIX));
-    // A copy must be safe before its unreadable original is replaced.
-    while (copies().length > 0) await send(copies());
-    await send([...pending]);
+    const untied = () => [...pending.keys()].filter((key) => !tied.has(key));
+    const copies = () => untied().filter((key) => key.startsWith(ASIDE_PREFIX));
+    // A copy must be safe before its unreadable original is replaced. Deletions then make room.
+    while (untied().length > 0) await send(copies().length > 0 ? copies() : untied());
+    await send([...tied], tied.size > 1 ? writeAsOne : write);
     await journal.discard();
   }
 
   async function transact(prepare: () => Transaction) {
-    await sendPending();
+    // What the journal keeps must be what is stored.
+    do await sendPending();
+    while (pending.size > 0);
     const { batch, onStored } = prepare();
     const keys = batch.map(([key]) => key);
     if (keys.length === 0) return;
     if (batch.some(([, text = '']) => text.length > MAX_ROW_LENGTH)) {
       throw new Error('A record is too large to be read back');
     }
-    await journal.begin(entriesOf(keys));
+    const old = entriesOf(keys);
+    await journal.begin(old);
     try {
       await write(batch);
       await journal.seal();
     } catch (error) {
       // Memory still has the old texts, so sending them takes the change back.
-      for (const key of keys) pending.add(key);
+      for (const entry of old) pending.set(...entry);
       throw error;
     }
     for (const entry of batch) mirror(...entry);
@@ -102,7 +110,7 @@ export function createDisk(backend: KeyValueStore) {
     writer = writer.then(async () => {
       if (await worked(work())) return true;
       const cached = keysUnder(CACHE_PREFIX);
-      for (const key of cached) put(key, undefined);
+      for (const key of cached) putAlone(key, undefined);
       return cached.length > 0 && worked(work());
     });
     return writer;
@@ -118,16 +126,21 @@ export function createDisk(backend: KeyValueStore) {
   return {
     unsaved,
     put,
+    putAlone,
     flush,
     read: (key: string) => texts.get(key),
-    clear: () => keysUnder('').forEach((key) => put(key, undefined)),
+
+    clear() {
+      tied.clear();
+      for (const key of keysUnder('')) putAlone(key, undefined);
+    },
 
     async load() {
-      const keys = (await backend.getAllKeys()).filter((key) => key.startsWith(NAMESPACE));
-      for (const [key, text] of keys.length > 0 ? await backend.multiGet(keys) : []) {
-        if (text !== null) texts.set(key.slice(NAMESPACE.length), text);
+      await readInto(texts);
+      for (const [key, text] of journal.recover(texts)) {
+        if (texts.get(key) !== text) pending.set(key, text);
+        mirror(key, text);
       }
-      for (const entry of journal.recover(texts)) put(...entry);
       if (journal.isStored()) await flush();
     },
 
@@ -135,7 +148,7 @@ export function createDisk(backend: KeyValueStore) {
     setAside(key: string, text: string): boolean {
       const [copy] = asideEntry({ key, text });
       const isNew = !texts.has(copy);
-      put(copy, text);
+      putAlone(copy, text);
       return isNew;
     },
 

@@ -1,7 +1,6 @@
 import { JOURNAL_PREFIX } from '@/constants/StorageKeys';
 
-/** A key's text, or undefined where the key should not exist. */
-export type Entry = readonly [key: string, text: string | undefined];
+import type { Entry } from './rows';
 
 /** It lists the keys being changed. While it is stored, the change has not happened. */
 const MARKER = `${JOURNAL_PREFIX}keys`;

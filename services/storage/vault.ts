@@ -1,13 +1,15 @@
 import type { AsideCopy } from '@/core/backup/file';
 import { createCell, type Cell, type Watchable } from '@/utils/cell';
 
-import { asideEntry, createDisk, type KeyValueStore } from './disk';
+import { asideEntry, createDisk } from './disk';
 import type { RecordKind } from './records';
+import type { KeyValueStore } from './rows';
 
 export interface Store<Value> extends Watchable<Value> {
   /**
    * Takes effect at once and resolves to whether it was stored. A failure is shown to the user
-   * and tried again, so callers need not handle it.
+   * and tried again, so callers need not handle it. Updates made with no `await` between them, to
+   * any stores, are stored all or none, except that one which only deletes items can be cut short.
    */
   update(change: (value: Value) => Value): Promise<boolean>;
 }
@@ -20,6 +22,13 @@ export interface Change<Value = unknown> {
 interface Opened<Value> {
   cell: Cell<Value>;
   store: Store<Value>;
+}
+
+function onlyDeletes(before: unknown, after: unknown): boolean {
+  if (!Array.isArray(before) || !Array.isArray(after) || after.length >= before.length)
+    return false;
+  const old = new Set(before);
+  return after.every((item) => old.has(item));
 }
 
 export type Vault = ReturnType<typeof createVault>;
@@ -44,7 +53,9 @@ export function createVault(backend: KeyValueStore) {
       subscribe: cell.subscribe,
       update(change) {
         const next = change(cell.get());
-        for (const [key, text] of kind.encode(next, cell.get())) disk.put(key, text);
+        // Deleting is how the user makes room, so it must not need any.
+        const put = onlyDeletes(cell.get(), next) ? disk.putAlone : disk.put;
+        for (const entry of kind.encode(next, cell.get())) put(...entry);
         cell.set(next);
         return disk.flush();
       },
