@@ -1,12 +1,15 @@
-import { weekdayOf } from '@/core/dates/civil';
+import { toDayNumber } from '@/core/dates/civil';
 import { COUNTRY_NAMES } from '@/data/countries/names';
 import { regionMatters, regionsOf } from '@/data/countries/regions';
+import { isWeekend } from '@/scripts/holidays/makeup';
 
 import { daysOff, listOf } from './api';
 import { OFFICIAL_LISTS } from './officialLists';
 
 const weekdaysOff = async (place, year) =>
-  (await daysOff(place, year)).filter((date) => weekdayOf(date) % 6).map((date) => date.slice(5));
+  (await daysOff(place, year))
+    .filter((date) => !isWeekend(place.slice(0, 2), undefined, toDayNumber(date)))
+    .map((date) => date.slice(5));
 
 test.each(Object.entries({ ...OFFICIAL_LISTS, 'GB-WLS': OFFICIAL_LISTS['GB-ENG'] }))(
   '%s has exactly its official lists',
@@ -39,6 +42,13 @@ test.each([
   ['AU', '2027-06-14', false, 'a day that two states do not keep'],
   ['KE', '2025-06-06', true, 'Eid al-Adha, gazetted for everyone'],
   ['GH', '2026-03-23', true, 'declared by the Ministry of the Interior for Shaqq Day'],
+  ['GH', '2025-07-01', false, 'a midweek holiday that was moved to Friday'],
+  ['KE', '2027-08-10', true, 'the general election'],
+  ['KE', '2022-09-12', false, 'a day of mourning'],
+  ['NG', '2017-09-01', true, 'Eid al-Adha, as declared'],
+  ['NG', '2018-08-23', false, 'the day after the declared two'],
+  ['NG', '2020-07-30', true, 'declared for the eve of Eid al-Adha'],
+  ['EG', '2026-03-23', true, 'an Eid break decreed for private employers too'],
   ['CA', '2026-10-12', true, 'Thanksgiving'],
   ['US-CA', '2026-10-12', false, 'Columbus Day'],
   ['ES', '2020-03-19', false, 'a regional day'],
