@@ -49,6 +49,23 @@ test('back up, erase, and restore from first run', async ({ app, page }) => {
   await expect(page.getByText(/\d to add/)).toHaveCount(0);
 });
 
+test('a double tap saves one backup', async ({ app, page }) => {
+  const save = app.button('Save a backup');
+  await app.open('/backup');
+  await save.dblclick({ delay: 60 });
+  await expect(save).toBeEnabled();
+  expect(await page.evaluate(() => emume.sharing.shared.length)).toBe(1);
+});
+
+test('a backup that fails says so, and logs the cause', async ({ app, page }) => {
+  await app.open('/backup', { standIns: { 'sharing-fails': true } });
+  const warnings = [];
+  page.on('console', (line) => line.type() === 'warning' && warnings.push(line.text()));
+  await app.button('Save a backup').click();
+  await expect(app.text(/could not be/)).toBeVisible();
+  expect(warnings.join()).toContain('The share sheet did not open');
+});
+
 test('a calendar is previewed and imported, and its export adds nothing', async ({ app, page }) => {
   const chooser = app.button(/From a calendar or contacts file/);
   await app.open('/calendar-files');

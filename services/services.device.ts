@@ -8,11 +8,17 @@ import { deviceNotifierServices } from './notifier/notifier.device';
 import { devicePostServices } from './posts/posts.device';
 import type { Services } from './services.types';
 import { createVault } from './storage/vault';
+import { silentLog } from './system/log';
 import { thisDevice } from './system/system.device';
 
 /** The widgets are built on these, so the entry adds them. */
 export function deviceServices(): Omit<Services, 'homeScreen'> {
-  const base = { vault: createVault(AsyncStorage), clock: deviceClock(), device: thisDevice() };
+  const base = {
+    vault: createVault(AsyncStorage),
+    clock: deviceClock(),
+    device: thisDevice(),
+    log: silentLog,
+  };
   return {
     ...base,
     ...deviceBillingServices(),

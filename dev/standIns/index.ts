@@ -8,6 +8,7 @@ import { settableClock } from './clock';
 import { billingStandIns } from './billing';
 import { fileStandIns } from './files';
 import { holidayStandIns } from './holidays';
+import { watchedLog } from './log';
 import { notifierStandIns } from './notifier';
 import { postStandIns } from './posts';
 import { widgetStandIns } from './widgets';
@@ -26,7 +27,9 @@ interface Host {
 /** The app's services, each with the controls that a test or a developer needs. */
 export function createStandIns({ device, remember, inBrowser, ...host }: Host) {
   const storage = fallibleStorage(host.storage);
-  const base = { vault: createVault(storage), clock: settableClock(host.clock, remember), device };
+  const log = watchedLog(inBrowser);
+  const clock = settableClock(host.clock, remember);
+  const base = { vault: createVault(storage, log), clock, device, log };
   const rig = { ...base, remember, inBrowser };
   const services = {
     ...base,

@@ -14,7 +14,7 @@ import { Refusal } from '@/utils/refusal';
 import { mayTravel } from './backUp';
 import { PARTS, type PartLabel, type Restoring } from './parts';
 
-type Needs = Pick<Services, 'vault' | 'pictures'> & { clock: Pick<Clock, 'now'> };
+type Needs = Pick<Services, 'vault' | 'pictures' | 'log'> & { clock: Pick<Clock, 'now'> };
 
 /** A backup whose records have been checked and brought up to this app's versions. */
 export interface Backup extends Omit<BackupFile, 'records'> {
@@ -77,7 +77,7 @@ export function previewRestore(services: Needs, backup: Backup, withSettings: bo
 
 /** Adds the backup to the phone, or throws a `Refusal` having changed nothing. */
 export async function restore(services: Needs, backup: Backup, withSettings: boolean) {
-  const { vault, pictures } = services;
+  const { vault, pictures, log } = services;
   const inUse = () => pictureNames(vault.open(brandKitRecord).get());
   const changes = mergesOf(services, backup, withSettings).map(({ kind, into }) => ({
     kind,
@@ -93,8 +93,9 @@ export async function restore(services: Needs, backup: Backup, withSettings: boo
     return vault.commit(changes, backup.setAside);
   }
 
-  const stored = await store().catch(() => false);
+  const warn = (cause: unknown) => log('warn', 'backup', 'A step of the restore failed', cause);
+  const stored = await store().catch(warn);
   // While a change is unsaved, the stored kit may name a picture that the one in memory does not.
-  if (!vault.unsaved.get()) await pictures.eraseAll(inUse()).catch(() => undefined);
+  if (!vault.unsaved.get()) await pictures.eraseAll(inUse()).catch(warn);
   if (!stored) throw new Refusal(t('backup.notStored'));
 }

@@ -32,8 +32,9 @@ export const feedbackOutbox = memoize((services: BaseServices & HolidayServices)
       try {
         await callApi(services.api, (api, stop) => api.sendFeedback({ id, text, createdAt }, stop));
         await store.update((messages) => withSent(messages, id));
-      } catch {
-        // It stays queued. The server stores an id once, so trying again is safe.
+      } catch (error) {
+        // The server stores an id once, so trying again is safe.
+        services.log('info', 'feedback', 'A message stays queued', error);
       }
     }
     sending.set(null);

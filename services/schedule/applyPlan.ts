@@ -5,7 +5,6 @@ import type { Lane, PendingFire, PlannedFire } from '@/core/schedule/schedule.ty
 import type { Room } from '@/core/schedule/slots';
 import type { Clock } from '@/services/clock/ports';
 import type { Notifier, RingPermissions } from '@/services/notifier/ports';
-import { succeeds } from '@/utils/attempts';
 
 interface Job {
   notifier: Notifier;
@@ -14,6 +13,8 @@ interface Job {
   pending: readonly PendingFire[];
   /** Those of `pending` that must be left alone. */
   spared: readonly PendingFire[];
+  /** Makes a call, and resolves to whether it worked. */
+  phoneTakes(call: () => Promise<void>): Promise<boolean>;
   planFor(room: Room): Plan;
   /** Stores what the phone has been handed, and the ids of those that it would not take. */
   remember(held: readonly PendingFire[], untaken: string[]): Promise<unknown>;
@@ -29,7 +30,7 @@ const countIn = (lane: Lane, fires: readonly PendingFire[]) =>
  * whose calls failed, or null if it gave way to a newer run.
  */
 export async function applyPlan(job: Job) {
-  const { notifier, clock, permissions, spared, isOutdated } = job;
+  const { notifier, clock, permissions, spared, phoneTakes, isOutdated } = job;
   const fullScreen = permissions.fullScreen === 'granted';
   const untaken = new Set<string>();
   const remember = (fires: PendingFire[]) => job.remember(fires, [...untaken]);
@@ -40,7 +41,7 @@ export async function applyPlan(job: Job) {
     const earlier = held[place];
     // It may have gone off since the report, and replacing it then would make it go off twice.
     if (earlier && Math.max(earlier.at, at) <= clock.now() + JUST_DUE_MS) return true;
-    const taken = await succeeds(() => notifier.schedule(id, at, style, title, details));
+    const taken = await phoneTakes(() => notifier.schedule(id, at, style, title, details));
     // iOS may refuse notifications until they are allowed, which has a banner of its own. They are
     // still remembered, so that each is noticed when its time comes.
     const excused = details.lane === 'notifications' && permissions.notifications !== 'granted';
@@ -59,7 +60,7 @@ export async function applyPlan(job: Job) {
     // First, so that if the app dies here, a cancelled fire is not taken for a delivered one.
     if (cancels.size > 0) await remember(held.filter(({ id }) => !cancels.has(id)));
     for (const id of cancels) {
-      if (await succeeds(() => notifier.cancel(id))) held = held.filter((fire) => fire.id !== id);
+      if (await phoneTakes(() => notifier.cancel(id))) held = held.filter((fire) => fire.id !== id);
       else failed.push(id);
     }
     for (const fire of sends) {

@@ -11,6 +11,7 @@ import type { FireEvent, PendingFire } from '@/core/schedule/schedule.types';
 import { settle } from '@/core/schedule/settle';
 import { followUpTracks, Owners, testTrack } from '@/core/schedule/tracks';
 import type { Services } from '@/services/services.types';
+import { warnAndThrow } from '@/services/system/log';
 import { timerRecord } from '@/services/tools/timer.records';
 import type { Instant } from '@/types/date.types';
 import { succeeds } from '@/utils/attempts';
@@ -24,10 +25,10 @@ import { ledgerStatus, linkFor, planStatus, UNKNOWN_STATUS, type ScheduleStatus 
 
 const RETRY_MS = MINUTE_MS;
 
-export type ScheduleServices = Pick<Services, 'vault' | 'clock' | 'notifier'>;
+export type ScheduleServices = Pick<Services, 'vault' | 'clock' | 'notifier' | 'log'>;
 
 /** The one thing that drives the `Notifier`: it makes the phone hold what the records call for. */
-export function createReconciler({ vault, clock, notifier }: ScheduleServices) {
+export function createReconciler({ vault, clock, notifier, log }: ScheduleServices) {
   const ledgers = lazy(() => vault.open(ledgerRecord));
   const tracks = lazy(() => watchTracks(vault));
   const status = createCell(UNKNOWN_STATUS);
@@ -38,6 +39,8 @@ export function createReconciler({ vault, clock, notifier }: ScheduleServices) {
   let wanted = false;
 
   const publish = (part: Partial<ScheduleStatus>) => status.set({ ...status.get(), ...part });
+  const phoneTakes = (call: () => Promise<void>) =>
+    succeeds(() => call().catch(warnAndThrow(log, 'schedule', 'The phone refused a call')));
 
   function save(part: Partial<Ledger>): Promise<boolean> {
     const next = { ...ledgers().get(), ...part };
@@ -99,12 +102,13 @@ export function createReconciler({ vault, clock, notifier }: ScheduleServices) {
     // An event is let go only once its effect is stored.
     const eventKeys = saved ? report.events.map(({ key }) => key) : [];
     const chores = await Promise.all([
-      ...staleRings.map(({ id }) => succeeds(() => notifier.cancel(id))),
-      eventKeys.length === 0 || succeeds(() => notifier.acknowledge(eventKeys)),
+      ...staleRings.map(({ id }) => phoneTakes(() => notifier.cancel(id))),
+      eventKeys.length === 0 || phoneTakes(() => notifier.acknowledge(eventKeys)),
     ]);
     const outcome = await applyPlan({
       notifier,
       clock,
+      phoneTakes,
       spared,
       pending: report.pending,
       permissions,
@@ -116,6 +120,7 @@ export function createReconciler({ vault, clock, notifier }: ScheduleServices) {
     if (!outcome) return null;
 
     const { plan, failed, madeDo } = outcome;
+    log('debug', 'schedule', `${plan.fires.length} fires planned, ${plan.waiting.length} waiting`);
     const result = planStatus(plan, failed, notifier.capacity, context);
     result.failed ||= chores.includes(false);
     publish(result);
@@ -130,7 +135,7 @@ export function createReconciler({ vault, clock, notifier }: ScheduleServices) {
     while (wanted) {
       wanted = false;
       const at = await run().catch((error: unknown) => {
-        console.error('The schedule could not be brought up to date', error);
+        log('error', 'schedule', 'It could not be brought up to date', error);
         publish({ failed: true });
         return clock.now() + RETRY_MS;
       });

@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@/constants/Durations';
 import type { Ledger } from '@/core/schedule/ledger';
 import type { Answer } from '@/core/schedule/schedule.types';
 import type { RingCondition } from '@/services/notifier/ports';
+import { warnAndThrow } from '@/services/system/log';
 import { worked } from '@/utils/attempts';
 import { allOf, type Watchable } from '@/utils/cell';
 
@@ -13,14 +14,14 @@ export const TEST_DELAY_SECONDS = 10;
 const AFTER_FIRST_PAINT_MS = 100;
 
 function createScheduler(services: ScheduleServices) {
-  const { clock, notifier } = services;
+  const { clock, notifier, log } = services;
   const { status, opening, nextRun, tracks, ownEvents, save, reconcile } =
     createReconciler(services);
   let asking: Promise<void> | undefined;
 
   /** Whatever comes of the call, the phone is read again. A failure is shown until the next run. */
   async function reconcileAfter(call: Promise<unknown>) {
-    const ok = await worked(call);
+    const ok = await worked(call.catch(warnAndThrow(log, 'schedule', 'A request failed')));
     await reconcile();
     if (!ok) status.set({ ...status.get(), failed: true });
   }

@@ -1,5 +1,6 @@
 import { ASIDE_PREFIX, CACHE_PREFIX } from '@/constants/StorageKeys';
 import type { AsideCopy } from '@/core/backup/file';
+import { warnAndThrow, type Log } from '@/services/system/log';
 import { worked } from '@/utils/attempts';
 import { createCell } from '@/utils/cell';
 import { hashText } from '@/utils/hash';
@@ -23,7 +24,7 @@ export const asideEntry = ({ key, text }: AsideCopy) =>
  * Stored text, mirrored in memory. One writer at a time sends each key's newest text, so writes
  * cannot race, and a change that fails stays pending until a later attempt saves it.
  */
-export function createDisk(backend: KeyValueStore) {
+export function createDisk(backend: KeyValueStore, log: Log) {
   const texts = new Map<string, string>();
   /** The keys to send, each with the text that it last had when storage was whole. */
   const pending = new Map<string, string | undefined>();
@@ -107,11 +108,12 @@ export function createDisk(backend: KeyValueStore) {
 
   /** Waits its turn, and after a failure drops the caches and tries once more. */
   function attempt(work: () => Promise<void>): Promise<boolean> {
+    const saves = () => worked(work().catch(warnAndThrow(log, 'storage', 'A write failed')));
     writer = writer.then(async () => {
-      if (await worked(work())) return true;
+      if (await saves()) return true;
       const cached = keysUnder(CACHE_PREFIX);
       for (const key of cached) putAlone(key, undefined);
-      return cached.length > 0 && worked(work());
+      return cached.length > 0 && saves();
     });
     return writer;
   }

@@ -1,4 +1,5 @@
 import type { AsideCopy } from '@/core/backup/file';
+import { silentLog } from '@/services/system/log';
 import { createCell, type Cell, type Watchable } from '@/utils/cell';
 
 import { asideEntry, createDisk } from './disk';
@@ -34,8 +35,8 @@ function onlyDeletes(before: unknown, after: unknown): boolean {
 export type Vault = ReturnType<typeof createVault>;
 
 /** The one home of the user's records, shared by the screens and by headless tasks. */
-export function createVault(backend: KeyValueStore) {
-  const disk = createDisk(backend);
+export function createVault(backend: KeyValueStore, log = silentLog) {
+  const disk = createDisk(backend, log);
   const kinds = new Map<RecordKind<unknown>, Opened<unknown>>();
   const foundDamage = createCell(false);
   let loading: Promise<void> | undefined;
@@ -45,6 +46,7 @@ export function createVault(backend: KeyValueStore) {
     const texts = kind.keys.map(disk.read);
     const { value, damaged } = kind.decode(texts);
     const fresh = damaged.filter((i) => disk.setAside(kind.keys[i] ?? '', texts[i] ?? ''));
+    for (const i of fresh) log('warn', 'storage', `${kind.keys[i]} was set aside`, texts[i]);
     if (fresh.length > 0) void disk.flush().then(() => foundDamage.set(true));
 
     const cell = createCell(value);

@@ -151,10 +151,15 @@ describe('refusals', () => {
 
   test('a phone that cannot be read is shown as a failure, until it can', async () => {
     const phone = await scheduledPhone({ reminders: [wake] });
-    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     jest.spyOn(phone.notifier, 'report').mockRejectedValueOnce(new Error('busy'));
     await phone.open();
     expect([phone.status().failed, phone.coming().length]).toEqual([true, 1]);
+    expect(phone.log.lines.at(-1)).toEqual([
+      'error',
+      'schedule',
+      expect.any(String),
+      new Error('busy'),
+    ]);
     await phone.open();
     expect(phone.status().failed).toBe(false);
   });
