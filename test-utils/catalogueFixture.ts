@@ -1,6 +1,4 @@
 import { openCatalogue } from '@/core/observances/openCatalogue';
-import { ruleFor } from '@/data/calendars/rules';
-import { searchableCountries } from '@/data/observances/countryNames';
 import { compile } from '@/scripts/catalogue/compile';
 import { readContents } from '@/scripts/catalogue/contents';
 import { COLUMNS } from '@/scripts/catalogue/tables';
@@ -44,7 +42,7 @@ export function fixtureFiles(rows, { announced = [], retired = [] } = {}) {
 export function fixtureCatalogue(rows, others) {
   const contents = readContents(fixtureFiles(rows, others));
   if (contents.faults.length > 0) throw new Error(contents.faults.join('\n'));
-  return openCatalogue(compile(contents), ruleFor, searchableCountries);
+  return openCatalogue(compile(contents));
 }
 
 export const viewerIn = (home, { followed = [], interests = INTERESTS, sightings = {} } = {}) => ({

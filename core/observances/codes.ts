@@ -1,4 +1,3 @@
-import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
 import {
   KINDS,
   type Observance,
@@ -10,7 +9,7 @@ import {
 import { hashText } from '@/utils/hash';
 import { pad2 } from '@/utils/numbers';
 
-import type { CompiledRow } from './compiled.types';
+import { PAIR, RADIX, writeDigits } from './digits';
 
 export const EVERYWHERE = '*';
 
@@ -20,25 +19,19 @@ export const SIGHTING_DAYS = 2;
 /** How far an announcement can move one: a little over the month by which almanacs can differ. */
 export const FURTHEST_MOVE = 35;
 
-/** A secular day whose first year is unknown may be recent, so it shows only from this one. */
-const MODERN_YEAR = 2020;
-
 const PAGES_A_MONTH = 31;
 export const FIXED_PAGES = 12 * PAGES_A_MONTH;
 export const fixedPage = (month: number, day: number) => (month - 1) * PAGES_A_MONTH + day - 1;
 export const fixedRule = (page: number) =>
   `${pad2(Math.floor(page / PAGES_A_MONTH) + 1)}-${pad2((page % PAGES_A_MONTH) + 1)}`;
 
-export const ROW_CELLS: CompiledRow['length'] = 6;
+/** It narrows the search for an id; several ids may share one. */
+export const idHash = (id: string) => writeDigits(hashText(id) % RADIX ** PAIR, PAIR);
 
-export const HASH_LENGTH = 4;
-
-/** It narrows the search for an id; two ids may share one. */
-export function idHash(id: string): string {
-  return (hashText(id) % 36 ** HASH_LENGTH).toString(36).padStart(HASH_LENGTH, '0');
-}
-
-type Traits = Pick<Observance, 'priority' | 'kind' | 'tone' | 'religion' | 'saint' | 'topics'>;
+type Traits = Pick<
+  Observance,
+  'priority' | 'kind' | 'tone' | 'religion' | 'saint' | 'moonDependent' | 'topics'
+>;
 
 const NONE = '-';
 const FIRST_LETTER = 'a'.charCodeAt(0);
@@ -47,26 +40,29 @@ const letterOf = <Value>(values: readonly Value[], value: Value) =>
 const valueAt = <Value>(values: readonly Value[], code: string, at: number) =>
   values[code.charCodeAt(at) - FIRST_LETTER] as Value;
 
-export function writeTraits({ priority, kind, tone, religion, saint, topics }: Traits): string {
+export function writeTraits(traits: Traits): string {
+  const { priority, kind, tone, religion, saint, moonDependent, topics } = traits;
   return [
     priority,
     letterOf(KINDS, kind),
     letterOf(TONES, tone),
     religion ? letterOf(RELIGIONS, religion) : NONE,
     saint ? 's' : NONE,
+    moonDependent ? 'm' : NONE,
     ...topics.map((topic) => letterOf(TOPICS, topic)),
   ].join('');
 }
 
 export function readTraits(code: string): Traits {
   const topics: Topic[] = [];
-  for (let at = 5; at < code.length; at++) topics.push(valueAt(TOPICS, code, at));
+  for (let at = 6; at < code.length; at++) topics.push(valueAt(TOPICS, code, at));
   return {
     priority: +code[0]!,
     kind: valueAt(KINDS, code, 1),
     tone: valueAt(TONES, code, 2),
     religion: code[3] === NONE ? null : valueAt(RELIGIONS, code, 3),
     saint: code[4] !== NONE,
+    moonDependent: code[5] !== NONE,
     topics,
   };
 }
@@ -88,15 +84,12 @@ export interface ShownYears {
 export const isShownIn = (years: ShownYears, year: number) =>
   year >= years.shownFrom && year <= years.shownTo;
 
-type Years = ShownYears & Pick<Observance, 'firstYear' | 'lastYear'>;
+export type Years = ShownYears & Pick<Observance, 'firstYear' | 'lastYear'>;
 
-/** Reads the catalogue's `years` column. */
-export function readYears(text: string, religious: boolean): Years {
-  const [first = '', last = ''] = text.split('-');
-  const firstYear = Number(first) || null;
-  const lastYear = Number(last) || null;
-  const shownTo = Math.min(lastYear ?? LAST_YEAR, LAST_YEAR);
-  const isOld = first === 'old' || (religious && first !== 'modern');
-  const assumed = isOld ? FIRST_YEAR : Math.min(MODERN_YEAR, shownTo);
-  return { firstYear, lastYear, shownFrom: Math.max(firstYear ?? assumed, FIRST_YEAR), shownTo };
+export const writeYears = ({ firstYear, lastYear, shownFrom, shownTo }: Years) =>
+  JSON.stringify([firstYear, lastYear, shownFrom, shownTo]);
+
+export function readYears(code: string): Years {
+  const [firstYear, lastYear, shownFrom, shownTo] = JSON.parse(code);
+  return { firstYear, lastYear, shownFrom, shownTo };
 }

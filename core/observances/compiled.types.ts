@@ -1,40 +1,49 @@
+import type { Sheets } from './sheets';
+
 /** By rule date, then by country (`*` is every viewer): how many days later it was announced for. */
 export type Announcements = Readonly<Record<string, Readonly<Record<string, number>>>>;
 
-/** What few rows have. */
-export interface RowExtras {
-  origin?: number;
-  region?: string;
+/** What can take a row off its rule's dates, besides a sighting. Few rows have either. */
+export interface Moves {
   announced?: Announcements;
   /** The id of the day whose moves a span's end follows, as Ramadan's follows Eid al-Fitr. */
   closer?: string;
 }
 
-/** `traits`, `places` and `years` are read by codes.ts. `extras` is `RowExtras` as JSON. */
-export type CompiledRow = [
-  id: string,
-  name: string,
-  traits: string,
-  places: string,
-  years: string,
-  extras: string,
-];
-
 /**
- * A movable rule. Whoever views it, no occurrence has a day outside `earliest` to `latest`, which
- * count from 1 January of its year, or is moved by more than `slack` days. Only a rule that misses
- * some covered year has `years`.
+ * Lists by page. Whoever views a page, no occurrence has a day outside `earliest` to `latest`,
+ * which count from 1 January of its year, or is moved by more than `slack` days.
  */
-export type Schedule = readonly [
-  rule: string,
-  earliest: number,
-  latest: number,
-  slack: number,
-  years?: readonly [first: number, last: number],
-];
+export interface Schedules {
+  /** One to a line. */
+  rules: string;
+  /** One to a line, for patterns.ts. Pages share them: `pattern` gives each page's position. */
+  patterns: string;
+  pattern: readonly number[];
+  origin: readonly number[];
+  /** It has one more, for the end of the last page. */
+  firstLines: readonly number[];
+  earliest: readonly number[];
+  latest: readonly number[];
+  slack: readonly number[];
+  /** Only for a rule that misses some covered year. */
+  years: Readonly<Record<number, readonly [first: number, last: number]>>;
+}
+
+/** What many rows have alike, each kept once, one to a line. codes.ts reads them. */
+export type SharedCodes = Record<'traits' | 'places' | 'years', string>;
 
 /** `citation` is a position in `CompiledCatalogue.citations`. */
 export type CompiledNotes = [citation: number, otherNames?: string[], about?: string];
+
+/**
+ * What ranking needs to know of a row, in the numbers of digits.ts. Rows that are alike share a
+ * profile: `ofLine` gives its position in the other lists.
+ */
+export type CompiledProfiles = Record<
+  'ofLine' | 'priority' | 'places' | 'shownFrom' | 'shownTo',
+  string
+>;
 
 export interface Source {
   title: string;
@@ -43,23 +52,26 @@ export interface Source {
 }
 
 /**
- * Rows that share a rule make a page: first one for each fixed month and day, then one for each
- * schedule. Long text stands behind functions, since Hermes copies a string into its heap only
- * when the code that names it runs.
+ * Each row has a line. Rows that share a rule stand together and make a page: first one for each
+ * fixed month and day, then one for each movable rule. Long text is in ASCII alone, since one other
+ * character makes Hermes store a whole string as UTF-16.
  */
 export interface CompiledCatalogue {
-  /** Each is the cells of its `CompiledRow`s in one flat list, which Hermes loads fastest. */
-  pages: readonly (() => readonly string[])[];
-  schedules: readonly Schedule[];
-  /** For each page, the `CompiledNotes` of its rows, one to a line, as JSON without its brackets. */
-  notes: () => readonly string[];
-  /** A line for each page, with the `idHash` of each of its rows. */
+  schedules: Schedules;
+  /** Read by rows.ts. */
+  rows: Sheets;
+  codes: SharedCodes;
+  /** Each line's `CompiledNotes`, as JSON without its brackets. */
+  notes: () => Sheets;
+  /** Each line's `idHash`. */
   ids: () => string;
-  /** These two are read by searchIndex.ts. */
+  /** Read by searchIndex.ts. */
   words: () => string;
-  profiles: () => string;
-  /** Each set of sources that some row cites, as positions in `sources` parted by commas. */
-  citations: () => readonly string[];
+  /** A line for each country: its code, then the words that a search may call it by. */
+  countries: () => string;
+  profiles: () => CompiledProfiles;
+  /** A line for each set of sources that some row cites: positions in `sources`, with commas. */
+  citations: () => string;
   sources: () => readonly Source[];
   /** By retired id, the id that took its place. */
   successors: () => Readonly<Record<string, string>>;

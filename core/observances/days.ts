@@ -14,25 +14,24 @@ const REMEMBERED_BLOCKS = 80;
 
 /** What begins in the stretch or, with `spans`, what runs in it. Near misses come too. */
 function movablesNear(pages: Pages, stretch: Stretch, vantage: Vantage, spans: boolean): Placed[] {
-  const { schedules } = pages;
-  const { from, to } = stretch;
+  const { earliest, latest, slack } = pages.schedules;
   const found: Placed[] = [];
-
-  function addPage(page: number, year: number, slack: number) {
-    for (const byRule of pages.datesOf(page, year)) {
-      const { start, end } = byRule;
-      const reach = spans ? end : start;
-      if (start - slack > to || reach + slack < from || (spans && end === start)) continue;
-      for (const entry of pages.entriesOf(page)) {
-        if (isShownIn(entry.years, year)) found.push(place(pages, entry, byRule, vantage));
+  for (const { year, from, to } of stretch.views) {
+    const newYear = dayNumberOf(year, 1, 1);
+    const yearEnd = dayNumberOf(year, 12, 31);
+    for (let page = FIXED_PAGES, count = latest.length; page < count; page++) {
+      if (latest[page]! < from || earliest[page]! > to) continue;
+      const first = stretch.from - slack[page]!;
+      const last = stretch.to + slack[page]!;
+      const since = spans || first < newYear ? newYear : first;
+      const dates = pages.datesOf(page, since, last < yearEnd ? last : yearEnd);
+      for (let i = 0; i < dates.length; i++) {
+        const byRule = dates[i]!;
+        if (spans && (byRule.end < first || byRule.end === byRule.start)) continue;
+        for (const entry of pages.entriesOf(page)) {
+          if (isShownIn(entry.years, year)) found.push(place(pages, entry, byRule, vantage));
+        }
       }
-    }
-  }
-
-  for (const { year, from: first, to: last } of stretch.views) {
-    for (let i = 0, count = schedules.length; i < count; i++) {
-      const schedule = schedules[i]!;
-      if (schedule[2] >= first && schedule[1] <= last) addPage(FIXED_PAGES + i, year, schedule[3]);
     }
   }
   return found;

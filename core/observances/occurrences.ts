@@ -1,12 +1,13 @@
-import { fromDayNumber, toDayNumber, yearOf } from '@/core/dates/civil';
+import { dayNumberOf, fromDayNumber, toDayNumber, yearOf } from '@/core/dates/civil';
 import type { RuleDate } from '@/core/feasts/rule.types';
 import type { CivilDate } from '@/types/date.types';
 import type { Occurrence, Vantage } from '@/types/observance.types';
 import { memoize } from '@/utils/memoize';
 
 import { EVERYWHERE, isShownIn, SIGHTING_DAYS } from './codes';
-import type { Entry, Pages } from './pages';
-import { canReach, type Stretch, stretchOf } from './stretch';
+import type { Pages } from './pages';
+import type { Entry } from './rows';
+import { canReach, type Stretch } from './stretch';
 
 /** The key of `Vantage.sightings`. */
 export const sightingKey = (id: string, ruleDate: CivilDate) => `${id}@${ruleDate}`;
@@ -28,8 +29,8 @@ interface Move {
   basis: 'announced' | 'user';
 }
 
-function moveOf({ observance, extras }: Entry, ruleDate: CivilDate, vantage: Vantage): Move | null {
-  const byCountry = extras.announced?.[ruleDate];
+function moveOf({ observance, moves }: Entry, ruleDate: CivilDate, vantage: Vantage): Move | null {
+  const byCountry = moves.announced?.[ruleDate];
   const announced = byCountry?.[vantage.home ?? EVERYWHERE] ?? byCountry?.[EVERYWHERE];
   const seen = observance.moonDependent && vantage.sightings[sightingKey(observance.id, ruleDate)];
   if (seen) {
@@ -42,9 +43,7 @@ function moveOf({ observance, extras }: Entry, ruleDate: CivilDate, vantage: Van
 
 /** How far the day that closes a span, on or beside its last day, has moved. */
 function closingMove(pages: Pages, closer: Entry, end: number, vantage: Vantage): number {
-  const closing = stretchOf(end, end)
-    .views.flatMap(({ year }) => pages.datesOf(closer.page, year))
-    .find(({ start }) => Math.abs(start - end) <= 1);
+  const [closing] = pages.datesOf(closer.page, end - 1, end + 1);
   return closing ? (moveOf(closer, dateOf(closing.start), vantage)?.days ?? 0) : 0;
 }
 
@@ -55,7 +54,7 @@ function closingMove(pages: Pages, closer: Entry, end: number, vantage: Vantage)
 function endMove(pages: Pages, entry: Entry, date: RuleDate, days: number, vantage: Vantage) {
   const { moonDependent, rule } = entry.observance;
   if (!moonDependent || !rule.includes('..') || Math.abs(days) > SIGHTING_DAYS * 2) return days;
-  const closer = entry.extras.closer && pages.find(entry.extras.closer);
+  const closer = entry.moves.closer && pages.find(entry.moves.closer);
   return closer ? closingMove(pages, closer, date.end, vantage) : 0;
 }
 
@@ -78,25 +77,26 @@ export function place(pages: Pages, entry: Entry, byRule: RuleDate, vantage: Van
 /** The occurrences whose rule dates are in the year, wherever they were moved to. */
 function placedIn(pages: Pages, entry: Entry, year: number, vantage: Vantage): Placed[] {
   if (!isShownIn(entry.years, year)) return [];
-  return pages.datesOf(entry.page, year).map((byRule) => place(pages, entry, byRule, vantage));
+  return pages
+    .datesOf(entry.page, dayNumberOf(year, 1, 1), dayNumberOf(year, 12, 31))
+    .map((byRule) => place(pages, entry, byRule, vantage));
 }
 
 /** In order, the occurrences that begin or run in the stretch. */
 export function during(pages: Pages, entry: Entry, stretch: Stretch, vantage: Vantage) {
-  const schedule = pages.scheduleOf(entry.page);
   const found: Occurrence[] = [];
-  stretch.views.forEach((view) => {
-    if (schedule ? !canReach(schedule, view) : view.to < 0 || view.from > COMMON_YEAR) return;
-    placedIn(pages, entry, view.year, vantage).forEach(({ occurrence, start, end }) => {
+  for (const view of stretch.views) {
+    if (!canReach(pages.schedules, entry.page, view)) continue;
+    for (const { occurrence, start, end } of placedIn(pages, entry, view.year, vantage)) {
       if (start <= stretch.to && end >= stretch.from) found.push(occurrence);
-    });
-  });
+    }
+  }
   return found;
 }
 
 /** The years worth looking in. */
 function yearsOf(pages: Pages, { page, years }: Entry) {
-  const ruleYears = pages.scheduleOf(page)?.[4];
+  const ruleYears = pages.schedules.years[page];
   return {
     first: Math.max(years.shownFrom, ruleYears?.[0] ?? 0),
     last: Math.min(years.shownTo, ruleYears?.[1] ?? Infinity),
@@ -106,7 +106,7 @@ function yearsOf(pages: Pages, { page, years }: Entry) {
 export function firstFrom(pages: Pages, entry: Entry, from: CivilDate, vantage: Vantage) {
   const { first, last } = yearsOf(pages, entry);
   // A move can carry last year's date over New Year.
-  const back = (pages.scheduleOf(entry.page)?.[2] ?? 0) >= COMMON_YEAR ? 1 : 0;
+  const back = pages.schedules.latest[entry.page]! >= COMMON_YEAR ? 1 : 0;
   for (let year = Math.max(yearOf(from) - back, first); year <= last; year++) {
     const found = placedIn(pages, entry, year, vantage).find((one) => one.occurrence.date >= from);
     if (found) return found.occurrence;

@@ -1,5 +1,4 @@
 import { toDayNumber } from '@/core/dates/civil';
-import type { DateRule } from '@/core/feasts/rule.types';
 import type { CivilDate } from '@/types/date.types';
 import type { WholeCatalogue } from '@/types/observance.types';
 import { lazy } from '@/utils/memoize';
@@ -10,22 +9,18 @@ import { openDays } from './days';
 import { during, firstFrom } from './occurrences';
 import { openPages } from './pages';
 import { openSearch } from './search';
-import { readIndex } from './searchIndex';
+import { openIndex } from './searchIndex';
 import { stretchOf } from './stretch';
 
 /** Opening costs next to nothing: each part is decoded when it is first wanted. */
-export function openCatalogue(
-  compiled: CompiledCatalogue,
-  ruleFor: (text: string) => DateRule,
-  countryNames: () => [code: string, names: string][]
-): WholeCatalogue {
-  const pages = openPages(compiled, ruleFor);
+export function openCatalogue(compiled: CompiledCatalogue): WholeCatalogue {
+  const pages = openPages(compiled);
   const { on, running } = openDays(pages);
-  const index = lazy(() => readIndex(compiled.words(), compiled.profiles()));
+  const index = lazy(() => openIndex(compiled));
   return {
     on,
     running,
-    search: openSearch(pages, index, countryNames),
+    search: openSearch(pages, index),
     prepareSearch: () => void index(),
     get: (id) => pages.find(id)?.observance ?? null,
     notes(id) {
@@ -42,9 +37,11 @@ export function openCatalogue(
       return entry ? during(pages, entry, stretch, vantage).filter(({ date }) => date >= from) : [];
     },
     all: () =>
-      compiled.pages.flatMap((_, page) => pages.entriesOf(page).map((entry) => entry.observance)),
+      compiled.schedules.latest.flatMap((_, page) =>
+        pages.entriesOf(page).map((entry) => entry.observance)
+      ),
     announcements: (id) =>
-      Object.entries(pages.find(id)?.extras.announced ?? {}).flatMap(([ruleDate, byCountry]) =>
+      Object.entries(pages.find(id)?.moves.announced ?? {}).flatMap(([ruleDate, byCountry]) =>
         Object.keys(byCountry)
           .filter((country) => country !== EVERYWHERE)
           .map((country) => ({ country, ruleDate: ruleDate as CivilDate }))

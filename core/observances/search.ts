@@ -6,9 +6,10 @@ import { lazy } from '@/utils/memoize';
 import { FIXED_PAGES, fixedPage } from './codes';
 import { during, firstFrom, lastEver } from './occurrences';
 import type { Pages } from './pages';
-import { rank } from './ranking';
-import { indexWords, queryWords, type SearchIndex, spaced } from './searchIndex';
+import { openRanking } from './ranking';
+import type { SearchIndex } from './searchIndex';
 import { canReach, stretchOf } from './stretch';
+import { queryWords } from './words';
 
 /** No name needs more; pasted text must not stall the screen. */
 const LONGEST_QUERY = 200;
@@ -28,68 +29,53 @@ function shortlist(size: number) {
 
 const pageOfDate = (date: CivilDate) => fixedPage(monthOf(date), dayOf(date));
 
-/** Whether a line has a date in the range, or null where only its rule can tell. */
-function rangeGuesser(pages: Pages, index: SearchIndex, range: DateRange) {
+/** Whether a row has a date in the range, or null where only its rule can tell. */
+function rangeGuesser({ schedules }: Pages, index: SearchIndex, range: DateRange) {
   const { views } = stretchOf(toDayNumber(range.from), toDayNumber(range.to));
   const [firstYear, firstPage] = [yearOf(range.from), pageOfDate(range.from)];
   const [lastYear, lastPage] = [yearOf(range.to), pageOfDate(range.to)];
   const wholeYear = firstPage === 0 && (lastYear > firstYear || lastPage === FIXED_PAGES - 1);
-  return (line: number): boolean | null => {
-    const page = index.pages[line]!;
-    const { shownFrom, shownTo } = index.profiles[index.profileOf[line]!]!;
+  return (page: number, profile: number): boolean | null => {
+    const shownFrom = index.shownFrom[profile]!;
+    const shownTo = index.shownTo[profile]!;
     if (page < FIXED_PAGES) {
       const first = page < firstPage ? firstYear + 1 : firstYear;
       const last = page > lastPage ? lastYear - 1 : lastYear;
       return first <= last && first <= shownTo && last >= shownFrom;
     }
-    const schedule = pages.schedules[page - FIXED_PAGES]!;
-    if (wholeYear && !schedule[4] && firstYear >= shownFrom && firstYear <= shownTo) return true;
+    if (wholeYear && firstYear >= shownFrom && firstYear <= shownTo && !schedules.years[page])
+      return true;
     for (let i = 0; i < views.length; i++) {
       const view = views[i]!;
-      if (view.year >= shownFrom && view.year <= shownTo && canReach(schedule, view)) return null;
+      if (view.year >= shownFrom && view.year <= shownTo && canReach(schedules, page, view))
+        return null;
     }
     return false;
   };
 }
 
-/** `countryNames` gives, by code, all that a country is called. */
-export function openSearch(
-  pages: Pages,
-  loadIndex: () => SearchIndex,
-  countryNames: () => [code: string, names: string][]
-): Catalogue['search'] {
-  const countryWords = lazy(() =>
-    countryNames().map(([code, names]) => ({ code, words: spaced(indexWords(names)) }))
-  );
-
-  function countriesFor(term: string): Set<string> {
-    const beginning = ` ${term}`;
-    const named = countryWords().filter((country) => country.words.includes(beginning));
-    return new Set(named.map(({ code }) => code));
-  }
-
-  function entryOf(line: number) {
-    const index = loadIndex();
-    const page = index.pages[line]!;
-    return pages.entryAt(page, line - index.firstLines[page]!);
-  }
+export function openSearch(pages: Pages, loadIndex: () => SearchIndex): Catalogue['search'] {
+  const loadRanking = lazy(() => openRanking(pages, loadIndex()));
 
   return (query: string, range: DateRange, viewer: Viewer, limit: number) => {
     const { phrase, terms } = queryWords(query.slice(0, LONGEST_QUERY));
     if (terms.length === 0) return { inRange: [], elsewhere: [], more: false };
 
     const stretch = stretchOf(toDayNumber(range.from), toDayNumber(range.to));
-    const guess = rangeGuesser(pages, loadIndex(), range);
+    const index = loadIndex();
+    const guess = rangeGuesser(pages, index, range);
     const inside = shortlist(limit + 1);
     const outside = shortlist(limit + 1);
-    rank(loadIndex(), { phrase, terms, countries: terms.map(countriesFor) }, viewer, {
-      floorFor(line) {
-        const isInside = guess(line);
+    loadRanking()({ phrase, terms }, viewer, {
+      floorFor(page, profile) {
+        const isInside = guess(page, profile);
         if (isInside === null) return Math.min(inside.floor, outside.floor);
         return isInside ? inside.floor : outside.floor;
       },
-      add(line, score) {
-        const isInside = guess(line) ?? during(pages, entryOf(line), stretch, viewer).length > 0;
+      add(line, page, score) {
+        const isInside =
+          guess(page, index.profileOf[line]!) ??
+          during(pages, pages.entryAt(line), stretch, viewer).length > 0;
         const list = isInside ? inside : outside;
         if (score > list.floor) list.add(line, score);
       },
@@ -98,7 +84,7 @@ export function openSearch(
     const inRange: { occurrence: Occurrence; place: number }[] = [];
     const elsewhere: Occurrence[] = [];
     inside.best.concat(outside.best).forEach(({ line }, place) => {
-      const entry = entryOf(line);
+      const entry = pages.entryAt(line);
       // A move over New Year can take a day out of a year that was guessed to have it.
       const found = place < inside.best.length ? during(pages, entry, stretch, viewer) : [];
       found.forEach((occurrence) => inRange.push({ occurrence, place }));

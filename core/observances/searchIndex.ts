@@ -1,107 +1,53 @@
-import { FIRST_YEAR } from '@/constants/Years';
-import { plainWords } from '@/utils/searchText';
+import { memoize } from '@/utils/memoize';
 
-import { type Places, readPlaces, type ShownYears } from './codes';
+import type { CompiledCatalogue } from './compiled.types';
+import { PAIR, readPair } from './digits';
+import { IN_COUNTRIES, IN_WORDS, markRows, WHOLE } from './postings';
 
-/** What ranking needs to know of a row. Rows that are alike share one. */
-export interface Profile extends Places, ShownYears {
-  priority: number;
-  /** The lines that have it. */
-  lines: number[];
+/** The earlier words of a query are asked for again at each keystroke. */
+const REMEMBERED_TERMS = 30;
+
+/** Besides their words, rows are listed under these keys, which no term can begin. */
+export const countryKey = (code: string) => `#${code}`;
+export const lengthKey = (words: readonly string[]) => `#${words.join(' ').length}#`;
+
+function readPairs(text: string): Uint16Array {
+  const values = new Uint16Array(text.length / PAIR);
+  for (let i = 0, count = values.length; i < count; i++) values[i] = readPair(text, i);
+  return values;
 }
 
-/** A line of `text` for each row. The arrays are by line; `starts` has one more, for the end. */
-export interface SearchIndex {
-  text: string;
-  starts: number[];
-  wordEnds: number[];
-  pages: number[];
-  /** By page, its first line. */
-  firstLines: number[];
-  profileOf: number[];
-  profiles: Profile[];
-}
+export type SearchIndex = ReturnType<typeof openIndex>;
 
-/** Stands before and after each name of a row. */
-export const NAME_EDGE = ';';
+export function openIndex(compiled: CompiledCatalogue) {
+  const postings = compiled.words();
+  const countries = compiled.countries().split('\n');
+  const profiles = compiled.profiles();
+  const profileOf = readPairs(profiles.ofLine);
 
-/** Other scripts become ASCII, since one such letter would double the index's size on Hermes. */
-const asciiWords = (text: string) =>
-  plainWords(text).map((word) =>
-    word.replace(/[^a-z0-9]/g, (letter) => `%${letter.charCodeAt(0).toString(36)}%`)
-  );
-
-const spelledOut = (word: string) => (word === 'st' ? 'saint' : word);
-
-export const indexWords = (text: string) => asciiWords(text).map(spelledOut);
-
-/** People type these where a name may lack them: "Independence Day of Ghana". */
-const LINKS = ['of', 'the', 'in', 'and', 'for'];
-
-/** The last word is taken as it stands, since it may be half typed. */
-export function queryWords(text: string) {
-  const typed = asciiWords(text);
-  const finished = typed.slice(0, -1).map(spelledOut);
-  const last = typed.slice(-1);
-  const needed = finished.filter((word) => !LINKS.includes(word)).concat(last);
-  return { phrase: finished.concat(last), terms: [...new Set(needed)] };
-}
-
-/** Every word stands between spaces, so that `indexOf` finds beginnings and whole words. */
-export const spaced = (words: readonly string[]) => ` ${words.join(' ')} `;
-
-const yearCode = (year: number) => (year - FIRST_YEAR).toString(16).padStart(2, '0');
-
-export const writeProfile = (
-  priority: number,
-  { shownFrom, shownTo }: ShownYears,
-  places: string
-) => `${priority}${yearCode(shownFrom)}${yearCode(shownTo)}${places}`;
-
-/** `profile` is a position among the profiles. An empty line follows the last row of each page. */
-export function writeIndexLine(names: readonly string[], profile: number): string {
-  const words = new Set(names.map((name) => spaced(indexWords(name))));
-  return `${['', ...words, ''].join(NAME_EDGE)}|${profile.toString(36)}\n`;
-}
-
-function readProfile(code: string): Profile {
-  const { worldwide, countries } = readPlaces(code.slice(5));
-  return {
-    priority: +code.charAt(0),
-    shownFrom: FIRST_YEAR + parseInt(code.slice(1, 3), 16),
-    shownTo: FIRST_YEAR + parseInt(code.slice(3, 5), 16),
-    worldwide,
-    countries,
-    lines: [],
-  };
-}
-
-export function readIndex(text: string, profileLines: string): SearchIndex {
-  const index: SearchIndex = {
-    text,
-    starts: [],
-    wordEnds: [],
-    pages: [],
-    firstLines: [0],
-    profileOf: [],
-    profiles: profileLines.split('\n').map(readProfile),
-  };
-  const { starts, wordEnds, pages, firstLines, profileOf, profiles } = index;
-  let line = 0;
-  for (let at = 0; at < text.length; at++) {
-    if (text[at] === '\n') {
-      firstLines.push(line);
-      continue;
+  function marksOf(term: string) {
+    const marks = new Uint8Array(profileOf.length);
+    markRows(postings, term, IN_WORDS | WHOLE, marks);
+    const beginning = ` ${term}`;
+    for (const country of countries.filter((words) => words.includes(beginning))) {
+      markRows(postings, countryKey(country.slice(0, country.indexOf(' '))), IN_COUNTRIES, marks);
     }
-    const wordEnd = text.indexOf('|', at);
-    starts[line] = at;
-    wordEnds[line] = wordEnd;
-    pages[line] = firstLines.length - 1;
-    at = text.indexOf('\n', wordEnd);
-    const profile = parseInt(text.slice(wordEnd + 1, at), 36);
-    profileOf[line] = profile;
-    profiles[profile]!.lines.push(line++);
+    return marks;
   }
-  starts[line] = text.length;
-  return index;
+
+  return {
+    profileOf,
+    priority: readPairs(profiles.priority),
+    places: readPairs(profiles.places),
+    shownFrom: readPairs(profiles.shownFrom),
+    shownTo: readPairs(profiles.shownTo),
+    /** By line, how the term matches, in the bits of postings.ts. */
+    marksOf: memoize(marksOf, REMEMBERED_TERMS),
+    /** By line, whether some name is just as long as these words. */
+    asLongAs(words: readonly string[]) {
+      const marks = new Uint8Array(profileOf.length);
+      markRows(postings, lengthKey(words), IN_WORDS, marks);
+      return marks;
+    },
+  };
 }

@@ -2,7 +2,7 @@ import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
 import { dayNumberOf, fromDayNumber, yearOf } from '@/core/dates/civil';
 
 import { FURTHEST_MOVE, SIGHTING_DAYS } from './codes';
-import type { Schedule } from './compiled.types';
+import type { Schedules } from './compiled.types';
 
 /** The stretch's ends, counted from 1 January of one year. */
 interface YearView {
@@ -28,5 +28,5 @@ export function stretchOf(from: number, to: number): Stretch {
   return { from, to, views };
 }
 
-export const canReach = (schedule: Schedule, view: YearView) =>
-  schedule[1] <= view.to && schedule[2] >= view.from;
+export const canReach = ({ earliest, latest }: Schedules, page: number, view: YearView) =>
+  earliest[page]! <= view.to && latest[page]! >= view.from;

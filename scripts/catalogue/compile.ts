@@ -1,26 +1,26 @@
-import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
-import { dayNumberOf, FIRST_DATE } from '@/core/dates/civil';
+import { FIRST_DATE } from '@/core/dates/civil';
 import {
   FIXED_PAGES,
   fixedRule,
   idHash,
   SIGHTING_DAYS,
   writeTraits,
+  writeYears,
 } from '@/core/observances/codes';
-import type {
-  CompiledCatalogue,
-  CompiledNotes,
-  CompiledRow,
-  RowExtras,
-  Schedule,
-} from '@/core/observances/compiled.types';
+import type { CompiledCatalogue, CompiledNotes, Moves } from '@/core/observances/compiled.types';
+import { writePairs } from '@/core/observances/digits';
 import { compareOccurrences } from '@/core/observances/order';
-import { writeIndexLine, writeProfile } from '@/core/observances/searchIndex';
+import type { RowDetails } from '@/core/observances/rows';
+import { writeSheets } from '@/core/observances/sheets';
 import type { Occurrence } from '@/types/observance.types';
 import { groupBy } from '@/utils/lists';
+import { lazy } from '@/utils/memoize';
 
+import { compileSchedules, type Page } from './compileSchedules';
+import { compileSearch } from './compileSearch';
 import type { Contents } from './contents';
-import { everyDateOf, type Row } from './rows';
+import type { Row } from './rows';
+import { sharedBy } from './shared';
 
 /** JSON in ASCII alone: one other character makes Hermes store a whole string as UTF-16. */
 const asciiJson = (value: unknown) =>
@@ -29,15 +29,17 @@ const asciiJson = (value: unknown) =>
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
   );
 
-const isBlank = (cell: unknown) => ['""', '[]', '{}'].includes(JSON.stringify(cell));
+const isBlank = (cell: unknown) => ['""', '[]', '{}', 'null'].includes(JSON.stringify(cell));
 
-/** Blank cells at the end of a line are left off. */
-const writeLines = (lines: readonly unknown[][]) =>
-  lines
-    .map((cells) =>
-      asciiJson(cells.slice(0, cells.findLastIndex((cell) => !isBlank(cell)) + 1)).slice(1, -1)
-    )
-    .join('\n');
+/** Blank cells at the end are left off. */
+const writeCells = (cells: readonly unknown[]) =>
+  asciiJson(cells.slice(0, cells.findLastIndex((cell) => !isBlank(cell)) + 1));
+
+function writeDetails(details: RowDetails): string {
+  const [name] = details;
+  const json = writeCells(details);
+  return json === `["${name}"]` && !name.startsWith('[') ? name : json;
+}
 
 const anOccurrenceOf = (observance: Row): Occurrence => ({
   observance,
@@ -62,83 +64,59 @@ function closerOf(row: Row, rows: readonly Row[]): Row | undefined {
 
 const groupByRule = (rows: readonly Row[]) => groupBy(rows, ({ rule }) => rule);
 
-/** Texts that many rows have, kept once. */
-function sharedTexts(rows: readonly Row[], textOf: (row: Row) => string) {
-  const texts = [...new Set(rows.map(textOf))];
-  const positions = new Map(texts.map((text, position) => [text, position]));
-  return { texts, positionOf: (row: Row) => positions.get(textOf(row))! };
-}
-
-export function compile(contents: Contents): CompiledCatalogue {
-  const { announced, sources, retired } = contents;
-  const rows = contents.rows.toSorted(inListOrder);
-  const sourceKeys = [...sources.keys()];
-
+function pagesOf(rows: readonly Row[], { announced }: Contents): Page[] {
   const isFixed = ({ id, rule }: Row) =>
     /^\d\d-\d\d$/.test(rule) && rule !== '02-29' && !announced.has(id);
   const fixed = groupByRule(rows.filter(isFixed));
   const movable = groupByRule(rows.filter((row) => !isFixed(row)));
-  const movableRules = [...movable.keys()].sort();
-  const pages = [
-    ...Array.from({ length: FIXED_PAGES }, (_, page) => fixed.get(fixedRule(page)) ?? []),
-    ...movableRules.map((rule) => movable.get(rule)!),
+  const fixedRules = Array.from({ length: FIXED_PAGES }, (_, page) => fixedRule(page));
+  return [
+    ...fixedRules.map((rule) => ({ rule, rows: fixed.get(rule) ?? [] })),
+    ...[...movable.keys()].sort().map((rule) => ({ rule, rows: movable.get(rule)! })),
   ];
+}
+
+export function compile(contents: Contents): CompiledCatalogue {
+  const { announced, sources, retired } = contents;
+  const listed = contents.rows.toSorted(inListOrder);
+  const pages = pagesOf(listed, contents);
+  const rows = pages.flatMap((page) => page.rows);
+  const sourceKeys = [...sources.keys()];
 
   function slackOf(row: Row): number {
-    const moves = [row, closerOf(row, rows)]
+    const moves = [row, closerOf(row, listed)]
       .flatMap((moved) => Object.values(announced.get(moved?.id ?? '') ?? {}))
       .flatMap((byCountry) => Object.values(byCountry).map(Math.abs));
     return Math.max(0, ...moves) + (row.moonDependent ? SIGHTING_DAYS : 0);
   }
 
-  function scheduleOf(rule: string): Schedule {
-    const dates = everyDateOf(rule);
-    const slack = Math.max(...movable.get(rule)!.map(slackOf));
-    const earliest = Math.min(...dates.map(({ start, year }) => start - dayNumberOf(year, 1, 1)));
-    const latest = Math.max(...dates.map(({ end, year }) => end - dayNumberOf(year, 1, 1)));
-    const years = new Set(dates.map(({ year }) => year));
-    const window = [rule, earliest - slack, latest + slack, slack] as const;
-    if (years.size === LAST_YEAR - FIRST_YEAR + 1) return window;
-    return [...window, [Math.min(...years), Math.max(...years)]];
+  const traits = sharedBy(rows, writeTraits);
+  const places = sharedBy(rows, (row) => row.places);
+  const years = sharedBy(rows, writeYears);
+
+  function writeRow(row: Row): string {
+    const codes = writePairs([traits, places, years].map(({ positionOf }) => positionOf(row)));
+    const moves: Moves = { announced: announced.get(row.id), closer: closerOf(row, listed)?.id };
+    return `${codes}${row.id} ${writeDetails([row.name, row.originYear, row.region, moves])}`;
   }
 
-  function cellsOf(row: Row): CompiledRow {
-    const extras: RowExtras = {
-      origin: row.originYear ?? undefined,
-      region: row.region ?? undefined,
-      announced: announced.get(row.id),
-      closer: closerOf(row, rows)?.id,
-    };
-    return [
-      row.id,
-      row.name,
-      writeTraits(row),
-      row.places,
-      row.years,
-      isBlank(extras) ? '' : asciiJson(extras),
-    ];
-  }
-
-  const citations = sharedTexts(pages.flat(), (row) =>
+  const citations = sharedBy(rows, (row) =>
     row.sources.map((key) => sourceKeys.indexOf(key)).join()
   );
-  const profiles = sharedTexts(pages.flat(), (row) => writeProfile(row.priority, row, row.places));
-  const notesOf = (row: Row): CompiledNotes => [
-    citations.positionOf(row),
-    row.otherNames,
-    row.about,
-  ];
-  const wordsOf = (row: Row) =>
-    writeIndexLine([row.name, ...row.otherNames], profiles.positionOf(row));
+
+  function writeNotes(row: Row): string {
+    const notes: CompiledNotes = [citations.positionOf(row), row.otherNames, row.about];
+    return writeCells(notes).slice(1, -1);
+  }
 
   return {
-    pages: pages.map((page) => () => page.flatMap(cellsOf)),
-    schedules: movableRules.map(scheduleOf),
-    notes: () => pages.map((page) => writeLines(page.map(notesOf))),
-    ids: () => pages.map((page) => page.map(({ id }) => idHash(id)).join('')).join('\n'),
-    words: () => pages.map((page) => page.map(wordsOf).join('')).join('\n'),
-    profiles: () => profiles.texts.join('\n'),
-    citations: () => citations.texts,
+    ...compileSearch(rows, places.positionOf),
+    schedules: compileSchedules(pages, slackOf),
+    rows: writeSheets(rows.map(writeRow)),
+    codes: { traits: traits.text, places: places.text, years: years.text },
+    notes: () => writeSheets(rows.map(writeNotes)),
+    ids: lazy(() => rows.map(({ id }) => idHash(id)).join('')),
+    citations: () => citations.text,
     sources: () => [...sources.values()],
     successors: () =>
       Object.fromEntries([...retired].flatMap(([id, next]) => (next ? [[id, next]] : []))),

@@ -1,6 +1,6 @@
 import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
 import type { RuleDate } from '@/core/feasts/rule.types';
-import { EVERYWHERE, readPlaces, readYears, type ShownYears } from '@/core/observances/codes';
+import { EVERYWHERE, readPlaces, type ShownYears, type Years } from '@/core/observances/codes';
 import { ruleFor } from '@/data/calendars/rules';
 import { isCountry } from '@/data/countries/names';
 import {
@@ -21,11 +21,13 @@ import { type Line, listIn, type Report, sound } from './tables';
 
 const HIGHEST_FUN_PRIORITY = 3;
 
+/** A secular day whose first year is unknown may be recent, so it shows only from this one. */
+const MODERN_YEAR = 2020;
+
 export interface Row extends Observance, ShownYears {
   where: string;
-  /** The `countries` and `years` cells, which are compiled as they stand. */
+  /** The `countries` cell, which is compiled as it stands. */
   places: string;
-  years: string;
   otherNames: string[];
   sources: string[];
   about: string;
@@ -42,6 +44,17 @@ export const everyDateOf = memoize((text: string) => {
   }
   return dates;
 }, Infinity);
+
+/** Reads the catalogue's `years` column. */
+function yearsIn(text: string, religious: boolean): Years {
+  const [first = '', last = ''] = text.split('-');
+  const firstYear = Number(first) || null;
+  const lastYear = Number(last) || null;
+  const shownTo = Math.min(lastYear ?? LAST_YEAR, LAST_YEAR);
+  const isOld = first === 'old' || (religious && first !== 'modern');
+  const assumed = isOld ? FIRST_YEAR : Math.min(MODERN_YEAR, shownTo);
+  return { firstYear, lastYear, shownFrom: Math.max(firstYear ?? assumed, FIRST_YEAR), shownTo };
+}
 
 const isSaint = (line: Line<'days'>) => line.where.startsWith('data/catalogue/saints/');
 
@@ -65,7 +78,7 @@ function* placeFaults({ countries, region }: Line<'days'>) {
 }
 
 function* dateFaults({ rule, years, origin, kind }: Line<'days'>) {
-  const { shownFrom, shownTo } = readYears(years, kind === 'religious');
+  const { shownFrom, shownTo } = yearsIn(years, kind === 'religious');
   const soundYears =
     /^(|old|modern|\d{1,4}-|(old|\d{1,4})?-\d{4})$/.test(years) && shownFrom <= shownTo;
   if (!soundYears) yield `bad years "${years}": write 1960-, 1971-2018, -1990, old or modern`;
@@ -110,13 +123,12 @@ function toRow(line: Line<'days'>): Row {
     priority: Number(line.priority),
     tone: line.tone as Tone,
     topics: [...new Set(listIn(line.topics))] as Topic[],
-    years: line.years,
     originYear: line.origin ? Number(line.origin) : null,
     otherNames: listIn(line.aka, ';'),
     sources: [...new Set(listIn(line.sources))],
     about: line.about,
     ...readPlaces(places),
-    ...readYears(line.years, line.kind === 'religious'),
+    ...yearsIn(line.years, line.kind === 'religious'),
   };
 }
 

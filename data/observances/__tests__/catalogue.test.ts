@@ -2,15 +2,15 @@ import fc from 'fast-check';
 
 import { addDays, clampToCovered, fromDayNumber, yearOf } from '@/core/dates/civil';
 import { yearRange } from '@/core/dates/ranges';
-import { indexWords, queryWords } from '@/core/observances/searchIndex';
+import { indexWords, queryWords } from '@/core/observances/words';
 import { ruleFor } from '@/data/calendars/rules';
+import { searchableCountries } from '@/scripts/catalogue/countryNames';
 import { linesOf, listIn, readFiles, ROOT } from '@/scripts/catalogue/tables';
 import { anyDate } from '@/test-utils/arbitraries';
 import { idsOf, viewerIn } from '@/test-utils/catalogueFixture';
 import { memoize } from '@/utils/memoize';
 
 import { catalogue } from '../catalogue';
-import { searchableCountries } from '../countryNames';
 import { CATALOGUE_COUNTS, CATALOGUE_SOURCES } from '../credits';
 
 const files = readFiles(ROOT);

@@ -125,11 +125,11 @@ describe('the compiled form', () => {
   it('loads unchanged, with its long text in ASCII', () => {
     const load = (name) =>
       jest.requireActual(join(root, `data/observances/generated/${name}.ts`))[name];
-    const compiled = compile(contentsOf(rows));
-    expect(load('pages').map((page) => page())).toEqual(compiled.pages.map((page) => page()));
-    for (const name of ['notes', 'words', 'ids']) {
-      expect(load(name)()).toEqual(compiled[name]());
-      expect(String(load(name)())).toMatch(/^[ -~\n]+$/);
+    const opened = (part) =>
+      JSON.stringify(part, (_, value) => (typeof value === 'function' ? value() : value));
+    for (const [name, part] of Object.entries(compile(contentsOf(rows)))) {
+      expect(opened(load(name))).toEqual(opened(part));
+      expect(opened(part)).toMatch(/^[ -~]+$/);
     }
   });
 
