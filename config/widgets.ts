@@ -6,15 +6,15 @@ import { widgets as wording } from '../constants/locales/en/widgets';
 import { WIDGET_NAMES, WIDGET_SIZES, type WidgetName } from '../core/widgets/sizes';
 import type { Variant } from './variants';
 
-const WEIGHTS = ['600SemiBold', '700Bold', '800ExtraBold'];
+export const WIDGET_FONTS = ['600SemiBold', '700Bold', '800ExtraBold'].map(
+  (weight) =>
+    `./node_modules/@expo-google-fonts/montserrat/${weight}/Montserrat_${weight}.ttf` as const
+);
 
 export const pickerPictureOf = (name: WidgetName) => `./assets/widgets/${name}.png` as const;
 
 const android: WithAndroidWidgetsParams = {
-  fonts: WEIGHTS.map(
-    (weight) =>
-      `./node_modules/@expo-google-fonts/montserrat/${weight}/Montserrat_${weight}.ttf` as const
-  ),
+  fonts: WIDGET_FONTS,
   widgets: WIDGET_NAMES.map((name) => {
     const { cells, smallest, largest } = WIDGET_SIZES[name];
     return {
@@ -43,6 +43,8 @@ export const APP_GROUP_USE = {
 
 export const widgetPlugins = ({ appId }: Variant): NonNullable<ExpoConfig['plugins']> => [
   ['react-native-android-widget', android],
+  // Mods run last to first, so this one finds what expo-widgets has generated.
+  './config/widgetExtension.ts',
   [
     'expo-widgets',
     {

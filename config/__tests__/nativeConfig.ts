@@ -14,7 +14,13 @@ import { join } from 'node:path';
 import { EXPO_OFFLINE } from '@/dev/expoOffline';
 
 const CACHE = '.cache/native-config.json';
-const RELEASE = { APP_ENV: 'production', EXPO_PUBLIC_API_URL: 'https://api.example.com' };
+
+export const RELEASE_ENV = {
+  ...process.env,
+  ...EXPO_OFFLINE,
+  APP_ENV: 'production',
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+};
 
 function inputsDigest() {
   const paths = ['config', 'constants', 'core', 'modules']
@@ -30,8 +36,8 @@ function introspect() {
   if (cached.digest === digest) return cached.config;
 
   const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
-  const env = { ...process.env, ...EXPO_OFFLINE, ...RELEASE };
-  const config = JSON.parse(execFileSync(process.execPath, command, { env, encoding: 'utf8' }));
+  const options = { env: RELEASE_ENV, encoding: 'utf8' };
+  const config = JSON.parse(execFileSync(process.execPath, command, options));
   // Test files run side by side, so none may see half a cache.
   mkdirSync('.cache', { recursive: true });
   writeFileSync(`${CACHE}.${process.pid}`, JSON.stringify({ digest, config }));

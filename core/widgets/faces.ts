@@ -36,7 +36,7 @@ export interface FaceSources {
 
 const ROWS = 3;
 
-function messageFace(name: WidgetName, title: string): WidgetFace {
+export function messageFace(name: WidgetName, title: string): WidgetFace {
   const eyebrow = t(`widgets.picker.${name}.title`);
   return {
     eyebrow,

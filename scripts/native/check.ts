@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { testOnJvm } from './jvm';
 import { syntaxFaults } from './syntax';
 
-const files = ['modules', 'config']
+const files = ['modules', 'config', 'widgets']
   .flatMap((folder) =>
     readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) => join(folder, name))
   )

@@ -4,9 +4,11 @@ import {
   accessibilityLabel,
   background,
   containerBackground,
+  dynamicTypeSize,
   font,
   foregroundStyle,
   frame,
+  layoutPriority,
   lineLimit,
   minimumScaleFactor,
   padding,
@@ -15,44 +17,51 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 
-import type { WidgetFace } from '@/core/widgets/faces';
+import type { FaceProps } from './faceProps';
 
-import type { inksFor } from '../inks';
-
-/** Empty while iOS draws its placeholder. */
-interface Props {
-  face?: WidgetFace;
-  inks?: ReturnType<typeof inksFor>;
-  link?: string;
-}
+/** The extension passes this too, though the library's type leaves it out. */
+type Environment = WidgetEnvironment & { showsContainerBackground?: boolean };
 
 /**
  * The build turns this into text, which the widget extension runs by itself. It can use only its
  * arguments and @expo/ui: no constant of ours, and no syntax that needs a Babel helper.
  */
-export function FaceLayout(props: Props, environment: WidgetEnvironment) {
+export function FaceLayout(props: FaceProps, environment: Environment) {
   'widget';
   const face = props.face;
-  if (!face || !props.inks || !props.link) {
-    return (
-      <Spacer
-        modifiers={[containerBackground({ type: 'material', material: 'regular' }, 'widget')]}
-      />
-    );
-  }
-
-  const inks = environment.colorScheme === 'dark' ? props.inks.dark : props.inks.light;
   const small = environment.widgetFamily === 'systemSmall';
+  // Margins and container backgrounds both came with iOS 17.
+  const hasContainer = Boolean(environment.widgetContentMargins);
+  // StandBy and the tinted home screen take the card away, and dark ink would be lost there.
+  const isBare = hasContainer && environment.showsContainerBackground === false;
+  const inks = props.inks[isBare ? 'bare' : environment.colorScheme === 'dark' ? 'dark' : 'light'];
 
-  const words = (text: string, size: number, color: string, lines: number) =>
+  // A text takes those of its `lines` that fit, and shrinks to `least` before it is cut.
+  const styles = {
+    eyebrow: { weight: 'Bold', size: 11, ink: inks.accent, lines: 1, least: 0.7 },
+    headline: { weight: 'ExtraBold', size: 24, ink: inks.text, lines: 1, least: 0.5 },
+    market: { weight: 'Bold', size: 11, ink: inks.text, lines: 1, least: 0.8 },
+    row: { weight: 'SemiBold', size: small ? 11 : 13, ink: inks.text, lines: 2, least: 1 },
+    title: { weight: 'Bold', size: small ? 13 : 15, ink: inks.text, lines: 4, least: 0.75 },
+    note: { weight: 'SemiBold', size: 11, ink: inks.muted, lines: 1, least: 0.7 },
+  };
+
+  const words = (text: string, name: keyof typeof styles) =>
     text ? (
       <Text
         key={text}
         modifiers={[
-          font({ size, weight: size > 20 ? 'heavy' : 'semibold' }),
-          foregroundStyle(color),
-          lineLimit(lines),
-          minimumScaleFactor(0.75),
+          // SwiftUI finds a font by its PostScript name, and scales it as it does the text style.
+          font({
+            family: 'Montserrat-' + styles[name].weight,
+            size: styles[name].size,
+            textStyle: name === 'headline' ? 'largeTitle' : 'body',
+          }),
+          foregroundStyle(styles[name].ink),
+          lineLimit(styles[name].lines),
+          minimumScaleFactor(styles[name].least),
+          // A name gives way to its date, and to a doubt about that date.
+          layoutPriority(name === 'note' ? 1 : 0),
         ]}
       >
         {text}
@@ -76,31 +85,34 @@ export function FaceLayout(props: Props, environment: WidgetEnvironment) {
   return (
     <VStack
       alignment="leading"
-      spacing={3}
+      spacing={2}
       modifiers={[
-        padding({ all: 14 }),
-        background({
-          type: 'linearGradient',
-          colors: [inks.washFrom, inks.washTo],
-          startPoint: { x: 0, y: 0 },
-          endPoint: { x: 1, y: 1 },
-        }),
-        // Margins and container backgrounds both came with iOS 17.
-        environment.widgetContentMargins
-          ? containerBackground(inks.card, 'widget')
-          : background(inks.card),
+        // The largest at which the smallest phone's widget holds every line.
+        dynamicTypeSize({ max: small ? 'xLarge' : 'xxLarge' }),
+        padding({ horizontal: 14, vertical: 12 }),
+        background(
+          isBare
+            ? '#00000000'
+            : {
+                type: 'linearGradient',
+                colors: [inks.washFrom, inks.washTo],
+                startPoint: { x: 0, y: 0 },
+                endPoint: { x: 1, y: 1 },
+              }
+        ),
+        hasContainer ? containerBackground(inks.card, 'widget') : background(inks.card),
         accessibilityElement('ignore'),
         accessibilityLabel(face.spokenLabel),
         widgetURL(props.link),
       ]}
     >
-      <HStack spacing={0}>
+      <HStack spacing={0} modifiers={[layoutPriority(1)]}>
         <VStack alignment="leading" spacing={0}>
-          {words(face.eyebrow.toUpperCase(), 11, inks.accent, 1)}
-          {words(small ? face.shortHeadline : face.headline, face.title ? 28 : 24, inks.text, 1)}
+          {words(face.eyebrow.toUpperCase(), 'eyebrow')}
+          {words(small ? face.shortHeadline : face.headline, 'headline')}
         </VStack>
-        <Spacer minLength={0} />
-        {!small || face.market ? (
+        <Spacer minLength={7} />
+        {!small || face.market || !face.headline ? (
           <VStack spacing={4}>
             <VStack spacing={2} modifiers={[rotationEffect(45)]}>
               <HStack spacing={2}>
@@ -112,20 +124,20 @@ export function FaceLayout(props: Props, environment: WidgetEnvironment) {
                 {petal(2)}
               </HStack>
             </VStack>
-            {words(face.market, 12, inks.text, 1)}
+            {words(face.market, 'market')}
           </VStack>
         ) : null}
       </HStack>
       <Spacer minLength={0} />
       {face.rows.map((row, place) => (
-        <HStack key={place} spacing={6}>
+        <HStack key={place} alignment="firstTextBaseline" spacing={6}>
           <Circle modifiers={[foregroundStyle(inks[row.kind]), frame({ width: 7, height: 7 })]} />
-          {words(row.text, small ? 12 : 14, inks.text, 1)}
-          {words(row.tag, 11, inks.muted, 1)}
+          {words(row.text, 'row')}
+          {words(row.tag, 'note')}
         </HStack>
       ))}
-      {words(face.title, 15, inks.text, 3)}
-      {face.notes.map((note) => words(note, 12, inks.muted, 1))}
+      {words(face.title, 'title')}
+      {face.notes.map((note) => words(note, 'note'))}
     </VStack>
   );
 }

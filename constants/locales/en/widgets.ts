@@ -13,5 +13,6 @@ export const widgets = {
   noCountry: 'Open Emume to choose your country',
   notLoaded: 'Open Emume online to load %{year}',
   noHoliday: 'No public holiday is on record ahead',
+  neverOpened: 'Open Emume to get started',
   stale: 'Open Emume to refresh',
 };
