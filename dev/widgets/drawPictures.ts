@@ -1,5 +1,6 @@
 import { chromium } from '@playwright/test';
 
+import { layoutText } from '@/config/widgetFirstFace';
 import { pickerPictureOf } from '@/config/widgets';
 import { WIDGET_NAMES } from '@/core/widgets/sizes';
 import { DEFAULT_SETTINGS, settingsRecord } from '@/services/settings/settings.records';
@@ -8,7 +9,7 @@ import { chromiumOptions } from '../browser';
 
 const SETTINGS = { ...DEFAULT_SETTINGS, countries: [{ code: 'NG', region: null }] };
 
-/** Takes the pictures for Android's widget picker from the preview of a running `npm run dev`. */
+/** Takes the pictures for Android's widget picker, and one of iOS's widgets, from `npm run dev`. */
 async function draw(address: string) {
   const browser = await chromium.launch(chromiumOptions());
   const page = await browser.newPage({ deviceScaleFactor: 2, timezoneId: 'Africa/Lagos' });
@@ -19,12 +20,20 @@ async function draw(address: string) {
   );
   await page.goto(`${address}/dev/widgets`);
   await page.getByText('Fri 1 Oct').first().waitFor();
-  await page.addStyleTag({ content: 'section { background: none !important }' });
+  const noWallpaper = await page.addStyleTag({
+    content: 'section { background: none !important }',
+  });
   for (const name of WIDGET_NAMES) {
     await page
       .getByTestId(`${name}-usual-light`)
       .screenshot({ path: pickerPictureOf(name), omitBackground: true });
   }
+
+  await noWallpaper.evaluate((style: Element) => style.remove());
+  await page.setViewportSize({ width: 1210, height: 808 });
+  await page.evaluate(`emume.homeScreen.iosLayout.set(${JSON.stringify(layoutText())})`);
+  await page.getByTestId('TodayWidget-medium-light').waitFor();
+  await page.screenshot({ path: '.cache/ios-widgets.png' });
   await browser.close();
 }
 
