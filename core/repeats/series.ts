@@ -140,6 +140,15 @@ export function seriesOf(start: CivilDate, rule: RepeatRule, almanac: Almanac): 
   };
 }
 
+/** 1 or 7, if from this day on a series has no start, skip or end to break its daily or weekly round. */
+export function steadyDays(start: CivilDate, rule: RepeatRule, almanac: Almanac, from: number) {
+  const { repeat, weeksApart = 1, until, skipped = [] } = rule;
+  if (until || (repeat !== 'daily' && (repeat !== 'weekly' || weeksApart > 1))) return null;
+  const first = fromDayNumber(PATTERNS[repeat](start, rule, almanac)(from));
+  if (first < start || skipped.some((date) => date >= first)) return null;
+  return repeat === 'daily' ? 1 : 7;
+}
+
 export function firstDateFrom(series: Series, from: CivilDate): CivilDate | null {
   const day = series(toDayNumber(from));
   return day === Infinity ? null : fromDayNumber(day);

@@ -5,6 +5,7 @@ import { dueAt, ownerOf, type TrackFinder } from './fireIds';
 import { DELIVERY_MS } from './limits';
 import { isRefillNotice } from './refill';
 import type { PendingFire, PlannedFire } from './schedule.types';
+import { standingIn } from './standing';
 import { Owners } from './tracks';
 
 /** Fires whose time has just come. They are in no plan, but the system is about to deliver them. */
@@ -13,7 +14,7 @@ export function beingDelivered(
   { now, zone, trackOf }: { now: Instant; zone: string; trackOf: TrackFinder }
 ) {
   return pending.filter(({ id, at }) => {
-    if (at > now + 2 * DAY_MS) return false;
+    if (at > now + 2 * DAY_MS || standingIn(id)) return false;
     const late = now - dueAt(id, zone);
     if (late < 0 || late >= DELIVERY_MS) return false;
     return isRefillNotice(id) || ownerOf(id) === Owners.missed || !!trackOf(id);

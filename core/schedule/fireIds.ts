@@ -6,14 +6,17 @@ import type { Track } from './schedule.types';
 
 // An id is `<owner>@<stamp>@<wall moment or instant>`. The Kotlin and Swift make a snooze's id too.
 
-export const fireId = (
-  { owner, stamp }: Pick<Track, 'owner' | 'stamp'>,
-  when: WallMoment | Instant
-) => `${owner}@${stamp}@${typeof when === 'number' ? when : `${when.date}T${when.time}`}`;
+type When = WallMoment | Instant | `every ${string}`;
+
+const lastPart = (when: When) => (typeof when === 'object' ? `${when.date}T${when.time}` : when);
+
+export const fireId = ({ owner, stamp }: Pick<Track, 'owner' | 'stamp'>, when: When) =>
+  `${owner}@${stamp}@${lastPart(when)}`;
 
 const withoutLastPart = (id: string) => id.slice(0, id.lastIndexOf('@'));
 
-export const snoozeId = (id: string, until: Instant) => `${withoutLastPart(id)}@${until}`;
+/** The id of the same owner's fire at another time, such as the end of a snooze. */
+export const siblingId = (id: string, when: When) => `${withoutLastPart(id)}@${lastPart(when)}`;
 
 export const ownerOf = (id: string) => withoutLastPart(withoutLastPart(id));
 
@@ -39,4 +42,5 @@ export function trackFinder(tracks: readonly Track[]): TrackFinder {
 }
 
 /** For ids that come back from the system. */
-export const isFireId = (id: string) => /^.+@[^@]+@([\d.]+|\d{4}-\d\d-\d\dT\d\d:\d\d)$/s.test(id);
+export const isFireId = (id: string) =>
+  /^.+@[^@]+@([\d.]+|\d{4}-\d\d-\d\dT\d\d:\d\d|every (day|[0-6]) \d\d:\d\d \S+)$/s.test(id);

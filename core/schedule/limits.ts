@@ -19,6 +19,8 @@ export interface Capacity {
   ringerNeedsConsent: boolean;
   /** Whether the phone replans each midnight with the app closed. */
   replansDaily: boolean;
+  /** Whether the system is left to repeat what it can. */
+  takesStanding: boolean;
 }
 
 /** Android throws beyond 500 alarms. Each notification takes one, and the whole ringer three. */
@@ -27,6 +29,7 @@ export const ANDROID_CAPACITY: Capacity = {
   depth: 4,
   ringerNeedsConsent: false,
   replansDaily: true,
+  takesStanding: false,
 };
 
 /** iOS keeps 64 notifications. AlarmKit's cap is unpublished, so a refusal lowers this one. */
@@ -35,6 +38,7 @@ export const IOS_CAPACITY: Capacity = {
   depth: 60,
   ringerNeedsConsent: true,
   replansDaily: false,
+  takesStanding: true,
 };
 
 export const withoutRinger = (capacity: Capacity): Capacity => ({

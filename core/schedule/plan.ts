@@ -5,10 +5,11 @@ import type { Instant, WallTime } from '@/types/date.types';
 import { compareText, groupBy } from '@/utils/lists';
 import { memoize } from '@/utils/memoize';
 
+import { exactCycles, standingIdOn } from './cycles';
 import { fireId } from './fireIds';
 import { JUST_DUE_MS } from './limits';
 import { refillNotices } from './refill';
-import type { PlannedFire, Track, WallTrack } from './schedule.types';
+import type { Cycle, PlannedFire, Track, WallTrack } from './schedule.types';
 import { openSlots, type Room } from './slots';
 
 const FLOOR_DAYS = 30;
@@ -19,6 +20,9 @@ export interface PlanSetting extends Room {
   now: Instant;
   zone: string;
   depth: number;
+  takesStanding: boolean;
+  /** The notifications that the system holds. */
+  sent: Readonly<Record<string, Instant>>;
   /** Fires that have gone off, which travel or a clock change must not bring back. */
   spent: Readonly<Record<string, Instant>>;
 }
@@ -28,6 +32,8 @@ export interface Cursor {
   track: WallTrack;
   day: number;
   taken: number;
+  /** Set where the system repeats its fires, so that only those before `endDay` need a slot. */
+  round?: Cycle & { endDay: number };
 }
 
 export interface Plan {
@@ -66,6 +72,7 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
   const today = toDayNumber(toWall(now, zone).date);
   const startFor = firstOpenDay(since, zone);
   const slots = openSlots(setting);
+  const cycleAt = setting.takesStanding ? exactCycles(setting, firstOpenDay(now, zone)) : null;
   const cursors: Record<WallTrack['kind'], Cursor[]> = { personal: [], note: [] };
 
   for (const track of tracks) {
@@ -78,12 +85,26 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
     }
   }
 
+  function advanceStanding(cursor: Cursor, round: NonNullable<Cursor['round']>): boolean {
+    const { track, day } = cursor;
+    const id = standingIdOn(track, round, day, zone);
+    const at = toInstant({ date: dateOf(day), time: track.time }, zone);
+    if (!slots.take(track, { ...round, id, at, wall: null, isStanding: true })) return false;
+    const next = track.firstDayFrom(day + 1);
+    cursor.day = next < round.endDay ? next : Infinity;
+    cursor.taken++;
+    return true;
+  }
+
   /** False, with the cursor left where it is, when its fire finds no slot. */
   function advance(cursor: Cursor): boolean {
     const { track, day } = cursor;
     if (!slots.mayFit(track)) return false;
     const wall = { date: dateOf(day), time: track.time };
     const id = fireId(track, wall);
+    const cycle = cursor.taken === 0 && !(id in spent) && cycleAt?.(track, day);
+    if (cycle) cursor.round = { ...cycle, endDay: day + cycle.days };
+    if (cursor.round) return advanceStanding(cursor, cursor.round);
     const text = id in spent ? null : track.textOn(day);
     if (text) {
       const { title, body } = text;

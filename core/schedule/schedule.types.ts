@@ -20,6 +20,11 @@ interface TrackBase {
   link(date: CivilDate): Href;
 }
 
+/** Fires that come round every day or week for ever, in the same words. */
+export interface Cycle extends FireText {
+  days: 1 | 7;
+}
+
 /** Fires at one time on the wall clock, on some days. */
 export interface WallTrack extends TrackBase {
   /** A note gives way to the user's own reminders, and nobody is told that they missed one. */
@@ -29,6 +34,8 @@ export interface WallTrack extends TrackBase {
   firstDayFrom(day: number): number;
   /** Null where there is nothing to say that day. */
   textOn(day: number): FireText | null;
+  /** Null unless that is all that it does from this day on. */
+  cycleFrom?(day: number): Cycle | null;
 }
 
 /** Fires once, at the same instant in every zone, and gets a slot before all else. */

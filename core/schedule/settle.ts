@@ -1,10 +1,11 @@
 import { DAY_MS, SECOND_MS } from '@/constants/Durations';
 import type { Instant } from '@/types/date.types';
 
-import { dueAt, ownerOf, snoozeId, type TrackFinder } from './fireIds';
+import { dueAt, ownerOf, siblingId, type TrackFinder } from './fireIds';
 import type { Ledger, Miss } from './ledger';
-import { DELIVERY_MS, RING_MS } from './limits';
+import { DELIVERY_MS, JUST_DUE_MS, RING_MS } from './limits';
 import type { FireEvent, PhoneReport } from './schedule.types';
+import { nextStandingFire, standingFires, standingIn } from './standing';
 
 /** Longer than any journey west, together with any correction of the clock. */
 const SPENT_KEPT_MS = 3 * DAY_MS;
@@ -31,7 +32,7 @@ function released({ sent, untaken }: Ledger, { pending }: PhoneReport, now: Inst
     at <= now + CLOCK_CORRECTION_MS &&
     pending.some((later) => later.at > at && later.id in sent);
   return Object.entries(sent).filter(
-    ([id, at]) => !held.has(id) && (at <= now + EARLY_MS || wentEarly(id, at))
+    ([id, at]) => !held.has(id) && !standingIn(id) && (at <= now + EARLY_MS || wentEarly(id, at))
   );
 }
 
@@ -84,7 +85,7 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
     opened: ({ id }) => ringing.has(id) || answer(id),
     snoozed({ id, until }) {
       answer(id);
-      if (until) snoozes.add(snoozeId(id, until));
+      if (until) snoozes.add(siblingId(id, until));
     },
     unanswered({ id }) {
       spend(id);
@@ -97,19 +98,27 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
   const wasOff = (at: Instant) =>
     events.some((event) => event.kind === 'off' && event.at < at && at <= (event.until ?? 0));
 
-  for (const [id, at] of released(ledger, report, now)) {
-    delete sent[id];
+  function arrive(id: string, at: Instant, sentAs: string) {
     const isAlarm = !!trackOf(id)?.alarm;
-    const delivered = notificationsAllowed && !ledger.untaken.includes(id);
+    const delivered = notificationsAllowed && !ledger.untaken.includes(sentAs);
     // The app's own alarm screen needs no permission.
     const canShow = delivered || (isAlarm && now - at < RING_MS);
-    if (!canShow || wasOff(at)) {
-      missUntold(id);
-      continue;
-    }
+    if (!canShow || wasOff(at)) return missUntold(id);
     spend(id);
     missed.delete(id);
     if (isAlarm) ringing.set(id, Math.min(at, now));
+  }
+
+  for (const [id, at] of released(ledger, report, now)) {
+    delete sent[id];
+    arrive(id, at, id);
+  }
+
+  for (const [id, at] of Object.entries(sent)) {
+    const next = at <= now && nextStandingFire(id, now);
+    if (!next) continue;
+    sent[id] = next.at;
+    for (const fire of standingFires(id, at, now)) arrive(fire.id, fire.at, id);
   }
 
   for (const [id, since] of ringing) {
@@ -120,9 +129,13 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
 
   for (const event of events) effects[event.kind](event);
   for (const { id } of report.ringing) if (!spent.has(id)) spend(id);
-  for (const { id, at } of report.pending) {
-    const isNear = at < now + SPENT_KEPT_MS;
-    if (isNear && dueAt(id, zone) <= now - DELIVERY_MS && !spent.has(id)) missUntold(id);
+  for (const fire of report.pending) {
+    if (fire.at >= now + SPENT_KEPT_MS) continue;
+    // Only travel makes a standing fire overdue, and the system is not about to deliver it.
+    const standing = nextStandingFire(fire.id, now);
+    const { id } = standing ?? fire;
+    const lateMs = now - dueAt(id, zone);
+    if (lateMs >= (standing ? JUST_DUE_MS : DELIVERY_MS) && !spent.has(id)) missUntold(id);
   }
   for (const id of snoozes) {
     if (!trackOf(id)) snoozes.delete(id);

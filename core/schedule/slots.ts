@@ -18,6 +18,7 @@ interface Candidate extends FireText {
   id: string;
   at: Instant;
   wall: WallMoment | null;
+  isStanding?: boolean;
 }
 
 /** Nearly every text is the same as in the last plan. */
@@ -29,11 +30,13 @@ export function openSlots({ slots, fullScreen, refused }: Room) {
   const free = { ringer: slots.ringer, notifications: slots.notifications - 1 };
   const fires: PlannedFire[] = [];
 
-  function fill(lane: Lane, manner: Manner, { id, at, wall, title, body }: Candidate) {
+  function fill(lane: Lane, manner: Manner, candidate: Candidate) {
+    const { id, at, wall, title, body, isStanding } = candidate;
     const { alarm, snoozeMin, kind } = manner;
     const alarmStyle = lane === 'ringer' && fullScreen ? 'alarm' : 'urgent';
     const style = alarm ? alarmStyle : 'notification';
-    const digest = `${at} ${style} ${snoozeMin} ${hashOf(`${title}\n${body}`)}`;
+    // A standing fire's time moves on by itself, which is no reason to send it again.
+    const digest = `${isStanding ? '' : at} ${style} ${snoozeMin} ${hashOf(`${title}\n${body}`)}`;
     const details = { lane, body, wall, snoozeMin, digest, isNote: kind === 'note' };
     free[lane]--;
     fires.push({ id, at, style, title, details });

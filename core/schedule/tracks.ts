@@ -1,11 +1,12 @@
 import { Links } from '@/constants/Links';
 import type { Timer } from '@/core/clocks/timer';
-import { fromDayNumber, isCovered, toDayNumber } from '@/core/dates/civil';
+import { fromDayNumber, isCovered, LAST_DATE, toDayNumber } from '@/core/dates/civil';
 import { wallTime } from '@/core/dates/zones';
-import { nextFires } from '@/core/reminders/fires';
+import { ageOn, nextFires } from '@/core/reminders/fires';
 import type { Reminder } from '@/core/reminders/reminder';
 import { fireText } from '@/core/reminders/words';
-import type { Almanac } from '@/core/repeats/series';
+import { steadyDays, type Almanac } from '@/core/repeats/series';
+import { repeatInWords } from '@/core/repeats/words';
 import { todoRingsAt, type Todo } from '@/core/todos/todo';
 import type { CivilDate, Instant, WallTime } from '@/types/date.types';
 import { firstFew, t } from '@/utils/i18n';
@@ -13,7 +14,7 @@ import { lazy, memoize } from '@/utils/memoize';
 
 import { dueAt, type TrackFinder } from './fireIds';
 import type { Ledger } from './ledger';
-import type { FireText, InstantTrack, WallTrack } from './schedule.types';
+import type { Cycle, FireText, InstantTrack, WallTrack } from './schedule.types';
 
 export const Owners = {
   reminder: (id: string) => `reminder/${id}`,
@@ -34,6 +35,15 @@ const endOfDayBefore = memoize(
   1000
 );
 
+/** Alarms have none, since AlarmKit's repeats cannot be bound to a zone. */
+function cycleOf(reminder: Reminder, from: number, almanac: Almanac): Cycle | null {
+  const { title, style, notices, startAt } = reminder;
+  const wordsChange = notices.length > 0 || ageOn(reminder, LAST_DATE) !== null;
+  if (style === 'alarm' || wordsChange) return null;
+  const days = steadyDays(startAt.date, reminder, almanac, from);
+  return days && { days, title, body: repeatInWords(startAt.date, reminder, almanac.market) };
+}
+
 export function reminderTrack(reminder: Reminder, almanac: Almanac): WallTrack {
   const firstFrom = memoize((from: number) => {
     const [fire] = nextFires(reminder, endOfDayBefore(from), almanac, 1);
@@ -52,6 +62,7 @@ export function reminderTrack(reminder: Reminder, almanac: Almanac): WallTrack {
     time: reminder.startAt.time,
     firstDayFrom: (from) => firstFrom(from).day,
     textOn: (day) => firstFrom(day).text(),
+    cycleFrom: (day) => cycleOf(reminder, day, almanac),
     link: () => Links.reminder(reminder.id),
   };
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@/constants/Durations';
 import { ANDROID_CAPACITY, IOS_CAPACITY } from '@/core/schedule/limits';
 import type { Answer, Lane, PlannedFire } from '@/core/schedule/schedule.types';
+import { deliveredId, nextStandingFire } from '@/core/schedule/standing';
 import type { Notifier } from '@/services/notifier/ports';
 import { createSignal } from '@/utils/cell';
 
@@ -57,8 +58,9 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
   }
 
   /** Answers a fire in the system's own alarm screen or notification. */
-  function press(id: string, kind: Answer | 'opened') {
+  function press(heldId: string, kind: Answer | 'opened') {
     const [state, at] = [phone.get(), clock.now()];
+    const id = deliveredId(heldId, at);
     const fire = state.shown.findLast((shown) => shown.id === id);
     if (kind !== 'opened' && fire?.details.lane === 'ringer') {
       return happen(withAnswer(state, id, kind, at));
@@ -84,7 +86,8 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
 
     async schedule(id, at, style, title, details) {
       calls.push({ method: 'schedule', id });
-      const fire = { id, at, style, title, details };
+      // A repeat has no start: it comes when the clock next matches it.
+      const fire = { id, at: nextStandingFire(id, clock.now())?.at ?? at, style, title, details };
       const inLane = (other: PlannedFire) => other.details.lane === details.lane;
       const others = phone.get().held.filter((other) => other.id !== id || !inLane(other));
       const isFull = others.filter(inLane).length >= CAPS[setup().platform][details.lane];

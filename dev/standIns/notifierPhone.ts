@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@/constants/Durations';
 import { toInstant } from '@/core/dates/zones';
-import { snoozeId } from '@/core/schedule/fireIds';
+import { siblingId } from '@/core/schedule/fireIds';
 import { RING_MS } from '@/core/schedule/limits';
 import type { Answer, FireEvent, PlannedFire } from '@/core/schedule/schedule.types';
+import { nextStandingFire } from '@/core/schedule/standing';
 import type { RingPermissions } from '@/services/notifier/ports';
 import type { Instant } from '@/types/date.types';
 
@@ -77,7 +78,7 @@ export function withAnswer(state: PhoneState, id: string, kind: Answer, at: Inst
   if (kind === 'dismissed') return withEvent(rest, { kind, id, at });
   const until = at + fire.details.snoozeMin * MINUTE_MS;
   const details = { ...fire.details, wall: null };
-  const held = [...rest.held, { ...fire, id: snoozeId(id, until), at: until, details }];
+  const held = [...rest.held, { ...fire, id: siblingId(id, until), at: until, details }];
   return withEvent({ ...rest, held }, { kind, id, at, until });
 }
 
@@ -90,6 +91,19 @@ function ringOut(state: PhoneState, now: Instant): PhoneState {
 }
 
 /**
+ * A standing fire, moved past `now`, and the fires that it has made. Apple does not say whether
+ * one comes again when the clock is set back: here it does not.
+ */
+function unrolled(held: PlannedFire, now: Instant): PlannedFire[] {
+  const fires: PlannedFire[] = [];
+  let next = held.at <= now && nextStandingFire(held.id, held.at - 1);
+  for (; next && next.at <= now; next = nextStandingFire(held.id, next.at)) {
+    fires.push({ ...held, ...next });
+  }
+  return next ? [...fires, { ...held, at: next.at }] : [held];
+}
+
+/**
  * The phone once its clock reads `now`, having run through the time between. After a `sleep`
  * (switched off or frozen) only the ringer looks back, and skips the alarms that are long past.
  */
@@ -98,13 +112,14 @@ export function runUntil(
   setup: PhoneSetup,
   { now, zone, sleep }: { now: Instant; zone: string; sleep: boolean }
 ): PhoneState {
-  const due = start.held
+  const held = start.held.flatMap((fire) => (sleep ? fire : unrolled(fire, now)));
+  const due = held
     .filter(({ details }) => !sleep || details.lane === 'ringer')
     .map((fire) => ({ fire, at: systemTime(fire, setup, zone) }))
     .filter(({ at }) => at <= now)
     .sort((a, b) => a.at - b.at);
 
-  let state = start;
+  let state = held.length > start.held.length ? { ...start, held } : start;
   for (const { fire, at } of due) {
     const shownAt = sleep ? now : at;
     const rings = fire.details.lane === 'ringer';

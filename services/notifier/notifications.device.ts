@@ -4,9 +4,10 @@ import * as v from 'valibot';
 
 import { ALARM_SOUND_FILE } from '@/constants/AlarmSound';
 import { MINUTE_MS, SECOND_MS } from '@/constants/Durations';
-import { toWall } from '@/core/dates/zones';
+import { hourOf, minuteOf, toWall } from '@/core/dates/zones';
 import { isFireId } from '@/core/schedule/fireIds';
 import type { FireEvent, PendingFire, PlannedFire } from '@/core/schedule/schedule.types';
+import { deliveredId, standingIn, type Standing } from '@/core/schedule/standing';
 import type { Clock } from '@/services/clock/ports';
 
 import { ANSWERABLE, Channels, declareChannels } from './channels.device';
@@ -40,10 +41,23 @@ function contentOf({
   };
 }
 
+/** The library's daily and weekly triggers take no zone. iOS counts weekdays from Sunday as 1. */
+const repeatOf = ({ weekday, time, zone }: Standing): Notifications.CalendarTriggerInput => ({
+  type: Notifications.SchedulableTriggerInputTypes.CALENDAR,
+  ...(weekday !== null && { weekday: weekday + 1 }),
+  hour: hourOf(time),
+  minute: minuteOf(time),
+  second: 0,
+  timezone: zone,
+  repeats: true,
+});
+
 function triggerOf(
-  { at, style, details }: PlannedFire,
+  { id, at, style, details }: PlannedFire,
   clock: Clock
 ): Notifications.NotificationTriggerInput {
+  const standing = standingIn(id);
+  if (standing) return repeatOf(standing);
   const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
   const soonest = clock.now() + LEAD_MS;
   if (Platform.OS === 'ios' && details.wall && at > soonest) {
@@ -72,10 +86,13 @@ export function notificationLane(clock: Clock, onChange: () => void) {
   }
 
   function receive({ actionIdentifier: action, notification }: Notifications.NotificationResponse) {
-    const { identifier: id, content } = notification.request;
+    const { identifier, content } = notification.request;
+    if (!isFireId(identifier)) return;
+    // Only iOS has standing fires. It dates a delivery in seconds, and may round that down.
+    const id = deliveredId(identifier, notification.date * SECOND_MS + MINUTE_MS);
     const kind = action === 'snoozed' || action === 'dismissed' ? action : 'opened';
     const key = `${kind} ${id}`;
-    if (!isFireId(id) || events.has(key)) return;
+    if (events.has(key)) return;
     const at = clock.now();
     const until = at + v.parse(dataSchema, content.data).snoozeMin * MINUTE_MS;
     events.set(key, { key, kind, id, at, until });

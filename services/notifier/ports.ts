@@ -23,7 +23,10 @@ export interface Notifier {
   capacity: Capacity;
   /** An Android phone's manufacturer, in lower case. */
   maker: string | null;
-  /** Replaces a fire of the same id in the same lane. One that is already due goes off at once. */
+  /**
+   * Replaces a fire of the same id in the same lane. One that is already due goes off at once. A
+   * standing fire repeats as its id says, and its events carry the ids of the single fires.
+   */
   schedule(
     id: string,
     fireAt: Instant,

@@ -9,6 +9,7 @@ import { DELIVERY_MS, RING_MS } from '@/core/schedule/limits';
 import { planFires } from '@/core/schedule/plan';
 import type { FireEvent, PendingFire } from '@/core/schedule/schedule.types';
 import { settle } from '@/core/schedule/settle';
+import { withNextTimes } from '@/core/schedule/standing';
 import { followUpTracks, Owners, testTrack } from '@/core/schedule/tracks';
 import type { Services } from '@/services/services.types';
 import { warnAndThrow } from '@/services/system/log';
@@ -57,13 +58,14 @@ export function createReconciler({ vault, clock, notifier, log }: ScheduleServic
   /** Takes in what has happened on the phone. Null if the report is too old to trust. */
   async function catchUp() {
     const asked = clock.now();
-    const [permissions, report] = await Promise.all([
+    const [permissions, listed] = await Promise.all([
       notifier.permissionState(),
       notifier.report(),
     ]);
     const now = clock.now();
     if (Math.abs(now - asked) > DELIVERY_MS / 2) return null;
 
+    const report = { ...listed, pending: withNextTimes(listed.pending, ledgers().get().sent, now) };
     const known = tracks()
       .get()
       .concat(testTrack(ledgers().get()) ?? []);
@@ -112,8 +114,7 @@ export function createReconciler({ vault, clock, notifier, log }: ScheduleServic
       spared,
       pending: report.pending,
       permissions,
-      planFor: (room) =>
-        planFires(all, { ...room, now, zone, spent: ledger.spent, depth: notifier.capacity.depth }),
+      planFor: (room) => planFires(all, { ...notifier.capacity, ...ledger, ...room, now, zone }),
       remember: rememberSent,
       isOutdated: () => wanted,
     });

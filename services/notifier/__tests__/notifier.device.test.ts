@@ -132,6 +132,27 @@ describe('notifications', () => {
     expect((await notifier.report()).events).toEqual([]);
   });
 
+  test('iOS repeats a standing fire in its zone, and each answer names its own day', async () => {
+    const { notifier, requests } = onPhone('ios');
+    const ids = ['day', '0'].map((day) => `reminder/a@0@every ${day} 23:59 Africa/Lagos`);
+    for (const id of ids) await notifier.schedule(id, AT, 'notification', 'Ada', DETAILS);
+    const time = { hour: 23, minute: 59, second: 0, timezone: 'Africa/Lagos' };
+    const daily = { type: 'calendar', repeats: true, ...time };
+    expect(requests().map(({ trigger }) => trigger)).toEqual([daily, { ...daily, weekday: 1 }]);
+
+    const [[listener]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
+    for (const delivered of ['2027-03-25T22:58:59.9Z', '2027-03-26T23:04Z']) {
+      const notification = { request: requests()[0], date: Date.parse(delivered) / 1000 };
+      listener({ actionIdentifier: 'snoozed', notification });
+    }
+    const { pending, events } = await notifier.report();
+    expect(pending.map(({ id }) => id)).toEqual(ids);
+    expect(events.map(({ id }) => id)).toEqual([
+      'reminder/a@0@2027-03-25T23:59',
+      'reminder/a@0@2027-03-26T23:59',
+    ]);
+  });
+
   test('they show while the app is open', async () => {
     onPhone('ios');
     const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;

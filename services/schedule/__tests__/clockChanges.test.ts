@@ -37,9 +37,9 @@ describe.each([
     expect(phone.fired()).toEqual(['2027-01-07T09:00 Pills', '2027-01-08T09:00 Pills']);
   });
 
-  test('is not silenced by a clock that was wrongly set a month ahead', async () => {
+  test.each(['01-10', '02-07'])('is not silenced by a clock wrongly set to %s', async (date) => {
     const phone = await phoneWith('2027-01-07 09:00');
-    phone.waitUntil('2027-02-07T08:00');
+    phone.waitUntil(`2027-${date}T08:00`);
     await phone.open();
     phone.waitUntil('2027-01-07T08:05');
     await phone.open();

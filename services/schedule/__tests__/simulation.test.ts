@@ -19,7 +19,11 @@ const TIMES = ['00:00', '01:30', '02:30', '07:00', '07:00', '12:15', '18:45', '2
 const NOTIFICATION_CAPS = { android: 300, ios: 60, oldIos: 60 };
 const SEEDS = (process.env.SIMULATION_SEEDS ?? '1').split(',').map(Number);
 
-async function simulate(platform, seed) {
+const ANY = { repeats: REPEATS, styles: STYLES };
+/** The reminders that an iPhone can repeat by itself. */
+const REGULAR = { repeats: ['daily', 'weekly'], styles: ['notification'] };
+
+async function simulate(platform, seed, { repeats, styles }) {
   const { int, pick, fraction } = seededRandom(seed);
   const settings = { morningNoteEnabled: true };
   const phone = await scheduledPhone({ zone: ZONES[0], settings, system: { platform } });
@@ -49,8 +53,8 @@ async function simulate(platform, seed) {
   function invent(id) {
     const savedAt = wallOf(phone.clock);
     return aReminder(id, `${plusDays(savedAt, pick([0, 1, int(2, 90)]))} ${pick(TIMES)}`, {
-      repeat: pick(REPEATS),
-      style: pick(STYLES),
+      repeat: pick(repeats),
+      style: pick(styles),
       notices: pick([[], [], [7, 1]]),
       timingEditedAt: phone.clock.now(),
       savedAt,
@@ -107,8 +111,13 @@ async function simulate(platform, seed) {
 }
 
 describe.each(SEEDS)('two years of edits, snoozes, travel and neglect (seed %i)', (seed) => {
-  test.each(['android', 'ios', 'oldIos'])('lose and double nothing on %s', async (platform) => {
-    const { faults, tally, mostHeld } = await simulate(platform, seed);
+  test.each([
+    ['android', 'any', ANY],
+    ['ios', 'any', ANY],
+    ['ios', 'regular', REGULAR],
+    ['oldIos', 'any', ANY],
+  ])('lose and double nothing on %s, with %s reminders', async (platform, _, kinds) => {
+    const { faults, tally, mostHeld } = await simulate(platform, seed, kinds);
     expect(faults).toEqual([]);
     expect(mostHeld).toBeLessThanOrEqual(NOTIFICATION_CAPS[platform]);
     expect(tally.onTime).toBeGreaterThan(500);
@@ -125,18 +134,19 @@ describe('400 days with no launch and no Dismiss', () => {
     })
   );
 
-  async function neglect(platform) {
+  async function neglect(platform, reminders = everyKind, options = {}) {
     const phone = await scheduledPhone({
       now: '2027-01-08T00:00Z',
-      reminders: everyKind,
+      reminders,
       system: { platform },
+      ...options,
     });
     const witness = createWitness(phone);
     const fired = [];
     for (let day = 0; day < 400; day++) {
       phone.clock.advance(DAY_MS);
       fired.push(...phone.fired());
-      witness.look(everyKind);
+      witness.look(reminders);
       if (platform === 'android') await phone.open();
     }
     witness.audit();
@@ -155,5 +165,15 @@ describe('400 days with no launch and no Dismiss', () => {
     expect(faults).toEqual([]);
     expect(tally.forewarned).toBeGreaterThan(0);
     for (const style of STYLES) expect(fired).toContain(`2027-12-20T09:00 yearly ${style}`);
+  });
+
+  test('an iPhone keeps daily and weekly notifications on time, long after its notes end', async () => {
+    const reminders = REGULAR.repeats.map((repeat) =>
+      aReminder(repeat, '2027-01-08 09:00', { repeat, savedAt: '' })
+    );
+    const options = { zone: 'Europe/London', settings: { morningNoteEnabled: true } };
+    const { faults, tally } = await neglect('ios', reminders, options);
+    expect(faults).toEqual([]);
+    expect(tally).toEqual({ onTime: 400 + 58, shifted: 0, reported: 0, forewarned: 0 });
   });
 });

@@ -1,3 +1,5 @@
+import { deliveredId } from '@/core/schedule/standing';
+
 const DAY_MS = 86_400_000;
 const REFILL = 'Open Emume to keep reminders coming';
 
@@ -74,11 +76,12 @@ export function createWitness(phone) {
     /** Call once the app has run: every fire owed must by then be accounted for. */
     audit() {
       const reported = phone.status().missed.filter(({ cause }) => cause === 'undelivered');
+      const isComing = (id) => phone.held().some((fire) => deliveredId(fire.id, fire.at) === id);
       for (const [id, { due }] of owed) {
         if (got.has(id)) tally[!due || got.get(id) === due ? 'onTime' : 'shifted']++;
         else if (reported.some((miss) => miss.id === id)) tally.reported++;
         else if (warnedAt && warnedAt < due) tally.forewarned++;
-        else if (!phone.held().some((fire) => fire.id === id)) faults.push(`lost: ${id}`);
+        else if (!isComing(id)) faults.push(`lost: ${id}`);
       }
       owed.clear();
       warnedAt = null;
