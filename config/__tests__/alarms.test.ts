@@ -72,7 +72,7 @@ describe('Android', () => {
       `${library}/java/expo/modules/notifications/service/NotificationsService.kt`
     );
     const overrides = matches(kotlin('NoticeReceiver'), /override (fun .*\))/g);
-    expect(overrides).toHaveLength(2);
+    expect(overrides).toHaveLength(3);
     expect(matches(parent, /open (fun .*\))/g)).toEqual(expect.arrayContaining(overrides));
   });
 
@@ -118,6 +118,12 @@ describe('TypeScript, Kotlin and Swift agree', () => {
     expect(functionsIn(read('modules/alarm/ios/EmumeAlarmModule.swift'))).toEqual(
       matches(types, /^ {2}(\w+)\(.*Promise/gm)
     );
+  });
+
+  test('on a notification’s buttons', () => {
+    const actions = matches(read('modules/alarm/index.ts'), /'(app\.emume\.alarm\.\w+)'/g);
+    expect(actions).toEqual(matches(kotlin('AlarmReceiver'), /val (?:SNOOZE|DISMISS) = "(.+)"/g));
+    expect(actions).toHaveLength(2);
   });
 
   test('on the sound, the headless task and the length of a ring', () => {

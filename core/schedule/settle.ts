@@ -85,7 +85,12 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
     opened: ({ id }) => ringing.has(id) || answer(id),
     snoozed({ id, until }) {
       answer(id);
-      if (until) snoozes.add(siblingId(id, until));
+      if (!until) return;
+      const again = siblingId(id, until);
+      snoozes.add(again);
+      // Android snoozes a notification without the app, so it may have come and gone since.
+      const isGone = until <= now && !report.pending.some((fire) => fire.id === again);
+      if (isGone && !trackOf(id)?.alarm) arrive(again, until);
     },
     unanswered({ id }) {
       spend(id);
@@ -98,7 +103,7 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
   const wasOff = (at: Instant) =>
     events.some((event) => event.kind === 'off' && event.at < at && at <= (event.until ?? 0));
 
-  function arrive(id: string, at: Instant, sentAs: string) {
+  function arrive(id: string, at: Instant, sentAs = id) {
     const isAlarm = !!trackOf(id)?.alarm;
     const delivered = notificationsAllowed && !ledger.untaken.includes(sentAs);
     // The app's own alarm screen needs no permission.
@@ -111,7 +116,7 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
 
   for (const [id, at] of released(ledger, report, now)) {
     delete sent[id];
-    arrive(id, at, id);
+    arrive(id, at);
   }
 
   for (const [id, at] of Object.entries(sent)) {

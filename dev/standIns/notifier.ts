@@ -62,7 +62,7 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
     const [state, at] = [phone.get(), clock.now()];
     const id = deliveredId(heldId, at);
     const fire = state.shown.findLast((shown) => shown.id === id);
-    if (kind !== 'opened' && fire?.details.lane === 'ringer') {
+    if (kind !== 'opened' && (fire?.details.lane === 'ringer' || setup().platform === 'android')) {
       return happen(withAnswer(state, id, kind, at));
     }
     const until = at + (fire?.details.snoozeMin ?? 0) * MINUTE_MS;

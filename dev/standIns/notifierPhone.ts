@@ -70,9 +70,10 @@ export function withoutRing(state: PhoneState, id: string, now: Instant): PhoneS
   return { ...state, ringingSince, ringing: state.ringing.filter((fire) => fire.id !== id) };
 }
 
-/** As the ringer does, it snoozes without the app. */
+/** As the alarm module does, it snoozes without the app. */
 export function withAnswer(state: PhoneState, id: string, kind: Answer, at: Instant): PhoneState {
-  const fire = state.ringing.find((ring) => ring.id === id);
+  const notifications = state.shown.filter(({ details }) => details.lane === 'notifications');
+  const fire = state.ringing.concat(notifications).find((open) => open.id === id);
   if (!fire) return state;
   const rest = withoutRing(state, id, at);
   if (kind === 'dismissed') return withEvent(rest, { kind, id, at });

@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 
 import { ALARM_SOUND_FILE } from '@/constants/AlarmSound';
 import type { Answer } from '@/core/schedule/schedule.types';
+import { NOTICE_ACTIONS } from '@/modules/alarm';
 import { t } from '@/utils/i18n';
 
 /** Android fixes a channel's sound and importance when it is made, so a change needs a new id. */
@@ -16,14 +17,14 @@ export const Channels = { reminders: 'reminders-1', notes: 'notes-1', urgent: 'u
 
 export const ANSWERABLE = 'answerable';
 
-// A button that leaves a closed app closed reaches no listener.
-const button = (identifier: Answer, buttonTitle: string) => ({
-  identifier,
-  buttonTitle,
-  options: { opensAppToForeground: true },
-});
-
-export async function declareChannels() {
+export async function declareChannels(hasRinger: boolean) {
+  // Elsewhere, a button that left a closed app closed would reach nobody.
+  const ringerAnswers = hasRinger && Platform.OS === 'android';
+  const button = (answer: Answer, buttonTitle: string) => ({
+    identifier: ringerAnswers ? NOTICE_ACTIONS[answer] : answer,
+    buttonTitle,
+    options: { opensAppToForeground: !ringerAnswers },
+  });
   await setNotificationCategoryAsync(ANSWERABLE, [
     button('snoozed', t('alarms.snooze')),
     button('dismissed', t('alarms.dismiss')),

@@ -75,13 +75,13 @@ function triggerOf(
 }
 
 /** The `Notifier`'s lane of ordinary notifications, on expo-notifications. */
-export function notificationLane(clock: Clock, onChange: () => void) {
+export function notificationLane(clock: Clock, hasRinger: boolean, onChange: () => void) {
   const events = new Map<string, FireEvent>();
   const armed = new Set<string>();
   let declared = false;
 
   async function declareOnce() {
-    if (!declared) await declareChannels();
+    if (!declared) await declareChannels(hasRinger);
     declared = true;
   }
 

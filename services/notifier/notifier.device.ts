@@ -21,8 +21,8 @@ const NONE_AVAILABLE = {
 /** Joins expo-notifications and the alarm module. */
 function deviceNotifier({ clock, device }: BaseServices): Notifier {
   const { emit, subscribe } = createSignal();
-  const notifications = notificationLane(clock, emit);
   const ringer = findRinger();
+  const notifications = notificationLane(clock, !!ringer, emit);
   const capacity = Platform.OS === 'android' ? ANDROID_CAPACITY : IOS_CAPACITY;
   let exact: Grant | undefined;
 

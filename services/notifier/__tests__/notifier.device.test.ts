@@ -96,6 +96,16 @@ describe('notifications', () => {
     expect(requests()[0].trigger).toEqual({ channelId: 'reminders-1' });
   });
 
+  test.each([
+    [true, ['app.emume.alarm.SNOOZE', 'app.emume.alarm.DISMISS']],
+    [false, ['snoozed', 'dismissed']],
+  ])('Android’s buttons leave the app closed if the module is linked: %s', async (linked, ids) => {
+    await onPhone('android', { linked }).send('notification');
+    const [[, buttons]] = Notifications.setNotificationCategoryAsync.mock.calls;
+    const options = { opensAppToForeground: !linked };
+    expect(buttons).toMatchObject(ids.map((identifier) => ({ identifier, options })));
+  });
+
   test('those already shown can be cleared', async () => {
     await onPhone('android').notifier.clearShown();
     expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalled();

@@ -77,8 +77,8 @@ async function simulate(platform, seed, { repeats, styles }) {
       phone.notifier.press(fire.id, 'snoozed');
     });
     witness.owe(fire.id.replace(/[^@]+$/, fire.at + 5 * MINUTE_MS));
-    // A notification's button opens the app. The ringer's does not.
-    if (fire.details.lane === 'notifications') await phone.open();
+    // On an iPhone, a notification's button opens the app.
+    if (fire.details.lane === 'notifications' && platform !== 'android') await phone.open();
     await pass(6 * MINUTE_MS);
   }
 
