@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 import { EXTRACTION_RULES } from '../privacy';
@@ -83,6 +84,23 @@ test('Android copies nothing to the cloud or to another phone', () => {
       expect(rules).toContain(`<exclude domain="${domain}" path="." />`);
     }
   }
+});
+
+test('each iOS launch keeps the pictures, the alarms and the widgets out of backups', () => {
+  const command = ['expo-modules-autolinking', 'resolve', '--platform', 'apple', '--json'];
+  const { modules } = JSON.parse(execFileSync('npx', command, { encoding: 'utf8' }));
+  expect(modules.flatMap((linked) => linked.appDelegateSubscribers)).toContain('BackupExclusion');
+
+  const swift = readFileSync('modules/backup-exclusion/ios/BackupExclusion.swift', 'utf8');
+  for (const [writer, place, excluded = place] of [
+    ['services/posts/pictures.device.ts', 'Paths.document', '.documentDirectory'],
+    ['modules/alarm/ios/AlarmBook.swift', '.applicationSupportDirectory'],
+    ['node_modules/expo-widgets/ios/WidgetsStorage.swift', '"ExpoWidgetsAppGroupIdentifier"'],
+  ]) {
+    expect(readFileSync(writer, 'utf8')).toContain(place);
+    expect(swift).toContain(excluded);
+  }
+  expect(infoPlist.ExpoWidgetsAppGroupIdentifier).toMatch(/^group\./);
 });
 
 test('Firebase does not register the phone by itself', () => {

@@ -6,7 +6,7 @@ export const privacy = {
     'Your reminders, to-dos, drafts, pictures, interests and religion are kept on this phone. Emume never sends them anywhere.',
   cloud: {
     android: 'They are left out of your phone’s cloud backup too, so save a backup of your own.',
-    ios: 'iCloud backups leave your records out too, so save a backup of your own. They may include your logo and photo, what the widgets show, and alarms that are set.',
+    ios: 'They are left out of iCloud backups too, so save a backup of your own. iOS may still back up its own list of the alarms and notifications that are set.',
   },
   leaves: {
     heading: 'The only things that leave it',
