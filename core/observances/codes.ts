@@ -28,7 +28,7 @@ export const fixedRule = (page: number) =>
 /** It narrows the search for an id; several ids may share one. */
 export const idHash = (id: string) => writeDigits(hashText(id) % RADIX ** PAIR, PAIR);
 
-type Traits = Pick<
+export type Traits = Pick<
   Observance,
   'priority' | 'kind' | 'tone' | 'religion' | 'saint' | 'moonDependent' | 'topics'
 >;

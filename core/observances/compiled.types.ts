@@ -26,6 +26,8 @@ export interface Schedules {
   earliest: readonly number[];
   latest: readonly number[];
   slack: readonly number[];
+  /** The pages that an announcement touches. */
+  announced: Readonly<Record<number, true>>;
   /** Only for a rule that misses some covered year. */
   years: Readonly<Record<number, readonly [first: number, last: number]>>;
 }

@@ -27,4 +27,12 @@ export const PAIR = 2;
 export const writePairs = (values: readonly number[]) =>
   values.map((value) => writeDigits(value, PAIR)).join('');
 
-export const readPair = (text: string, position: number) => readDigits(text, position * PAIR, PAIR);
+/** `readDigits` without its loop, since this runs for every row. */
+export const readPair = (text: string, at: number) =>
+  (text.charCodeAt(at) - ZERO) * RADIX + text.charCodeAt(at + 1) - ZERO;
+
+export function readPairs(text: string): Uint16Array {
+  const values = new Uint16Array(text.length / PAIR);
+  for (let i = 0, count = values.length; i < count; i++) values[i] = readPair(text, i * PAIR);
+  return values;
+}

@@ -10,9 +10,19 @@ import {
 } from '@/types/observance.types';
 import { lazy } from '@/utils/memoize';
 
-import type { Places } from './codes';
+import type { Places, Traits } from './codes';
 import { isShown } from './interests';
 import { compareOccurrences, insertInOrder } from './order';
+
+type Groups = DayListing['groups'];
+
+/** The most that a calendar cell, a widget or the morning note names. */
+const FOREMOST = 3;
+
+interface Listing extends DayListing {
+  /** Part of `groups`, far quicker to find, that has the same top `FOREMOST`. */
+  foremost?: () => Groups;
+}
 
 /** The group by place alone, whatever the viewer's interests. */
 export function groupByPlace({ worldwide, countries }: Places, viewer: Viewer): DayGroup {
@@ -28,27 +38,40 @@ export function groupByPlace({ worldwide, countries }: Places, viewer: Viewer): 
 
 /** Null when the viewer's interests hide the observance. */
 export function groupOf(observance: Observance, viewer: Viewer): DayGroup | null {
-  return isShown(observance, viewer.interests) ? groupByPlace(observance, viewer) : null;
+  return isShown(observance, observance, viewer.interests)
+    ? groupByPlace(observance, viewer)
+    : null;
 }
 
-/** `running` is worked out when it is first read, since a month's cells never read it. */
-export function listDay(catalogue: Catalogue, date: CivilDate, viewer: Viewer): DayListing {
-  const groups: DayListing['groups'] = { world: [], home: [], followed: [], interests: [] };
+function grouped(occurrences: readonly Occurrence[], viewer: Viewer) {
+  const groups: Groups = { world: [], home: [], followed: [], interests: [] };
   const hidden: Occurrence[] = [];
-  const { home, interests } = viewer;
-  for (const occurrence of catalogue.on(date, viewer)) {
+  const { home } = viewer;
+  for (const occurrence of occurrences) {
     const group = groupOf(occurrence.observance, viewer);
-    insertInOrder(group ? groups[group] : hidden, occurrence, home);
+    // In the other groups, every day or none names the home country.
+    if (group) insertInOrder(groups[group], occurrence, group === 'world' ? home : null);
+    else insertInOrder(hidden, occurrence, home);
   }
+  return { groups, hidden };
+}
+
+/** Each part is worked out when it is first read, since a month's cells want only the top. */
+export function listDay(catalogue: Catalogue, date: CivilDate, viewer: Viewer): Listing {
+  const whole = lazy(() => grouped(catalogue.on(date, viewer), viewer));
   const running = lazy(() =>
     catalogue
       .running(date, viewer)
-      .filter(({ observance }) => isShown(observance, interests))
-      .sort((a, b) => compareOccurrences(a, b, home))
+      .filter(({ observance }) => groupOf(observance, viewer))
+      .sort((a, b) => compareOccurrences(a, b, viewer.home))
   );
   return {
-    groups,
-    hidden,
+    get groups() {
+      return whole().groups;
+    },
+    get hidden() {
+      return whole().hidden;
+    },
     get running() {
       return running();
     },
@@ -59,16 +82,18 @@ export function listDay(catalogue: Catalogue, date: CivilDate, viewer: Viewer): 
 const CONTENDERS = ['home', 'world', 'followed'] as const;
 
 /** Others see a widget or a note, so a minor adult or disputed day stays off it. */
-const isFitToHeadline = ({ observance }: Occurrence) =>
-  observance.tone !== 'contested' || observance.priority >= 3;
+export const isFitToHeadline = ({ tone, priority }: Traits) =>
+  tone !== 'contested' || priority >= 3;
 
 /**
  * The most notable of a day, in group order. Countries that the viewer does not follow only fill
  * places that are left over.
  */
-export function topOf(listing: DayListing, count: number): Occurrence[] {
-  const groups = { ...listing.groups };
-  for (const group of DAY_GROUPS) groups[group] = groups[group].filter(isFitToHeadline);
+export function topOf(listing: Listing, count: number): Occurrence[] {
+  const groups = { ...((count <= FOREMOST && listing.foremost?.()) || listing.groups) };
+  for (const group of DAY_GROUPS) {
+    groups[group] = groups[group].filter(({ observance }) => isFitToHeadline(observance));
+  }
   const taken: Record<DayGroup, number> = { world: 0, home: 0, followed: 0, interests: 0 };
   for (let place = 0; place < count; place++) {
     let best: DayGroup = 'interests';

@@ -12,12 +12,20 @@ import { canReach, type Stretch } from './stretch';
 /** The key of `Vantage.sightings`. */
 export const sightingKey = (id: string, ruleDate: CivilDate) => `${id}@${ruleDate}`;
 
-/** An occurrence with its ends as day numbers. */
-export interface Placed {
-  occurrence: Occurrence;
+/** When an occurrence is, with its ends as day numbers too. */
+export interface Placing {
   start: number;
   end: number;
+  dates: Omit<Occurrence, 'observance'>;
 }
+
+export const occurrenceOf = ({ observance }: Entry, { dates }: Placing): Occurrence => ({
+  observance,
+  date: dates.date,
+  endDate: dates.endDate,
+  ruleDate: dates.ruleDate,
+  basis: dates.basis,
+});
 
 const COMMON_YEAR = 365;
 
@@ -58,24 +66,26 @@ function endMove(pages: Pages, entry: Entry, date: RuleDate, days: number, vanta
   return closer ? closingMove(pages, closer, date.end, vantage) : 0;
 }
 
-export function place(pages: Pages, entry: Entry, byRule: RuleDate, vantage: Vantage): Placed {
-  const ruleDate = dateOf(byRule.start);
-  const move = moveOf(entry, ruleDate, vantage);
+function placing(byRule: RuleDate, start: number, end: number, move: Move | null): Placing {
+  const date = dateOf(start);
+  const endDate = end === start ? date : dateOf(end);
+  const ruleDate = byRule.start === start ? date : dateOf(byRule.start);
+  const basis = move?.basis ?? (byRule.estimated ? 'estimate' : 'rule');
+  return { start, end, dates: { date, endDate, ruleDate, basis } };
+}
+
+export const unmoved = (byRule: RuleDate) => placing(byRule, byRule.start, byRule.end, null);
+
+export function place(pages: Pages, entry: Entry, byRule: RuleDate, vantage: Vantage): Placing {
+  const move = moveOf(entry, dateOf(byRule.start), vantage);
   const days = move?.days ?? 0;
   const start = byRule.start + days;
   const end = Math.max(start, byRule.end + endMove(pages, entry, byRule, days, vantage));
-  const date = days === 0 ? ruleDate : dateOf(start);
-  const endDate = end === start ? date : dateOf(end);
-  const basis = move?.basis ?? (byRule.estimated ? 'estimate' : 'rule');
-  return {
-    occurrence: { observance: entry.observance, date, endDate, ruleDate, basis },
-    start,
-    end,
-  };
+  return placing(byRule, start, end, move);
 }
 
 /** The occurrences whose rule dates are in the year, wherever they were moved to. */
-function placedIn(pages: Pages, entry: Entry, year: number, vantage: Vantage): Placed[] {
+function placedIn(pages: Pages, entry: Entry, year: number, vantage: Vantage): Placing[] {
   if (!isShownIn(entry.years, year)) return [];
   return pages
     .datesOf(entry.page, dayNumberOf(year, 1, 1), dayNumberOf(year, 12, 31))
@@ -87,8 +97,8 @@ export function during(pages: Pages, entry: Entry, stretch: Stretch, vantage: Va
   const found: Occurrence[] = [];
   for (const view of stretch.views) {
     if (!canReach(pages.schedules, entry.page, view)) continue;
-    for (const { occurrence, start, end } of placedIn(pages, entry, view.year, vantage)) {
-      if (start <= stretch.to && end >= stretch.from) found.push(occurrence);
+    for (const one of placedIn(pages, entry, view.year, vantage)) {
+      if (one.start <= stretch.to && one.end >= stretch.from) found.push(occurrenceOf(entry, one));
     }
   }
   return found;
@@ -108,8 +118,8 @@ export function firstFrom(pages: Pages, entry: Entry, from: CivilDate, vantage: 
   // A move can carry last year's date over New Year.
   const back = pages.schedules.latest[entry.page]! >= COMMON_YEAR ? 1 : 0;
   for (let year = Math.max(yearOf(from) - back, first); year <= last; year++) {
-    const found = placedIn(pages, entry, year, vantage).find((one) => one.occurrence.date >= from);
-    if (found) return found.occurrence;
+    const found = placedIn(pages, entry, year, vantage).find((one) => one.dates.date >= from);
+    if (found) return occurrenceOf(entry, found);
   }
   return null;
 }
@@ -118,7 +128,7 @@ export function lastEver(pages: Pages, entry: Entry, vantage: Vantage): Occurren
   const { first, last } = yearsOf(pages, entry);
   for (let year = last; year >= first; year--) {
     const found = placedIn(pages, entry, year, vantage).pop();
-    if (found) return found.occurrence;
+    if (found) return occurrenceOf(entry, found);
   }
   return null;
 }

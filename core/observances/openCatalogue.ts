@@ -15,11 +15,9 @@ import { stretchOf } from './stretch';
 /** Opening costs next to nothing: each part is decoded when it is first wanted. */
 export function openCatalogue(compiled: CompiledCatalogue): WholeCatalogue {
   const pages = openPages(compiled);
-  const { on, running } = openDays(pages);
   const index = lazy(() => openIndex(compiled));
   return {
-    on,
-    running,
+    ...openDays(pages),
     search: openSearch(pages, index),
     prepareSearch: () => void index(),
     get: (id) => pages.find(id)?.observance ?? null,
@@ -37,8 +35,9 @@ export function openCatalogue(compiled: CompiledCatalogue): WholeCatalogue {
       return entry ? during(pages, entry, stretch, vantage).filter(({ date }) => date >= from) : [];
     },
     all: () =>
-      compiled.schedules.latest.flatMap((_, page) =>
-        pages.entriesOf(page).map((entry) => entry.observance)
+      Array.from(
+        { length: compiled.schedules.firstLines.at(-1)! },
+        (_, line) => pages.entryAt(line).observance
       ),
     announcements: (id) =>
       Object.entries(pages.find(id)?.moves.announced ?? {}).flatMap(([ruleDate, byCountry]) =>

@@ -19,29 +19,17 @@ export function openPages(compiled: CompiledCatalogue) {
   const { firstLines, pattern, origin } = schedules;
   const patternAt = openLines(schedules.patterns, readPattern);
   const rules = schedules.rules.split('\n');
-  const { readRow, placesAt } = openRows(compiled);
+  const rows = openRows(compiled);
   const notes = lazy(() => openSheets(compiled.notes()));
   const citations = lazy(() => compiled.citations().split('\n'));
   const sources = lazy(compiled.sources);
   const successors = lazy(() => new Map(Object.entries(compiled.successors())));
-  const decoded = new Map<number, Entry[]>();
+  const decoded = new Map<number, Entry>();
 
-  function entriesOf(page: number): Entry[] {
-    let entries = decoded.get(page);
-    if (!entries) {
-      const first = firstLines[page]!;
-      const count = firstLines[page + 1]! - first;
-      const rule = rules[page]!;
-      entries = [];
-      for (let i = 0; i < count; i++) entries[i] = readRow(first + i, page, rule);
-      decoded.set(page, entries);
-    }
-    return entries;
-  }
-
-  function entryAt(line: number): Entry {
-    const page = countBelow(firstLines, line + 1) - 1;
-    return decoded.get(page)?.[line - firstLines[page]!] ?? readRow(line, page, rules[page]!);
+  function entryAt(line: number, page = countBelow(firstLines, line + 1) - 1): Entry {
+    let entry = decoded.get(line);
+    if (!entry) decoded.set(line, (entry = rows.readRow(line, page, rules[page]!)));
+    return entry;
   }
 
   function findCurrent(id: string): Entry | null {
@@ -73,5 +61,5 @@ export function openPages(compiled: CompiledCatalogue) {
   const datesOf = (page: number, from: number, to: number) =>
     datesBetween(patternAt(pattern[page]!), origin[page]!, from, to);
 
-  return { schedules, entriesOf, entryAt, find, placesAt, otherNamesAt, notesOf, datesOf };
+  return { schedules, rows, entryAt, find, otherNamesAt, notesOf, datesOf };
 }

@@ -1,19 +1,22 @@
 import { RADIX, writeDigits, ZERO } from './digits';
 
-/** The bits of a mark, which tells how a term matches a row. This one: it begins a word. */
-export const IN_WORDS = 1;
-/** It needed no other name. */
-export const IN_NAME = 2;
-/** The name begins with it. */
-export const LEADING = 4;
-/** It is a whole word. */
-export const WHOLE = 8;
-/** It names a country that keeps the day. */
-export const IN_COUNTRIES = 16;
+/** The bits of a mark, which tells how a term matches a row. */
+export const MARK = {
+  /** It needed no other name. */
+  inName: 1,
+  /** The name begins with it. */
+  leading: 2,
+  /** It begins a word. */
+  inWords: 4,
+  /** It is a whole word. */
+  whole: 8,
+  /** It names a country that keeps the day. */
+  inCountries: 16,
+};
 
-export interface Posting {
+interface Posting {
   line: number;
-  /** Any of `IN_NAME` and `LEADING`. */
+  /** The first two of `MARK`. */
   bits: number;
 }
 
@@ -21,7 +24,7 @@ export interface Posting {
 const HALF = RADIX / 2;
 
 function writePosting(distance: number, bits: number): string {
-  let rest = (distance << 2) | (bits >> 1);
+  let rest = (distance << 2) | bits;
   let digits = writeDigits(rest % HALF, 1);
   while ((rest = Math.floor(rest / HALF))) digits = writeDigits(HALF + (rest % HALF), 1) + digits;
   return digits;
@@ -40,26 +43,27 @@ export function writePostings(byKey: ReadonlyMap<string, readonly Posting[]>): s
 
 /**
  * Adds `bits` and their own to the marks of the rows under each key that has the beginning.
- * `WHOLE` is added only where that is all of the key.
+ * `MARK.whole` is added only where that is all of the key.
  */
 export function markRows(postings: string, beginning: string, bits: number, marks: Uint8Array) {
   const needle = `\n${beginning}`;
-  // Local copies, since the inner loop runs thousands of times for a keystroke.
-  const [zero, half] = [ZERO, HALF];
+  // Metro looks an import up again wherever it is named, so loops work on copies.
+  const zero = ZERO;
+  const partBits = bits & ~MARK.whole;
   let at = postings.indexOf(needle);
   while (at >= 0 && postings.startsWith(needle, at)) {
     const space = postings.indexOf(' ', at);
     const end = postings.indexOf('\n', space);
-    const added = space === at + needle.length ? bits : bits & ~WHOLE;
+    const added = space === at + needle.length ? bits : partBits;
     let line = 0;
     let number = 0;
     for (at = space + 1; at < end; at++) {
       const digit = postings.charCodeAt(at) - zero;
-      if (digit >= half) number = (number + digit - half) * half;
+      if (digit >= HALF) number = (number + digit - HALF) * HALF;
       else {
         number += digit;
         line += number >> 2;
-        marks[line]! |= added | ((number & 3) << 1);
+        marks[line]! |= added | (number & 3);
         number = 0;
       }
     }

@@ -4,7 +4,7 @@ import { memoize } from '@/utils/memoize';
 import type { Places } from './codes';
 import { groupByPlace } from './listing';
 import type { Pages } from './pages';
-import { IN_NAME, IN_WORDS, LEADING, WHOLE } from './postings';
+import { MARK } from './postings';
 import type { SearchIndex } from './searchIndex';
 import { indexWords, type Query } from './words';
 
@@ -25,7 +25,7 @@ const REMEMBERED_NAMES = 200;
 
 /** Where `rank` sends its matches, in order of line. */
 interface Collector {
-  /** The score that a line must beat to be of any use. */
+  /** The score that such a row must beat to be of any use. */
   floorFor(page: number, profile: number): number;
   add(line: number, page: number, score: number): void;
 }
@@ -35,64 +35,70 @@ function nearnessOf(places: Places, viewer: Viewer): number {
   return NEARNESS[namesHome ? 'home' : groupByPlace(places, viewer)];
 }
 
-/** Gives what scores the rows in which each term begins a word or names a country that keeps the day. */
+/**
+ * Gives what scores the rows in which each term begins a word or names a country that keeps the day.
+ * A broad query matches half the catalogue, so most rows are turned away by arithmetic alone.
+ */
 export function openRanking(pages: Pages, index: SearchIndex) {
-  const { profileOf } = index;
-  const { firstLines } = pages.schedules;
-  const placesOf = (profile: number) => pages.placesAt(index.places[profile]!);
   const plainName = memoize((name: string) => indexWords(name).join(' '), REMEMBERED_NAMES);
-  const standingsFor = memoize((_: Viewer) => new Uint8Array(index.priority.length), 1);
-
-  const standingOf = (profile: number, viewer: Viewer) =>
-    index.priority[profile]! * PER_PRIORITY + nearnessOf(placesOf(profile), viewer);
-
   const isNamed = (line: number, phrase: string) =>
     plainName(pages.entryAt(line).observance.name) === phrase ||
     pages.otherNamesAt(line).some((name) => plainName(name) === phrase);
 
+  /** What priority and place add to a score. `known` has it by profile, or 0 until it is asked for. */
+  const standingsFor = memoize((viewer: Viewer) => {
+    const known = new Uint8Array(index.priority.length);
+    const nearness = memoize((at: number) => nearnessOf(pages.rows.placesAt(at), viewer), Infinity);
+    const standingOf = (profile: number) =>
+      (known[profile] = index.priority[profile]! * PER_PRIORITY + nearness(index.places[profile]!));
+    return { known, standingOf };
+  }, 1);
+
   return function rank({ phrase, terms }: Query, viewer: Viewer, { floorFor, add }: Collector) {
-    const marks = terms.map(index.marksOf);
-    const first = marks[0]!;
+    const { profileOf, priority, places } = index;
+    const { firstLines } = pages.schedules;
+    const { inWords, inName, leading, whole } = MARK;
+    const { known, standingOf } = standingsFor(viewer);
+    const first = index.marksOf(terms[0]!);
     // Every match has the longest term, which is likely to be the rarest.
-    const lead = index.marksOf(terms.reduce((a, b) => (b.length > a.length ? b : a)));
-    const others = marks.filter((other) => other !== lead);
+    const longest = terms.reduce((best, term) => (term.length > best.length ? term : best));
+    const lead = index.marksOf(longest);
+    const others = terms.filter((term) => term !== longest).map(index.marksOf);
     const otherCount = others.length;
     // A lone letter is a word just begun: it means neither a whole word nor a country.
     const loneLetter = terms.join(' ').length === 1;
     const asLong = index.asLongAs(phrase);
     const typed = phrase.join(' ');
-    const standings = standingsFor(viewer);
 
-    function consider(line: number, page: number, leadMark: number) {
-      const leadInWords = leadMark & IN_WORDS;
-      if (loneLetter && !leadInWords) return;
-      /** What holds for all the terms that begin a word. */
-      let all = leadInWords ? leadMark : 0;
-      for (let i = 0; i < otherCount; i++) {
-        const mark = others[i]![line]!;
-        if (!mark) return;
-        if (mark & IN_WORDS) all = all ? all & mark : mark;
+    for (let line = 0, page = 0, count = lead.length; line < count; line++) {
+      const leadMark = lead[line]!;
+      if (!leadMark) continue;
+      /** What holds of all the terms that begin a word. */
+      let all = leadMark & inWords ? leadMark : 0;
+      let mark = loneLetter ? all : leadMark;
+      for (let i = 0; mark && i < otherCount; i++) {
+        mark = others[i]![line]!;
+        if (mark & inWords) all = all ? all & mark : mark;
       }
+      if (!mark) continue;
+
+      let score = first[line]! & leading ? FIRST_LEADS : 0;
+      if (all & inName) score += ALL_IN_NAME;
+      if (all & whole && !loneLetter) score += ALL_WHOLE;
+      const exact = all & whole && asLong[line] ? EXACT : 0;
       const profile = profileOf[line]!;
-      let score = (standings[profile] ||= standingOf(profile, viewer));
-      if (!all && placesOf(profile).worldwide) score += ONE_OF_MANY;
-      if (all & WHOLE && !loneLetter) score += ALL_WHOLE;
-      if (all & IN_NAME) score += ALL_IN_NAME;
-      if (first[line]! & LEADING) score += FIRST_LEADS;
-      // At equal points these come last, and days that are alike stay together.
-      if (!leadInWords) score -= (profile + 1) / (standings.length + 1);
+      while (firstLines[page + 1]! <= line) page++;
       const floor = floorFor(page, profile);
-      if (all & WHOLE && asLong[line] && score + EXACT > floor && isNamed(line, typed)) {
-        score += EXACT;
-      }
-      if (score > floor) add(line, page, score);
-    }
+      const standing = known[profile];
+      const atMost = standing || priority[profile]! * PER_PRIORITY + NEARNESS.home;
+      if (score + exact + atMost <= floor) continue;
 
-    for (let page = 0, line = 0, count = firstLines.length - 1; page < count; page++) {
-      for (const end = firstLines[page + 1]!; line < end; line++) {
-        const mark = lead[line]!;
-        if (mark) consider(line, page, mark);
-      }
+      score += standing || standingOf(profile);
+      if (exact && score + exact > floor && isNamed(line, typed)) score += exact;
+      if (!all && pages.rows.placesAt(places[profile]!).worldwide) score += ONE_OF_MANY;
+      // At equal points these come last, and days that are alike stay together.
+      if (!(leadMark & inWords)) score -= (profile + 1) / (known.length + 1);
+      if (score > floor) add(line, page, score);
     }
   };
 }

@@ -15,6 +15,8 @@ export interface Entry {
 
 export type RowDetails = [name: string, origin?: number | null, region?: string | null, Moves?];
 
+const PLACES_AT = PAIR;
+const YEARS_AT = 2 * PAIR;
 const ID_AT = 3 * PAIR;
 const UNMOVED: Moves = {};
 
@@ -23,6 +25,8 @@ const UNMOVED: Moves = {};
  * and its `RowDetails` as JSON. Most rows have only a plain name, which then stands alone.
  */
 export function openRows({ rows, codes }: CompiledCatalogue) {
+  // Metro would look the import up again for each row.
+  const positionAt = readPair;
   const textOf = openSheets(rows);
   const traitsAt = openLines(codes.traits, readTraits);
   const placesAt = openLines(codes.places, readPlaces);
@@ -30,9 +34,9 @@ export function openRows({ rows, codes }: CompiledCatalogue) {
 
   function readRow(line: number, page: number, rule: string): Entry {
     const text = textOf(line);
-    const traits = traitsAt(readPair(text, 0));
-    const places = placesAt(readPair(text, 1));
-    const years = yearsAt(readPair(text, 2));
+    const traits = traitsAt(positionAt(text, 0));
+    const places = placesAt(positionAt(text, PLACES_AT));
+    const years = yearsAt(positionAt(text, YEARS_AT));
     const space = text.indexOf(' ', ID_AT);
     const rest = text.slice(space + 1);
     const details = rest[0] === '[' ? (JSON.parse(rest) as RowDetails) : null;
@@ -58,5 +62,11 @@ export function openRows({ rows, codes }: CompiledCatalogue) {
     return { observance, page, line, years, moves: details?.[3] ?? UNMOVED };
   }
 
-  return { readRow, placesAt };
+  return {
+    readRow,
+    placesAt,
+    traitsOf: (line: number) => traitsAt(positionAt(textOf(line), 0)),
+    placesOf: (line: number) => placesAt(positionAt(textOf(line), PLACES_AT)),
+    yearsOf: (line: number) => yearsAt(positionAt(textOf(line), YEARS_AT)),
+  };
 }

@@ -35,22 +35,22 @@ function rangeGuesser({ schedules }: Pages, index: SearchIndex, range: DateRange
   const [firstYear, firstPage] = [yearOf(range.from), pageOfDate(range.from)];
   const [lastYear, lastPage] = [yearOf(range.to), pageOfDate(range.to)];
   const wholeYear = firstPage === 0 && (lastYear > firstYear || lastPage === FIXED_PAGES - 1);
-  return (page: number, profile: number): boolean | null => {
-    const shownFrom = index.shownFrom[profile]!;
-    const shownTo = index.shownTo[profile]!;
-    if (page < FIXED_PAGES) {
-      const first = page < firstPage ? firstYear + 1 : firstYear;
-      const last = page > lastPage ? lastYear - 1 : lastYear;
-      return first <= last && first <= shownTo && last >= shownFrom;
-    }
-    if (wholeYear && firstYear >= shownFrom && firstYear <= shownTo && !schedules.years[page])
-      return true;
-    for (let i = 0; i < views.length; i++) {
-      const view = views[i]!;
-      if (view.year >= shownFrom && view.year <= shownTo && canReach(schedules, page, view))
-        return null;
-    }
+
+  function guessMovable(page: number, shownFrom: number, shownTo: number) {
+    const isShown = (year: number) => year >= shownFrom && year <= shownTo;
+    if (wholeYear && isShown(firstYear) && !schedules.years[page]) return true;
+    for (const view of views)
+      if (canReach(schedules, page, view) && isShown(view.year)) return null;
     return false;
+  }
+
+  const firstMovable = FIXED_PAGES;
+  const { shownFrom, shownTo } = index;
+  return (page: number, profile: number): boolean | null => {
+    if (page >= firstMovable) return guessMovable(page, shownFrom[profile]!, shownTo[profile]!);
+    const first = page < firstPage ? firstYear + 1 : firstYear;
+    const last = page > lastPage ? lastYear - 1 : lastYear;
+    return first <= last && first <= shownTo[profile]! && last >= shownFrom[profile]!;
   };
 }
 
@@ -75,7 +75,7 @@ export function openSearch(pages: Pages, loadIndex: () => SearchIndex): Catalogu
       add(line, page, score) {
         const isInside =
           guess(page, index.profileOf[line]!) ??
-          during(pages, pages.entryAt(line), stretch, viewer).length > 0;
+          during(pages, pages.entryAt(line, page), stretch, viewer).length > 0;
         const list = isInside ? inside : outside;
         if (score > list.floor) list.add(line, score);
       },

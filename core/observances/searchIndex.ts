@@ -1,8 +1,8 @@
 import { memoize } from '@/utils/memoize';
 
 import type { CompiledCatalogue } from './compiled.types';
-import { PAIR, readPair } from './digits';
-import { IN_COUNTRIES, IN_WORDS, markRows, WHOLE } from './postings';
+import { readPairs } from './digits';
+import { MARK, markRows } from './postings';
 
 /** The earlier words of a query are asked for again at each keystroke. */
 const REMEMBERED_TERMS = 30;
@@ -10,12 +10,6 @@ const REMEMBERED_TERMS = 30;
 /** Besides their words, rows are listed under these keys, which no term can begin. */
 export const countryKey = (code: string) => `#${code}`;
 export const lengthKey = (words: readonly string[]) => `#${words.join(' ').length}#`;
-
-function readPairs(text: string): Uint16Array {
-  const values = new Uint16Array(text.length / PAIR);
-  for (let i = 0, count = values.length; i < count; i++) values[i] = readPair(text, i);
-  return values;
-}
 
 export type SearchIndex = ReturnType<typeof openIndex>;
 
@@ -27,10 +21,15 @@ export function openIndex(compiled: CompiledCatalogue) {
 
   function marksOf(term: string) {
     const marks = new Uint8Array(profileOf.length);
-    markRows(postings, term, IN_WORDS | WHOLE, marks);
+    markRows(postings, term, MARK.inWords | MARK.whole, marks);
     const beginning = ` ${term}`;
     for (const country of countries.filter((words) => words.includes(beginning))) {
-      markRows(postings, countryKey(country.slice(0, country.indexOf(' '))), IN_COUNTRIES, marks);
+      markRows(
+        postings,
+        countryKey(country.slice(0, country.indexOf(' '))),
+        MARK.inCountries,
+        marks
+      );
     }
     return marks;
   }
@@ -41,12 +40,12 @@ export function openIndex(compiled: CompiledCatalogue) {
     places: readPairs(profiles.places),
     shownFrom: readPairs(profiles.shownFrom),
     shownTo: readPairs(profiles.shownTo),
-    /** By line, how the term matches, in the bits of postings.ts. */
+    /** By line, how the term matches, as `MARK` bits. */
     marksOf: memoize(marksOf, REMEMBERED_TERMS),
     /** By line, whether some name is just as long as these words. */
     asLongAs(words: readonly string[]) {
       const marks = new Uint8Array(profileOf.length);
-      markRows(postings, lengthKey(words), IN_WORDS, marks);
+      markRows(postings, lengthKey(words), MARK.inWords, marks);
       return marks;
     },
   };

@@ -1,12 +1,5 @@
 import { FIRST_DATE } from '@/core/dates/civil';
-import {
-  FIXED_PAGES,
-  fixedRule,
-  idHash,
-  SIGHTING_DAYS,
-  writeTraits,
-  writeYears,
-} from '@/core/observances/codes';
+import { FIXED_PAGES, fixedRule, idHash, writeTraits, writeYears } from '@/core/observances/codes';
 import type { CompiledCatalogue, CompiledNotes, Moves } from '@/core/observances/compiled.types';
 import { writePairs } from '@/core/observances/digits';
 import { compareOccurrences } from '@/core/observances/order';
@@ -83,12 +76,10 @@ export function compile(contents: Contents): CompiledCatalogue {
   const rows = pages.flatMap((page) => page.rows);
   const sourceKeys = [...sources.keys()];
 
-  function slackOf(row: Row): number {
-    const moves = [row, closerOf(row, listed)]
+  const movesOf = (row: Row) =>
+    [row, closerOf(row, listed)]
       .flatMap((moved) => Object.values(announced.get(moved?.id ?? '') ?? {}))
-      .flatMap((byCountry) => Object.values(byCountry).map(Math.abs));
-    return Math.max(0, ...moves) + (row.moonDependent ? SIGHTING_DAYS : 0);
-  }
+      .flatMap((byCountry) => Object.values(byCountry));
 
   const traits = sharedBy(rows, writeTraits);
   const places = sharedBy(rows, (row) => row.places);
@@ -111,7 +102,7 @@ export function compile(contents: Contents): CompiledCatalogue {
 
   return {
     ...compileSearch(rows, places.positionOf),
-    schedules: compileSchedules(pages, slackOf),
+    schedules: compileSchedules(pages, movesOf),
     rows: writeSheets(rows.map(writeRow)),
     codes: { traits: traits.text, places: places.text, years: years.text },
     notes: () => writeSheets(rows.map(writeNotes)),

@@ -1,6 +1,6 @@
 import type { CompiledCatalogue } from '@/core/observances/compiled.types';
 import { writePairs } from '@/core/observances/digits';
-import { IN_NAME, LEADING, writePostings } from '@/core/observances/postings';
+import { MARK, writePostings } from '@/core/observances/postings';
 import { countryKey, lengthKey } from '@/core/observances/searchIndex';
 import { indexWords } from '@/core/observances/words';
 import { groupBy } from '@/utils/lists';
@@ -16,7 +16,7 @@ function postingsOf(row: Row, line: number) {
   return [...new Set(keys)].map((key) => ({
     key,
     line,
-    bits: (name.includes(key) ? IN_NAME : 0) | (name[0] === key ? LEADING : 0),
+    bits: (name.includes(key) ? MARK.inName : 0) | (name[0] === key ? MARK.leading : 0),
   }));
 }
 
