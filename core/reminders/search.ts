@@ -14,15 +14,16 @@ export interface DatedReminder {
   date: CivilDate;
 }
 
-const marketSpellings = lazy(() =>
-  MARKET_DAYS.map((day) => plainWords(t(`dates.marketSpellings.${day}`)))
-);
+/** From each spelling of a market day to all of them. */
+const marketSpellings = lazy(() => {
+  const days = MARKET_DAYS.map((day) => plainWords(t(`dates.marketSpellings.${day}`)));
+  return new Map(days.flatMap((words) => words.map((word) => [word, words.join(' ')])));
+});
 
 /** A title's words, each after a space, with every spelling of any market day among them. */
 const wordsOf = memoize((title: string) => {
-  const words = plainWords(title).flatMap(
-    (word) => marketSpellings().find((spellings) => spellings.includes(word)) ?? word
-  );
+  const spellings = marketSpellings();
+  const words = plainWords(title).map((word) => spellings.get(word) ?? word);
   return ` ${words.join(' ')}`;
 }, MAX_REMINDERS);
 

@@ -1,6 +1,6 @@
 import { toInstant } from '@/core/dates/zones';
 import type { CivilDate, Instant, WallMoment, WallTime } from '@/types/date.types';
-import { lazy } from '@/utils/memoize';
+import { lazy, memoize } from '@/utils/memoize';
 
 import type { Track } from './schedule.types';
 
@@ -20,11 +20,16 @@ export const siblingId = (id: string, when: When) => `${withoutLastPart(id)}@${l
 
 export const ownerOf = (id: string) => withoutLastPart(withoutLastPart(id));
 
-/** When a fire is due for someone in this zone. */
-export function dueAt(id: string, zone: string): Instant {
+function instantOf(id: string, zone: string): Instant {
   const [date, time] = id.slice(id.lastIndexOf('@') + 1).split('T');
   return time ? toInstant({ date: date as CivilDate, time: time as WallTime }, zone) : Number(date);
 }
+
+/** Each run asks after the same few hundred fires. */
+const instantsIn = memoize((zone: string) => memoize((id: string) => instantOf(id, zone), 1500), 1);
+
+/** When a fire is due for someone in this zone. */
+export const dueAt = (id: string, zone: string) => instantsIn(zone)(id);
 
 /** Finds a fire's track, unless its owner has since been deleted or given another time. */
 export type TrackFinder = (id: string) => Track | undefined;

@@ -34,6 +34,16 @@ export const ledgerSchema = v.object({
 export type Ledger = v.InferOutput<typeof ledgerSchema>;
 export type Miss = v.InferOutput<typeof missSchema>;
 
+/** `sent` is nearly all of a ledger, and its order means nothing. */
+export function isSameLedger({ sent: a, ...restOfA }: Ledger, { sent: b, ...restOfB }: Ledger) {
+  const ids = Object.keys(a);
+  return (
+    ids.length === Object.keys(b).length &&
+    ids.every((id) => a[id] === b[id]) &&
+    JSON.stringify(restOfA) === JSON.stringify(restOfB)
+  );
+}
+
 export const EMPTY_LEDGER: Ledger = {
   sent: {},
   untaken: [],

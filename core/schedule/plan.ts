@@ -6,7 +6,7 @@ import { compareText, groupBy } from '@/utils/lists';
 import { memoize } from '@/utils/memoize';
 
 import { exactCycles, standingIdOn } from './cycles';
-import { fireId } from './fireIds';
+import { dueAt, fireId } from './fireIds';
 import { JUST_DUE_MS } from './limits';
 import { refillNotices } from './refill';
 import type { Cycle, PlannedFire, Track, WallTrack } from './schedule.types';
@@ -108,7 +108,7 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
     const text = id in spent ? null : track.textOn(day);
     if (text) {
       const { title, body } = text;
-      if (!slots.take(track, { id, at: toInstant(wall, zone), wall, title, body })) return false;
+      if (!slots.take(track, { id, at: dueAt(id, zone), wall, title, body })) return false;
       cursor.taken++;
     }
     cursor.day = track.firstDayFrom(day + 1);
@@ -119,6 +119,7 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
 
   // Day by day, so that thousands of tracks are never sorted for a few hundred slots.
   function fill(kind: WallTrack['kind'], lastDay: number, most = Infinity) {
+    if (slots.areFull()) return;
     const isWanted = (cursor: Cursor) => cursor.day <= lastDay && cursor.taken < most;
     const due = groupBy(
       cursors[kind].filter((cursor) => isWanted(cursor) && mayFit(cursor)),

@@ -44,6 +44,7 @@ export function openSlots({ slots, fullScreen, refused }: Room) {
 
   return {
     fires,
+    areFull: () => free.notifications <= 0 && free.ringer <= 0,
     mayFit: ({ alarm }: Manner) => free.notifications > 0 || (alarm && free.ringer > 0),
 
     /** False when there is no slot for it. */

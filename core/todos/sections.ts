@@ -15,12 +15,25 @@ function sectionOf({ done, dueAt }: Todo, now: WallMoment) {
 
 const END_OF_DAY = '24:00';
 
+const newestFirst = (a: Todo, b: Todo) =>
+  b.createdAt - a.createdAt || compareText(a.title, b.title);
+
+const earliestFirst = (a: Todo, b: Todo) =>
+  compareText(a.dueAt?.time ?? END_OF_DAY, b.dueAt?.time ?? END_OF_DAY) || newestFirst(a, b);
+
+const dateOf = ({ dueAt }: Todo) => dueAt?.date ?? '';
+
 /** By date, then time, then newest first. */
 export const soonestFirst = (a: Todo, b: Todo) =>
-  compareText(a.dueAt?.date ?? '', b.dueAt?.date ?? '') ||
-  compareText(a.dueAt?.time ?? END_OF_DAY, b.dueAt?.time ?? END_OF_DAY) ||
-  b.createdAt - a.createdAt ||
-  compareText(a.title, b.title);
+  compareText(dateOf(a), dateOf(b)) || earliestFirst(a, b);
+
+/** The order of `soonestFirst`, found a date at a time, which takes far fewer comparisons. */
+function inDueOrder(todos: readonly Todo[]): Todo[] {
+  const byDate = groupBy(todos, dateOf);
+  return [...byDate.keys()]
+    .sort()
+    .flatMap((date) => byDate.get(date)?.sort(date ? earliestFirst : newestFirst) ?? []);
+}
 
 export const lastDoneFirst = (a: Todo, b: Todo) => (b.completedAt ?? 0) - (a.completedAt ?? 0);
 
@@ -30,7 +43,7 @@ export function inSections(todos: readonly Todo[], now: WallMoment) {
   return {
     groups: OPEN_SECTIONS.flatMap((heading) => {
       const items = bySection.get(heading);
-      return items ? { heading, items: items.sort(soonestFirst) } : [];
+      return items ? { heading, items: inDueOrder(items) } : [];
     }),
     done: bySection.get('done') ?? [],
   };

@@ -36,8 +36,7 @@ export async function applyPlan(job: Job) {
   const remember = (fires: PendingFire[]) => job.remember(fires, [...untaken]);
   let held = [...job.pending];
 
-  async function send({ id, at, style, title, details }: PlannedFire): Promise<boolean> {
-    const place = held.findIndex((fire) => fire.id === id);
+  async function send({ id, at, style, title, details }: PlannedFire, place = held.length) {
     const earlier = held[place];
     // It may have gone off since the report, and replacing it then would make it go off twice.
     if (earlier && Math.max(earlier.at, at) <= clock.now() + JUST_DUE_MS) return true;
@@ -47,7 +46,7 @@ export async function applyPlan(job: Job) {
     const excused = details.lane === 'notifications' && permissions.notifications !== 'granted';
     if (!taken && !excused) return false;
     if (!taken && !earlier) untaken.add(id);
-    held[earlier ? place : held.length] = { id, at, lane: details.lane, digest: details.digest };
+    held[place] = { id, at, lane: details.lane, digest: details.digest };
     return true;
   }
 
@@ -63,8 +62,10 @@ export async function applyPlan(job: Job) {
       if (await phoneTakes(() => notifier.cancel(id))) held = held.filter((fire) => fire.id !== id);
       else failed.push(id);
     }
+    const places = new Map(held.map(({ id }, place) => [id, place]));
     for (const fire of sends) {
-      if (!(await send(fire))) (fire.details.lane === 'ringer' ? refused : failed).push(fire.id);
+      const isSent = await send(fire, places.get(fire.id));
+      if (!isSent) (fire.details.lane === 'ringer' ? refused : failed).push(fire.id);
       if (isOutdated()) break;
     }
     return { plan, failed: [...failed, ...refused], refused };

@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/constants/Durations';
 import { resetTimer } from '@/core/clocks/timer';
 import { beingDelivered } from '@/core/schedule/changes';
 import { trackFinder } from '@/core/schedule/fireIds';
-import type { Ledger } from '@/core/schedule/ledger';
+import { isSameLedger, type Ledger } from '@/core/schedule/ledger';
 import { DELIVERY_MS, RING_MS } from '@/core/schedule/limits';
 import { planFires } from '@/core/schedule/plan';
 import type { FireEvent, PendingFire } from '@/core/schedule/schedule.types';
@@ -45,14 +45,14 @@ export function createReconciler({ vault, clock, notifier, log }: ScheduleServic
 
   function save(part: Partial<Ledger>): Promise<boolean> {
     const next = { ...ledgers().get(), ...part };
-    const isSame = JSON.stringify(next) === JSON.stringify(ledgers().get());
+    const isSame = isSameLedger(next, ledgers().get());
     return isSame ? Promise.resolve(!vault.unsaved.get()) : ledgers().update(() => next);
   }
 
   function rememberSent(held: readonly PendingFire[], untaken: string[]) {
-    const notifications = held.filter(({ lane }) => lane === 'notifications');
-    const sent = notifications.map(({ id, at }) => [id, at] as const);
-    return save({ untaken, sent: Object.fromEntries(sent.sort((a, b) => a[1] - b[1])) });
+    const sent: Ledger['sent'] = {};
+    for (const { id, at, lane } of held) if (lane === 'notifications') sent[id] = at;
+    return save({ untaken, sent });
   }
 
   /** Takes in what has happened on the phone. Null if the report is too old to trust. */

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { envelopeSchema, type Envelope } from '@/core/backup/envelope';
 import { hashText } from '@/utils/hash';
+import { memoize } from '@/utils/memoize';
 
 /** Turns the stored form of one version into that of the next. */
 type Migration = (old: unknown) => unknown;
@@ -34,10 +35,8 @@ function codecOf<Value>({ schema, migrations = [] }: Format<Value>) {
     unwrap: (text: string) => v.parse(envelopeSchema, JSON.parse(text)),
     upgrade(data: unknown, version: number): Value {
       if (version > current) throw new Error(`Version ${version} is newer than this app`);
-      return v.parse(
-        schema,
-        migrations.slice(version - 1).reduce((old, step) => step(old), data)
-      );
+      if (version < current) for (const step of migrations.slice(version - 1)) data = step(data);
+      return v.parse(schema, data);
     },
   };
 }
@@ -73,6 +72,7 @@ export function defineValue<Value>(
 
 // Android reads at most about 2 MB from one key, and an edit should not rewrite every item.
 const SHARDS = 32;
+const shardFor = (id: string) => hashText(id) % SHARDS;
 
 /**
  * Many items, spread over keys by id. Schema and migrations are for one item, and a damaged item
@@ -83,48 +83,41 @@ export function defineCollection<Item extends { id: string }>(
 ): RecordKind<readonly Item[]> {
   const codec = codecOf(format);
   const keys = Array.from({ length: SHARDS }, (_, shard) => `${format.key}/${shard}`);
+  /** Holds only items that have passed the schema. */
   const shards = new WeakMap<Item, number>();
 
-  function place(item: Item) {
-    const shard = hashText(item.id) % SHARDS;
-    shards.set(item, shard);
-    return shard;
-  }
-
-  function split(items: readonly Item[]) {
+  // An edit's previous items are those of the edit before it.
+  const split = memoize((items: readonly Item[]) => {
     const parts = keys.map((): Item[] => []);
     for (const item of items) {
       let shard = shards.get(item);
       if (shard === undefined) {
         v.assert(format.schema, item);
-        shard = place(item);
+        shards.set(item, (shard = shardFor(item.id)));
       }
       parts[shard]?.push(item);
     }
     return parts;
-  }
+  }, 2);
 
-  function unpack({ data, version }: Envelope) {
-    const value: Item[] = [];
+  /** Adds what can be read to `items`, and counts what cannot. */
+  function readInto(items: Item[], { data, version }: Envelope, shard?: number): number {
     let unreadable = 0;
     for (const stored of Array.isArray(data) ? data : [undefined]) {
       try {
         const item = codec.upgrade(stored, version);
-        place(item);
-        value.push(item);
+        shards.set(item, shard ?? shardFor(item.id));
+        items.push(item);
       } catch {
         unreadable++;
       }
     }
-    return { value, unreadable };
+    return unreadable;
   }
 
-  /** Adds what can be read to `items`, and says whether that was everything. */
-  function readShard(text: string, items: Item[]): boolean {
+  function readsWhole(items: Item[], text: string, shard: number): boolean {
     try {
-      const { value, unreadable } = unpack(codec.unwrap(text));
-      items.push(...value);
-      return unreadable === 0;
+      return readInto(items, codec.unwrap(text), shard) === 0;
     } catch {
       return false;
     }
@@ -133,8 +126,11 @@ export function defineCollection<Item extends { id: string }>(
   return {
     name: format.key,
     version: codec.current,
-    unpack,
     keys,
+    unpack(envelope) {
+      const value: Item[] = [];
+      return { value, unreadable: readInto(value, envelope) };
+    },
     encode(items, previous) {
       const [before, after] = [split(previous), split(items)];
       return keys.flatMap((key, shard): [string, string | undefined][] => {
@@ -146,7 +142,7 @@ export function defineCollection<Item extends { id: string }>(
     decode(texts) {
       const value: Item[] = [];
       const damaged = texts.flatMap((text, i) =>
-        text === undefined || readShard(text, value) ? [] : i
+        text === undefined || readsWhole(value, text, i) ? [] : i
       );
       return { value, damaged };
     },

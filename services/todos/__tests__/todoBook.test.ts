@@ -117,6 +117,20 @@ test('sections follow the clock: a date without a time lasts all day', () => {
   );
 });
 
+test('a section runs by date, then time, then newest first', () => {
+  const todos = [
+    aTodo('a', '2027-02-01 07:00'),
+    aTodo('b', '2027-02-01 09:00', { createdAt: 2 }),
+    aTodo('c', '2027-02-01 09:00', { createdAt: 1 }),
+    aTodo('d', '2027-02-01', { createdAt: 3 }),
+    aTodo('e', '2027-10-01 06:00'),
+    aTodo('f', null, { createdAt: 2 }),
+    aTodo('g', null, { createdAt: 1 }),
+  ];
+  const { groups } = inSections([...todos].reverse(), momentOf('2027-01-07 12:00'));
+  expect(groups.flatMap(({ items }) => items)).toEqual(todos);
+});
+
 test('lists are added, renamed, moved, and deleted with their to-dos and an undo', async () => {
   const book = await bookWith([aTodo('Sweep', null), aTodo('Flour', null, { listId: 'shop' })]);
   book.saveList('shop', ' Shop ');
