@@ -12,17 +12,32 @@ type Paths<Tree> = {
 
 export type TextKey = Paths<typeof en>;
 
-const i18n = new I18n({ en }, { defaultLocale: 'en', enableFallback: true });
+type Values = Record<string, string | number>;
 
-// In one pass, so that a user's title that looks like a placeholder stays as they typed it.
-i18n.interpolate = (_, message, values) =>
-  message.replace(/%\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder);
+/** Text and the names of placeholders, by turns. */
+const piecesOf = memoize((message: string) => message.split(/%\{(\w+)\}/), Infinity);
 
-const fixedText = memoize((key: TextKey): string => i18n.t(key), Infinity);
+/** In one pass, so that a user's title that looks like a placeholder stays as they typed it. */
+const filled = (message: string, values: Values) =>
+  piecesOf(message).reduce(
+    (text, piece, i) => text + (i % 2 ? (values[piece] ?? `%{${piece}}`) : piece)
+  );
+
+const i18n = new I18n();
+// Handed to the constructor, every string would be copied at launch.
+i18n.translations = { en };
+// The library would otherwise work out the list of fallbacks on each call.
+i18n.locales.register('en', ['en']);
+i18n.interpolate = (_, message, values) => filled(message, values);
+
+const entryOf = memoize((key: TextKey): unknown => i18n.get(key), Infinity);
 
 /** A `count` among the values picks the plural form. */
-export const t = (key: TextKey, values?: Record<string, string | number>): string =>
-  values ? i18n.t(key, values) : fixedText(key);
+export function t(key: TextKey, values?: Values): string {
+  const entry = entryOf(key);
+  if (typeof entry !== 'string') return i18n.t(key, values);
+  return values ? filled(entry, values) : entry;
+}
 
 type Part = string | false | null | undefined;
 

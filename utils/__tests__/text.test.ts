@@ -21,3 +21,15 @@ test('counts characters as a person does', () => {
 test('text that looks like a placeholder stays text', () => {
   expect(t('dates.range', { from: '%{to} $& {{x}}', to: 'end' })).toBe('%{to} $& {{x}} – end');
 });
+
+test('a count picks the plural form', () => {
+  expect([0, 1, 2].map((count) => t('dates.ahead', { count }))).toEqual([
+    'Today',
+    'Tomorrow',
+    'In 2 days',
+  ]);
+});
+
+test('a value of nought is shown, and a missing value leaves its placeholder', () => {
+  expect(t('dates.range', { from: 0 })).toBe('0 – %{to}');
+});
