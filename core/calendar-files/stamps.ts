@@ -1,5 +1,4 @@
 import ICAL from 'ical.js';
-import { findIana } from 'windows-iana';
 
 import { SECOND_MS } from '@/constants/Durations';
 import { parseCivil } from '@/core/dates/civil';
@@ -8,6 +7,7 @@ import type { CivilDate, Instant, WallMoment, WallTime } from '@/types/date.type
 import { memoize } from '@/utils/memoize';
 
 import { lineOf, parameterOf, textOf, type Block, type Line } from './blocks';
+import { WINDOWS_ZONES } from './generated/windowsZones';
 import type { Reason } from './import.types';
 
 /** Gives the instant at which a zone's clocks show a moment. */
@@ -67,8 +67,8 @@ export function stampReader(blocks: readonly Block[], phoneZone: string): StampR
       return (moment) => toInstant(moment, id);
     }
     if (definition) return definedZone(definition);
-    const [iana] = findIana(id, '001');
-    return iana && iana !== id ? zoneNamed(iana) : unknownZone;
+    const iana = WINDOWS_ZONES.get(id);
+    return iana ? zoneNamed(iana) : unknownZone;
   }, 1000);
 
   return (line, usual = null) => {

@@ -168,6 +168,7 @@ test.each([
     ['2027-03-05 10:00', '2027-04-09 11:00'],
   ],
   [['DTSTART:20200201T100000', 'RRULE:FREQ=DAILY;COUNT=5'], ['past']],
+  [['DTSTART;TZID=India Standard Time:20270201T100000'], ['2027-02-01 05:30']],
   [['DTSTART;TZID=Mars/Olympus:20270201T100000'], ['zone']],
   [['DTSTART:20270230T100000'], ['date']],
   [['DTSTART:20270201T100000+0500'], ['date']],
