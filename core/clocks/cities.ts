@@ -10,7 +10,8 @@ export interface City {
 
 /** Lines of cells parted by `|`. An area is `country|zone|zone name`. Cities run largest first. */
 interface CityTable {
-  areas: string;
+  /** A string each, so that only the few with an accent take two bytes a letter. */
+  areas: readonly string[];
   cities: string;
   /** In order, the names left out of `cities`: one accent would make Hermes double its size. */
   spellings: string;
@@ -36,7 +37,7 @@ export function citySearch(
   table: CityTable,
   namesOf: (country: string) => { name: string; others: string }
 ) {
-  const areas = table.areas.split('\n').map((line) => {
+  const areas = table.areas.map((line) => {
     const [country = '', zone = '', zoneName = ''] = line.split('|');
     const { name, others } = namesOf(country);
     return {
