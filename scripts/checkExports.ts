@@ -1,9 +1,18 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { LIBRARIES } from '@/data/licences/generated/works';
+
 const UNSHIPPED = /^\/(dev|e2e|test-utils|server|scripts|data\/holidays)\/|\/__tests__\//;
 const TABLE_MAKERS =
   /\/node_modules\/(tyme4ts|astronomy-engine|badidate|@hnw|@tabby_ai|@internationalized)\//;
+const PACKAGE = /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)/;
+
+function uncredited(sources: string[]): string[] {
+  const packages = new Set(sources.flatMap((path) => PACKAGE.exec(path)?.[1] ?? []));
+  for (const { name } of LIBRARIES) packages.delete(name);
+  return [...packages];
+}
 
 /** Reads the source maps that `expo export --source-maps` wrote, and names what must not ship. */
 function faultsOf(folder: string, platform: string): string[] {
@@ -17,9 +26,10 @@ function faultsOf(folder: string, platform: string): string[] {
   if (!sources.includes('/services/services.device.ts'))
     return [`${platform} lacks the real services`];
   console.log(`${platform}: ${sources.length} modules`);
-  return sources
-    .filter((path) => UNSHIPPED.test(path) || TABLE_MAKERS.test(path))
-    .map((path) => `${platform} holds ${path}`);
+  return [
+    ...sources.filter((path) => UNSHIPPED.test(path) || TABLE_MAKERS.test(path)),
+    ...uncredited(sources).map((name) => `${name}, which the licence list lacks`),
+  ].map((what) => `${platform} holds ${what}`);
 }
 
 const faults = ['android', 'ios'].flatMap((platform) =>

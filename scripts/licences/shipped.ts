@@ -6,6 +6,8 @@ export interface Lock {
 const SERVER = /^(fastify|@fastify\/.*|pg|node-pg-migrate|tsx)$/;
 const BROWSER = /^(react-dom|react-native-web|vaul|@radix-ui\/react-tabs|html2canvas)$/;
 const AXIOS_ON_NODE = /^(follow-redirects|form-data|https-proxy-agent|proxy-from-env)$/;
+// Only `react-native-svg/css` imports these.
+const SVG_STYLE_SHEETS = /^css-(select|tree)$/;
 const BUILD_TOOLS = [
   /^(@types\/|@babel\/(?!runtime$)|babel-)/,
   /^@expo\/(cli|config.*|env|fingerprint|image-utils|local-build.*|metro|metro-config|plist|schema-utils)$/,
@@ -14,7 +16,7 @@ const BUILD_TOOLS = [
   /^(commander|convert-source-map|hermes-compiler|metro-source-map|pretty-format)$/,
   /^(react-devtools-core|react-refresh|tinyglobby|type-fest|ws|xml2js|yargs)$/,
 ];
-const LEFT_BEHIND = [SERVER, BROWSER, AXIOS_ON_NODE, ...BUILD_TOOLS];
+const LEFT_BEHIND = [SERVER, BROWSER, AXIOS_ON_NODE, SVG_STYLE_SHEETS, ...BUILD_TOOLS];
 
 const NESTING = 'node_modules/';
 
