@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import { deviceClock } from './clock/clock.device';
 import { deviceBillingServices } from './billing/billing.device';
@@ -13,11 +14,12 @@ import { thisDevice } from './system/system.device';
 
 /** The widgets are built on these, so the entry adds them. */
 export function deviceServices(): Omit<Services, 'homeScreen'> {
+  const log = silentLog;
   const base = {
-    vault: createVault(AsyncStorage),
+    vault: createVault(AsyncStorage, { log, batchesAreAtomic: Platform.OS === 'android' }),
     clock: deviceClock(),
     device: thisDevice(),
-    log: silentLog,
+    log,
   };
   return {
     ...base,

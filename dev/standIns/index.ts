@@ -29,7 +29,7 @@ export function createStandIns({ device, remember, inBrowser, ...host }: Host) {
   const storage = fallibleStorage(host.storage);
   const log = watchedLog(inBrowser);
   const clock = settableClock(host.clock, remember);
-  const base = { vault: createVault(storage, log), clock, device, log };
+  const base = { vault: createVault(storage, { log }), clock, device, log };
   const rig = { ...base, remember, inBrowser };
   const services = {
     ...base,

@@ -1,6 +1,6 @@
 import { ASIDE_PREFIX, CACHE_PREFIX } from '@/constants/StorageKeys';
 import type { AsideCopy } from '@/core/backup/file';
-import { warnAndThrow, type Log } from '@/services/system/log';
+import { silentLog, warnAndThrow, type Log } from '@/services/system/log';
 import { worked } from '@/utils/attempts';
 import { createCell } from '@/utils/cell';
 import { hashText } from '@/utils/hash';
@@ -14,6 +14,12 @@ interface Transaction {
   onStored(): void;
 }
 
+export interface DiskOptions {
+  log?: Log;
+  /** Whether one `multiSet` is a transaction, as on Android, whose 6 MB may not fit a journal. */
+  batchesAreAtomic?: boolean;
+}
+
 /** Android stores a row of over 2 MB but cannot read it back, and a character can take 3 bytes. */
 const MAX_ROW_LENGTH = 650_000;
 
@@ -24,7 +30,8 @@ export const asideEntry = ({ key, text }: AsideCopy) =>
  * Stored text, mirrored in memory. One writer at a time sends each key's newest text, so writes
  * cannot race, and a change that fails stays pending until a later attempt saves it.
  */
-export function createDisk(backend: KeyValueStore, log: Log) {
+export function createDisk(backend: KeyValueStore, options: DiskOptions = {}) {
+  const { log = silentLog, batchesAreAtomic } = options;
   const texts = new Map<string, string>();
   /** The keys to send, each with the text that it last had when storage was whole. */
   const pending = new Map<string, string | undefined>();
@@ -66,6 +73,8 @@ export function createDisk(backend: KeyValueStore, log: Log) {
   }
 
   async function writeAsOne(batch: readonly Entry[]) {
+    const isOneCall = batchesAreAtomic && batch.every(([, text]) => text !== undefined);
+    if (batch.length < 2 || isOneCall) return write(batch);
     await journal.begin(batch.map(([key]) => [key, pending.get(key)]));
     await write(batch);
     await journal.seal();
@@ -76,7 +85,7 @@ export function createDisk(backend: KeyValueStore, log: Log) {
     const copies = () => untied().filter((key) => key.startsWith(ASIDE_PREFIX));
     // A copy must be safe before its unreadable original is replaced. Deletions then make room.
     while (untied().length > 0) await send(copies().length > 0 ? copies() : untied());
-    await send([...tied], tied.size > 1 ? writeAsOne : write);
+    await send([...tied], writeAsOne);
     await journal.discard();
   }
 

@@ -1,8 +1,7 @@
 import type { AsideCopy } from '@/core/backup/file';
-import { silentLog } from '@/services/system/log';
 import { createCell, type Cell, type Watchable } from '@/utils/cell';
 
-import { asideEntry, createDisk } from './disk';
+import { asideEntry, createDisk, type DiskOptions } from './disk';
 import type { RecordKind } from './records';
 import type { KeyValueStore } from './rows';
 
@@ -35,8 +34,8 @@ function onlyDeletes(before: unknown, after: unknown): boolean {
 export type Vault = ReturnType<typeof createVault>;
 
 /** The one home of the user's records, shared by the screens and by headless tasks. */
-export function createVault(backend: KeyValueStore, log = silentLog) {
-  const disk = createDisk(backend, log);
+export function createVault(backend: KeyValueStore, options?: DiskOptions) {
+  const disk = createDisk(backend, options);
   const kinds = new Map<RecordKind<unknown>, Opened<unknown>>();
   const foundDamage = createCell(false);
   let loading: Promise<void> | undefined;

@@ -77,23 +77,36 @@ describe('an iPhone that fills up stores all or none of', () => {
     survives(nothing, (app, [id]) => todoBook(app).remove([{ id }])));
 });
 
-test('deleting makes room where there is none for a journal, and a tick then follows', async () => {
-  const storage = memoryStorage();
-  const phone = createPhone({ storage });
-  const app = await phone.launch();
-  const todos = weekly(400);
-  await app.vault.open(todosRecord).update(() => todos);
-
-  // Android's database has a limit of its own, which only the app can bring it under.
+/** Android's database has a limit of its own, which only the app can bring it under. */
+function limitToPresentSize(storage) {
   const sizeOf = (texts) => [...texts.values()].join('').length;
   const [limit, { multiSet }] = [sizeOf(storage.texts), storage];
   storage.multiSet = async (pairs) => {
     if (sizeOf(new Map([...storage.texts, ...pairs])) > limit) throw new Error('database is full');
     await multiSet(pairs);
   };
+}
+
+test('deleting makes room where there is none for a journal, and a tick then follows', async () => {
+  const phone = createPhone();
+  const app = await phone.launch();
+  const todos = weekly(400);
+  await app.vault.open(todosRecord).update(() => todos);
+  limitToPresentSize(phone.storage);
+
   todoBook(app).tick('0');
   expect(await app.vault.flush()).toBe(false);
   todoBook(app).remove(todos.slice(300));
   expect(await app.vault.flush()).toBe(true);
   expect(contents(await phone.launch())).toBe(contents(app));
+});
+
+test('where a batch is a transaction, undoing a deletion needs only the room that it made', async () => {
+  const storage = memoryStorage();
+  const vault = createVault(storage, { batchesAreAtomic: true });
+  await vault.load();
+  const [{ update }, todos] = [vault.open(todosRecord), weekly(400)];
+  await update(() => todos);
+  limitToPresentSize(storage);
+  expect([await update(() => todos.slice(40)), await update(() => todos)]).toEqual([true, true]);
 });
