@@ -71,7 +71,10 @@ export function useDayGlance(range: DateRange) {
           reminders,
           top,
           kinds: [...new Set(top.map(({ observance }) => observance.kind))],
-          count: DAY_GROUPS.reduce((sum, group) => sum + listing.groups[group].length, 0),
+          // A month's cells never read this, which spares them listing the whole day.
+          get count() {
+            return DAY_GROUPS.reduce((sum, group) => sum + listing.groups[group].length, 0);
+          },
           spokenLabel: spoken(
             formatDate(date, 'full'),
             market,

@@ -142,6 +142,8 @@ export interface Catalogue {
   notes(id: string): ObservanceNotes;
   /** Everything that begins on the date. */
   on(date: CivilDate, vantage: Vantage): Occurrence[];
+  /** Enough of that to hold the viewer's top `count`. */
+  foremost(date: CivilDate, viewer: Viewer, count: number): Occurrence[];
   /** Spans that began before the date and include it. */
   running(date: CivilDate, vantage: Vantage): Occurrence[];
   /** The first occurrence that begins on or after the date. */

@@ -1,6 +1,6 @@
 import { dayOf, monthOf, toDayNumber, weekdayOfDayNumber, yearOf } from '@/core/dates/civil';
 import type { CivilDate } from '@/types/date.types';
-import type { Occurrence, Vantage, Viewer } from '@/types/observance.types';
+import type { Catalogue, Occurrence, Vantage } from '@/types/observance.types';
 import { lazy, memoize } from '@/utils/memoize';
 
 import { type Batch, movablesNear, wholePage } from './batches';
@@ -25,7 +25,7 @@ function weekFrom(pages: Pages, monday: number, vantage: Vantage) {
 
 type Week = ReturnType<typeof weekFrom>;
 
-export function openDays(pages: Pages) {
+export function openDays(pages: Pages): Pick<Catalogue, 'on' | 'foremost' | 'running'> {
   let latest: (Vantage & { weeks: (monday: number) => Week }) | undefined;
 
   function weekOf(day: number, { home, sightings }: Vantage): Week {
@@ -57,10 +57,9 @@ export function openDays(pages: Pages) {
   }
 
   return {
-    on: (date: CivilDate, vantage: Vantage) => occurrencesIn(batchesOn(date, vantage)),
-    foremost: (date: CivilDate, viewer: Viewer, count: number) =>
-      foremostIn(pages, batchesOn(date, viewer), viewer, count),
-    running(date: CivilDate, vantage: Vantage) {
+    on: (date, vantage) => occurrencesIn(batchesOn(date, vantage)),
+    foremost: (date, viewer, count) => foremostIn(pages, batchesOn(date, viewer), viewer, count),
+    running(date, vantage) {
       const day = toDayNumber(date);
       const spans = weekOf(day, vantage).spans();
       return occurrencesIn(

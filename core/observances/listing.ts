@@ -66,6 +66,7 @@ export function listDay(catalogue: Catalogue, date: CivilDate, viewer: Viewer): 
       .sort((a, b) => compareOccurrences(a, b, viewer.home))
   );
   return {
+    foremost: lazy(() => grouped(catalogue.foremost(date, viewer, FOREMOST), viewer).groups),
     get groups() {
       return whole().groups;
     },

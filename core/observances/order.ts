@@ -13,15 +13,14 @@ export function compareOccurrences(a: Occurrence, b: Occurrence, home: string | 
   const oneDay = a.date === a.endDate;
   if (oneDay !== (b.date === b.endDate)) return oneDay ? -1 : 1;
   // Not localeCompare, which is very slow on Hermes.
-  if (one.name !== other.name) return one.name < other.name ? -1 : 1;
-  return one.id < other.id ? -1 : 1;
+  return one.name < other.name || (one.name === other.name && one.id < other.id) ? -1 : 1;
 }
 
 /** Pages are compiled in order, so most occurrences go on the end after one comparison. */
 export function insertInOrder(list: Occurrence[], occurrence: Occurrence, home: string | null) {
   let high = list.length - 1;
   if (high < 0 || compareOccurrences(list[high]!, occurrence, home) < 0) {
-    list.push(occurrence);
+    list[high + 1] = occurrence;
     return;
   }
   let low = 0;

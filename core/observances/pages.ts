@@ -4,32 +4,32 @@ import { lazy, memoize } from '@/utils/memoize';
 
 import { idHash } from './codes';
 import type { CompiledCatalogue, CompiledNotes } from './compiled.types';
-import { datesBetween, readPattern } from './patterns';
+import { openDates } from './patterns';
 import { type Entry, openRows } from './rows';
-import { openLines, openSheets } from './sheets';
+import { openSheets } from './sheets';
 
 /** More than the catalogue has. */
 const REMEMBERED_IDS = 30_000;
 
 export type Pages = ReturnType<typeof openPages>;
 
-/** Decodes the compiled catalogue, a page or a row at a time. */
+/** Decodes the compiled catalogue, a row at a time. */
 export function openPages(compiled: CompiledCatalogue) {
   const { schedules } = compiled;
-  const { firstLines, pattern, origin } = schedules;
-  const patternAt = openLines(schedules.patterns, readPattern);
+  const { firstLines } = schedules;
+  const datesOf = openDates(schedules);
   const rules = schedules.rules.split('\n');
   const rows = openRows(compiled);
   const notes = lazy(() => openSheets(compiled.notes()));
   const citations = lazy(() => compiled.citations().split('\n'));
   const sources = lazy(compiled.sources);
   const successors = lazy(() => new Map(Object.entries(compiled.successors())));
-  const decoded = new Map<number, Entry>();
+  /** By page, then by row. */
+  const decoded = new Array<Entry[] | null>(rules.length).fill(null);
 
   function entryAt(line: number, page = countBelow(firstLines, line + 1) - 1): Entry {
-    let entry = decoded.get(line);
-    if (!entry) decoded.set(line, (entry = rows.readRow(line, page, rules[page]!)));
-    return entry;
+    const entries = (decoded[page] ??= []);
+    return (entries[line - firstLines[page]!] ??= rows.readRow(line, page, rules[page]!));
   }
 
   function findCurrent(id: string): Entry | null {
@@ -56,10 +56,6 @@ export function openPages(compiled: CompiledCatalogue) {
     const cited = citations()[citation]!.split(',');
     return { about, otherNames, sources: cited.map((position) => sources()[+position]!) };
   }
-
-  /** The dates of a page's rule that start from one day to the other. */
-  const datesOf = (page: number, from: number, to: number) =>
-    datesBetween(patternAt(pattern[page]!), origin[page]!, from, to);
 
   return { schedules, rows, entryAt, find, otherNamesAt, notesOf, datesOf };
 }

@@ -5,7 +5,7 @@ import type { Places } from './codes';
 import { groupByPlace } from './listing';
 import type { Pages } from './pages';
 import { MARK } from './postings';
-import type { SearchIndex } from './searchIndex';
+import { lengthKey, type SearchIndex } from './searchIndex';
 import { indexWords, type Query } from './words';
 
 const PER_PRIORITY = 4;
@@ -36,8 +36,8 @@ function nearnessOf(places: Places, viewer: Viewer): number {
 }
 
 /**
- * Gives what scores the rows in which each term begins a word or names a country that keeps the day.
- * A broad query matches half the catalogue, so most rows are turned away by arithmetic alone.
+ * Scores the rows in which each term begins a word or names a country that keeps the day. A broad
+ * query matches half the catalogue, so most rows are turned away by arithmetic alone.
  */
 export function openRanking(pages: Pages, index: SearchIndex) {
   const plainName = memoize((name: string) => indexWords(name).join(' '), REMEMBERED_NAMES);
@@ -45,7 +45,7 @@ export function openRanking(pages: Pages, index: SearchIndex) {
     plainName(pages.entryAt(line).observance.name) === phrase ||
     pages.otherNamesAt(line).some((name) => plainName(name) === phrase);
 
-  /** What priority and place add to a score. `known` has it by profile, or 0 until it is asked for. */
+  /** What priority and place add to a score. `known` has it by profile, or 0 until asked. */
   const standingsFor = memoize((viewer: Viewer) => {
     const known = new Uint8Array(index.priority.length);
     const nearness = memoize((at: number) => nearnessOf(pages.rows.placesAt(at), viewer), Infinity);
@@ -59,15 +59,17 @@ export function openRanking(pages: Pages, index: SearchIndex) {
     const { firstLines } = pages.schedules;
     const { inWords, inName, leading, whole } = MARK;
     const { known, standingOf } = standingsFor(viewer);
-    const first = index.marksOf(terms[0]!);
-    // Every match has the longest term, which is likely to be the rarest.
-    const longest = terms.reduce((best, term) => (term.length > best.length ? term : best));
-    const lead = index.marksOf(longest);
-    const others = terms.filter((term) => term !== longest).map(index.marksOf);
-    const otherCount = others.length;
     // A lone letter is a word just begun: it means neither a whole word nor a country.
     const loneLetter = terms.join(' ').length === 1;
-    const asLong = index.asLongAs(phrase);
+    const marksOf = loneLetter ? index.marksUnder : index.marksOf;
+    const marks = terms.map(marksOf);
+    const first = marks[0]!;
+    // Every match has the longest term, which is likely to be the rarest.
+    const longest = terms.reduce((best, term) => (term.length > best.length ? term : best));
+    const lead = marks[terms.indexOf(longest)]!;
+    const others = marks.filter((other) => other !== lead);
+    const otherCount = others.length;
+    const hasNameAsLong = index.marksUnder(lengthKey(phrase));
     const typed = phrase.join(' ');
 
     for (let line = 0, page = 0, count = lead.length; line < count; line++) {
@@ -75,7 +77,7 @@ export function openRanking(pages: Pages, index: SearchIndex) {
       if (!leadMark) continue;
       /** What holds of all the terms that begin a word. */
       let all = leadMark & inWords ? leadMark : 0;
-      let mark = loneLetter ? all : leadMark;
+      let mark = leadMark;
       for (let i = 0; mark && i < otherCount; i++) {
         mark = others[i]![line]!;
         if (mark & inWords) all = all ? all & mark : mark;
@@ -85,7 +87,7 @@ export function openRanking(pages: Pages, index: SearchIndex) {
       let score = first[line]! & leading ? FIRST_LEADS : 0;
       if (all & inName) score += ALL_IN_NAME;
       if (all & whole && !loneLetter) score += ALL_WHOLE;
-      const exact = all & whole && asLong[line] ? EXACT : 0;
+      const exact = all & whole && hasNameAsLong[line] ? EXACT : 0;
       const profile = profileOf[line]!;
       while (firstLines[page + 1]! <= line) page++;
       const floor = floorFor(page, profile);

@@ -9,7 +9,7 @@ const REMEMBERED_TERMS = 30;
 
 /** Besides their words, rows are listed under these keys, which no term can begin. */
 export const countryKey = (code: string) => `#${code}`;
-export const lengthKey = (words: readonly string[]) => `#${words.join(' ').length}#`;
+export const lengthKey = (name: readonly string[]) => `#${name.join(' ').length}#`;
 
 export type SearchIndex = ReturnType<typeof openIndex>;
 
@@ -19,9 +19,14 @@ export function openIndex(compiled: CompiledCatalogue) {
   const profiles = compiled.profiles();
   const profileOf = readPairs(profiles.ofLine);
 
-  function marksOf(term: string) {
+  function marksUnder(beginning: string) {
     const marks = new Uint8Array(profileOf.length);
-    markRows(postings, term, MARK.inWords | MARK.whole, marks);
+    markRows(postings, beginning, MARK.inWords | MARK.whole, marks);
+    return marks;
+  }
+
+  function withCountries(term: string) {
+    const marks = marksUnder(term);
     const beginning = ` ${term}`;
     for (const country of countries.filter((words) => words.includes(beginning))) {
       markRows(
@@ -40,13 +45,9 @@ export function openIndex(compiled: CompiledCatalogue) {
     places: readPairs(profiles.places),
     shownFrom: readPairs(profiles.shownFrom),
     shownTo: readPairs(profiles.shownTo),
-    /** By line, how the term matches, as `MARK` bits. */
-    marksOf: memoize(marksOf, REMEMBERED_TERMS),
-    /** By line, whether some name is just as long as these words. */
-    asLongAs(words: readonly string[]) {
-      const marks = new Uint8Array(profileOf.length);
-      markRows(postings, lengthKey(words), MARK.inWords, marks);
-      return marks;
-    },
+    /** By line, as `MARK` bits, how a row's words or other keys have the beginning. */
+    marksUnder,
+    /** The same, for a term that may also name a country. */
+    marksOf: memoize(withCountries, REMEMBERED_TERMS),
   };
 }

@@ -117,6 +117,18 @@ describe('the top of a day', () => {
     expect(idsOf(topOf(listingOf(ids.split(' ').map(rowOf)), count)).join(' ')).toBe(expected);
   });
 
+  it('reaches past days that are hidden, ended or not kept at home', () => {
+    const rows = ['a', 'b', 'c'].flatMap((letter) => [
+      { id: `${letter}-fun`, kind: 'fun', priority: 3 },
+      { id: `${letter}-ended`, years: '1990-2000', priority: 3 },
+      { id: letter },
+    ]);
+    const listing = listingOf([...rows, { id: 'z', countries: '* NG' }], {
+      interests: ['awareness'],
+    });
+    expect(idsOf(topOf(listing, 3))).toEqual(['z', 'a', 'b']);
+  });
+
   it('passes over a contested day unless it is prominent', () => {
     const contested = ['world-2', 'home-3'].map((id) => ({ ...rowOf(id), tone: 'contested' }));
     const listing = listingOf([...contested, rowOf('other-1')]);

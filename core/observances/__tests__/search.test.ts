@@ -65,6 +65,15 @@ it.each([
   expect(idsOf(search(query).elsewhere)).toEqual(ids);
 });
 
+it('counts another name as exact, but not the same words in another order', () => {
+  const rivals = fixtureCatalogue([
+    { id: 'reversed', name: 'Yam New', priority: 3 },
+    { id: 'other-name', name: 'Iri Ji', aka: 'New Yam' },
+  ]);
+  const { elsewhere } = rivals.search('new yam', FEBRUARY, viewerIn('NG'), 5);
+  expect(idsOf(elsewhere)).toEqual(['other-name', 'reversed']);
+});
+
 it('lists the range by date and then rank', () => {
   const { inRange, elsewhere } = search('christmas', monthRange('2027-12-01'));
   expect(idsOf(inRange)).toEqual(['jumper', 'christmas', 'tide']);

@@ -1,17 +1,29 @@
 import fc from 'fast-check';
 
-import { addDays, clampToCovered, fromDayNumber, yearOf } from '@/core/dates/civil';
+import {
+  addDays,
+  clampToCovered,
+  FIRST_DATE,
+  fromDayNumber,
+  LAST_DATE,
+  toDayNumber,
+  yearOf,
+} from '@/core/dates/civil';
 import { yearRange } from '@/core/dates/ranges';
+import { listDay, topOf } from '@/core/observances/listing';
+import { openDates } from '@/core/observances/patterns';
 import { indexWords, queryWords } from '@/core/observances/words';
 import { ruleFor } from '@/data/calendars/rules';
 import { searchableCountries } from '@/scripts/catalogue/countryNames';
 import { linesOf, listIn, readFiles, ROOT } from '@/scripts/catalogue/tables';
 import { anyDate } from '@/test-utils/arbitraries';
 import { idsOf, viewerIn } from '@/test-utils/catalogueFixture';
+import { INTERESTS } from '@/types/observance.types';
 import { memoize } from '@/utils/memoize';
 
 import { catalogue } from '../catalogue';
 import { CATALOGUE_COUNTS, CATALOGUE_SOURCES } from '../credits';
+import { schedules } from '../generated/schedules';
 
 const files = readFiles(ROOT);
 const refuse = (where, fault) => {
@@ -88,6 +100,34 @@ describe('the compiled catalogue, against its files (after `npm run catalogue`)'
     };
     const examples = [['1900-01-01'], ['2028-02-24'], ['2032-12-27'], ['2100-12-24']];
     fc.assert(fc.property(anyDate, agrees), { numRuns: 30, examples, endOnFailure: true });
+  });
+
+  it('has every date of every rule', () => {
+    const everyYear = Array.from({ length: 201 }, (_, i) => 1900 + i);
+    const datesOf = openDates(schedules);
+    const differing = schedules.rules.split('\n').filter((rule, page) => {
+      if (schedules.firstLines[page] === schedules.firstLines[page + 1]) return false;
+      const compiled = datesOf(page, toDayNumber(FIRST_DATE), toDayNumber(LAST_DATE));
+      const evaluated = everyYear.flatMap((year) => ruleFor(rule).inYear(year));
+      return JSON.stringify(compiled) !== JSON.stringify(evaluated);
+    });
+    expect(differing).toEqual([]);
+  });
+
+  it('finds the same top of a day as listing all of it does', () => {
+    const country = fc.constantFrom('NG', 'GH', 'US', 'GB', 'IN', 'FR', 'RU', 'JP', 'IT', 'PH');
+    const agrees = (first, [home = null, ...followed], interests) => {
+      const other = viewerIn(home, { followed, interests });
+      for (let ahead = 0; ahead < 10; ahead++) {
+        const listing = listDay(catalogue, clampToCovered(addDays(first, ahead)), other);
+        const whole = { groups: listing.groups };
+        for (const count of [1, 3]) {
+          expect(idsOf(topOf(listing, count))).toEqual(idsOf(topOf(whole, count)));
+        }
+      }
+    };
+    const anyInterests = fc.oneof(fc.constant(INTERESTS), fc.subarray([...INTERESTS]));
+    fc.assert(fc.property(anyDate, fc.uniqueArray(country), anyInterests, agrees));
   });
 
   it('searches as reading every row would, and a limit keeps the best', () => {
