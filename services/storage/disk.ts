@@ -159,6 +159,7 @@ export function createDisk(backend: KeyValueStore, options: DiskOptions = {}) {
     setAside(key: string, text: string): boolean {
       const [copy] = asideEntry({ key, text });
       const isNew = !texts.has(copy);
+      if (isNew) log('warn', 'storage', `${key} was set aside`, text);
       putAlone(copy, text);
       return isNew;
     },

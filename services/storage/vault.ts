@@ -45,7 +45,6 @@ export function createVault(backend: KeyValueStore, options?: DiskOptions) {
     const texts = kind.keys.map(disk.read);
     const { value, damaged } = kind.decode(texts);
     const fresh = damaged.filter((i) => disk.setAside(kind.keys[i] ?? '', texts[i] ?? ''));
-    for (const i of fresh) log('warn', 'storage', `${kind.keys[i]} was set aside`, texts[i]);
     if (fresh.length > 0) void disk.flush().then(() => foundDamage.set(true));
 
     const cell = createCell(value);

@@ -7,6 +7,7 @@ import { todoListsRecord, todosRecord } from '@/services/todos/todos.records';
 import { aTodo } from '@/test-utils/agenda';
 import { createPhone, memoryStorage } from '@/test-utils/phone';
 
+import { createVault } from '../vault';
 import { iphoneStorage } from './iphoneStorage';
 
 const KINDS = [todosRecord, todoListsRecord, feedbackRecord, feedbackDraftRecord];
