@@ -9,7 +9,7 @@ import {
 import { hashText } from '@/utils/hash';
 import { pad2 } from '@/utils/numbers';
 
-import { PAIR, RADIX, writeDigits } from './digits';
+import { RADIX, writeDigits } from './digits';
 
 export const EVERYWHERE = '*';
 
@@ -25,8 +25,10 @@ export const fixedPage = (month: number, day: number) => (month - 1) * PAGES_A_M
 export const fixedRule = (page: number) =>
   `${pad2(Math.floor(page / PAGES_A_MONTH) + 1)}-${pad2((page % PAGES_A_MONTH) + 1)}`;
 
-/** It narrows the search for an id; several ids may share one. */
-export const idHash = (id: string) => writeDigits(hashText(id) % RADIX ** PAIR, PAIR);
+const HASH_LENGTH = 3;
+
+/** It narrows the search for an id; two ids may share one. */
+export const idHash = (id: string) => writeDigits(hashText(id) % RADIX ** HASH_LENGTH, HASH_LENGTH);
 
 export type Traits = Pick<
   Observance,

@@ -1,4 +1,4 @@
-import type { Sheets } from './sheets';
+import type { Books } from './sheets';
 
 /** By rule date, then by country (`*` is every viewer): how many days later it was announced for. */
 export type Announcements = Readonly<Record<string, Readonly<Record<string, number>>>>;
@@ -61,10 +61,10 @@ export interface Source {
 export interface CompiledCatalogue {
   schedules: Schedules;
   /** Read by rows.ts. */
-  rows: Sheets;
+  rows: Books;
   codes: SharedCodes;
   /** Each line's `CompiledNotes`, as JSON without its brackets. */
-  notes: () => Sheets;
+  notes: Books;
   /** Each line's `idHash`. */
   ids: () => string;
   /** Read by searchIndex.ts. */

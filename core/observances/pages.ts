@@ -6,7 +6,7 @@ import { idHash } from './codes';
 import type { CompiledCatalogue, CompiledNotes } from './compiled.types';
 import { openDates } from './patterns';
 import { type Entry, openRows } from './rows';
-import { openSheets } from './sheets';
+import { openBooks } from './sheets';
 
 /** More than the catalogue has. */
 const REMEMBERED_IDS = 30_000;
@@ -20,7 +20,7 @@ export function openPages(compiled: CompiledCatalogue) {
   const datesOf = openDates(schedules);
   const rules = schedules.rules.split('\n');
   const rows = openRows(compiled);
-  const notes = lazy(() => openSheets(compiled.notes()));
+  const notes = openBooks(compiled.notes);
   const citations = lazy(() => compiled.citations().split('\n'));
   const sources = lazy(compiled.sources);
   const successors = lazy(() => new Map(Object.entries(compiled.successors())));
@@ -48,7 +48,7 @@ export function openPages(compiled: CompiledCatalogue) {
     return successor ? findCurrent(successor) : entry;
   }, REMEMBERED_IDS);
 
-  const notesAt = (line: number) => JSON.parse(`[${notes()(line)}]`) as CompiledNotes;
+  const notesAt = (line: number) => JSON.parse(`[${notes(line)}]`) as CompiledNotes;
   const otherNamesAt = (line: number) => notesAt(line)[1] ?? [];
 
   function notesOf({ line }: Entry): ObservanceNotes {

@@ -3,7 +3,7 @@ import type { Observance } from '@/types/observance.types';
 import { readPlaces, readTraits, readYears, type ShownYears } from './codes';
 import type { CompiledCatalogue, Moves } from './compiled.types';
 import { PAIR, readPair } from './digits';
-import { openLines, openSheets } from './sheets';
+import { openLines, openBooks } from './sheets';
 
 export interface Entry {
   observance: Observance;
@@ -27,7 +27,7 @@ const UNMOVED: Moves = {};
 export function openRows({ rows, codes }: CompiledCatalogue) {
   // Metro would look the import up again for each row.
   const positionAt = readPair;
-  const textOf = openSheets(rows);
+  const textOf = openBooks(rows);
   const traitsAt = openLines(codes.traits, readTraits);
   const placesAt = openLines(codes.places, readPlaces);
   const yearsAt = openLines(codes.years, readYears);

@@ -1,23 +1,33 @@
+/** A few dozen lines. Hermes copies a string into its heap only when the code that names it runs. */
+type Sheet = () => string;
+
 /**
- * Lines of text, a few dozen to a string. Each string stands behind a function, since Hermes
- * copies one into its heap only when the code that names it runs.
+ * Lines of text, as books of sheets. Each book is a module, which Metro loads when it is first
+ * named: a browser has to read all of a module to run any of it.
  */
-export type Sheets = readonly (() => string)[];
+export type Books = readonly (() => readonly Sheet[])[];
 
 const SHEET_BITS = 6;
 const SHEET_LINES = 1 << SHEET_BITS;
+const BOOK_SHEETS = 16;
 
-export const writeSheets = (lines: readonly string[]): Sheets =>
-  Array.from(
-    { length: Math.ceil(lines.length / SHEET_LINES) },
-    (_, sheet) => () => lines.slice(sheet * SHEET_LINES, (sheet + 1) * SHEET_LINES).join('\n')
+const runsOf = <Item>(items: readonly Item[], length: number) =>
+  Array.from({ length: Math.ceil(items.length / length) }, (_, i) =>
+    items.slice(i * length, (i + 1) * length)
   );
 
-export function openSheets(sheets: Sheets): (line: number) => string {
-  const opened = new Array<string[] | null>(sheets.length).fill(null);
+export function writeBooks(lines: readonly string[]): Books {
+  const sheets = runsOf(lines, SHEET_LINES).map((run) => () => run.join('\n'));
+  return runsOf(sheets, BOOK_SHEETS).map((book) => () => book);
+}
+
+export function openBooks(books: Books): (line: number) => string {
+  const opened = new Array<string[] | null>(books.length * BOOK_SHEETS).fill(null);
+  const textOf = (sheet: number) =>
+    books[Math.floor(sheet / BOOK_SHEETS)]!()[sheet % BOOK_SHEETS]!();
   return (line) => {
     const sheet = line >> SHEET_BITS;
-    return (opened[sheet] ??= sheets[sheet]!().split('\n'))[line & (SHEET_LINES - 1)]!;
+    return (opened[sheet] ??= textOf(sheet).split('\n'))[line & (SHEET_LINES - 1)]!;
   };
 }
 

@@ -16,8 +16,8 @@ export const catalogue = openCatalogue({
   schedules,
   rows,
   codes,
+  notes,
   // Metro loads a module where it is first named, so these stay unloaded until they are wanted.
-  notes: () => notes(),
   ids: () => ids(),
   words: () => words(),
   countries: () => countries(),

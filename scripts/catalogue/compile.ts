@@ -4,7 +4,7 @@ import type { CompiledCatalogue, CompiledNotes, Moves } from '@/core/observances
 import { writePairs } from '@/core/observances/digits';
 import { compareOccurrences } from '@/core/observances/order';
 import type { RowDetails } from '@/core/observances/rows';
-import { writeSheets } from '@/core/observances/sheets';
+import { writeBooks } from '@/core/observances/sheets';
 import type { Occurrence } from '@/types/observance.types';
 import { groupBy } from '@/utils/lists';
 import { lazy } from '@/utils/memoize';
@@ -103,9 +103,9 @@ export function compile(contents: Contents): CompiledCatalogue {
   return {
     ...compileSearch(rows, places.positionOf),
     schedules: compileSchedules(pages, movesOf),
-    rows: writeSheets(rows.map(writeRow)),
+    rows: writeBooks(rows.map(writeRow)),
     codes: { traits: traits.text, places: places.text, years: years.text },
-    notes: () => writeSheets(rows.map(writeNotes)),
+    notes: writeBooks(rows.map(writeNotes)),
     ids: lazy(() => rows.map(({ id }) => idHash(id)).join('')),
     citations: () => citations.text,
     sources: () => [...sources.values()],

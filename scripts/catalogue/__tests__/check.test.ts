@@ -135,7 +135,7 @@ describe('the compiled form', () => {
 
   it('is out of date after an edit', () => {
     const contents = contentsOf([rows[0], { id: 'dropped', about: 'New words.' }]);
-    expect(outputFaults(root, contents)).toEqual(only('notes.ts: out of date'));
+    expect(outputFaults(root, contents)).toEqual(only('notes0.ts: out of date'));
   });
 
   it('misses a vanished id, rebuilt or not, until it is retired', () => {
