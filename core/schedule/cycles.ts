@@ -42,12 +42,8 @@ function isSkippedOrDoubled(time: WallTime, changeDay: number, zone: string) {
   });
 }
 
-export const standingIdOn = (track: WallTrack, { days }: Cycle, day: number, zone: string) =>
-  standingId(track, {
-    weekday: days === 1 ? null : weekdayOfDayNumber(day),
-    time: track.time,
-    zone,
-  });
+export const standingIdOn = (track: WallTrack, { days }: Cycle, day: number) =>
+  standingId(track, { weekday: days === 1 ? null : weekdayOfDayNumber(day), time: track.time });
 
 /**
  * Gives a track's cycle if the system's repeats, set now, would make the fire on `day` and then
@@ -64,7 +60,7 @@ export function exactCycles(
     if (!cycle || track.firstDayFrom(openDay(time)) !== day) return null;
     const wallOn = (later: number) => ({ date: fromDayNumber(day + later), time });
     const isInTime =
-      standingIdOn(track, cycle, day, zone) in sent || toInstant(wallOn(0), zone) > now + LEAD_MS;
+      standingIdOn(track, cycle, day) in sent || toInstant(wallOn(0), zone) > now + LEAD_MS;
     // After a journey across the date line, a fire two days off can have gone already.
     const wouldRepeat = [1, 2].some((later) => fireId(track, wallOn(later)) in spent);
     const isPlain = !changes().some((change) => isSkippedOrDoubled(time, change, zone));

@@ -48,4 +48,4 @@ export function trackFinder(tracks: readonly Track[]): TrackFinder {
 
 /** For ids that come back from the system. */
 export const isFireId = (id: string) =>
-  /^.+@[^@]+@([\d.]+|\d{4}-\d\d-\d\dT\d\d:\d\d|every (day|[0-6]) \d\d:\d\d \S+)$/s.test(id);
+  /^.+@[^@]+@([\d.]+|\d{4}-\d\d-\d\dT\d\d:\d\d|every (day|[0-6]) \d\d:\d\d)$/s.test(id);

@@ -87,9 +87,9 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
 
   function advanceStanding(cursor: Cursor, round: NonNullable<Cursor['round']>): boolean {
     const { track, day } = cursor;
-    const id = standingIdOn(track, round, day, zone);
+    const id = standingIdOn(track, round, day);
     const at = toInstant({ date: dateOf(day), time: track.time }, zone);
-    if (!slots.take(track, { ...round, id, at, wall: null, isStanding: true })) return false;
+    if (!slots.take(track, { ...round, id, at, wall: null, standsIn: zone })) return false;
     const next = track.firstDayFrom(day + 1);
     cursor.day = next < round.endDay ? next : Infinity;
     cursor.taken++;

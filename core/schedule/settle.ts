@@ -3,7 +3,7 @@ import type { Instant } from '@/types/date.types';
 
 import { dueAt, ownerOf, siblingId, type TrackFinder } from './fireIds';
 import type { Ledger, Miss } from './ledger';
-import { DELIVERY_MS, JUST_DUE_MS, RING_MS } from './limits';
+import { DELIVERY_MS, RING_MS } from './limits';
 import type { FireEvent, PhoneReport } from './schedule.types';
 import { nextStandingFire, standingFires, standingIn } from './standing';
 
@@ -120,10 +120,10 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
   }
 
   for (const [id, at] of Object.entries(sent)) {
-    const next = at <= now && nextStandingFire(id, now);
+    const next = at <= now && nextStandingFire(id, now, zone);
     if (!next) continue;
     sent[id] = next.at;
-    for (const fire of standingFires(id, at, now)) arrive(fire.id, fire.at, id);
+    for (const fire of standingFires(id, at, now, zone)) arrive(fire.id, fire.at, id);
   }
 
   for (const [id, since] of ringing) {
@@ -134,13 +134,9 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
 
   for (const event of events) effects[event.kind](event);
   for (const { id } of report.ringing) if (!spent.has(id)) spend(id);
-  for (const fire of report.pending) {
-    if (fire.at >= now + SPENT_KEPT_MS) continue;
-    // Only travel makes a standing fire overdue, and the system is not about to deliver it.
-    const standing = nextStandingFire(fire.id, now);
-    const { id } = standing ?? fire;
-    const lateMs = now - dueAt(id, zone);
-    if (lateMs >= (standing ? JUST_DUE_MS : DELIVERY_MS) && !spent.has(id)) missUntold(id);
+  for (const { id, at } of report.pending) {
+    if (at >= now + SPENT_KEPT_MS || standingIn(id)) continue;
+    if (now - dueAt(id, zone) >= DELIVERY_MS && !spent.has(id)) missUntold(id);
   }
   for (const id of snoozes) {
     if (!trackOf(id)) snoozes.delete(id);

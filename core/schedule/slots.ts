@@ -18,7 +18,8 @@ interface Candidate extends FireText {
   id: string;
   at: Instant;
   wall: WallMoment | null;
-  isStanding?: boolean;
+  /** For a standing fire, the zone in which it is sent. */
+  standsIn?: string;
 }
 
 /** Nearly every text is the same as in the last plan. */
@@ -31,12 +32,12 @@ export function openSlots({ slots, fullScreen, refused }: Room) {
   const fires: PlannedFire[] = [];
 
   function fill(lane: Lane, manner: Manner, candidate: Candidate) {
-    const { id, at, wall, title, body, isStanding } = candidate;
+    const { id, at, wall, title, body, standsIn } = candidate;
     const { alarm, snoozeMin, kind } = manner;
     const alarmStyle = lane === 'ringer' && fullScreen ? 'alarm' : 'urgent';
     const style = alarm ? alarmStyle : 'notification';
-    // A standing fire's time moves on by itself, which is no reason to send it again.
-    const digest = `${isStanding ? '' : at} ${style} ${snoozeMin} ${hashOf(`${title}\n${body}`)}`;
+    // A standing fire's time moves on by itself, but it is sent again after a journey, to be safe.
+    const digest = `${standsIn ?? at} ${style} ${snoozeMin} ${hashOf(`${title}\n${body}`)}`;
     const details = { lane, body, wall, snoozeMin, digest, isNote: kind === 'note' };
     free[lane]--;
     fires.push({ id, at, style, title, details });

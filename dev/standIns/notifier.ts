@@ -1,7 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@/constants/Durations';
+import { ownerOf } from '@/core/schedule/fireIds';
 import { ANDROID_CAPACITY, IOS_CAPACITY } from '@/core/schedule/limits';
 import type { Answer, Lane, PlannedFire } from '@/core/schedule/schedule.types';
-import { deliveredId, nextStandingFire } from '@/core/schedule/standing';
+import { deliveredId, nextStandingFire, standingIn } from '@/core/schedule/standing';
 import type { Notifier } from '@/services/notifier/ports';
 import { createSignal } from '@/utils/cell';
 
@@ -60,8 +61,10 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
   /** Answers a fire in the system's own alarm screen or notification. */
   function press(heldId: string, kind: Answer | 'opened') {
     const [state, at] = [phone.get(), clock.now()];
-    const id = deliveredId(heldId, at);
-    const fire = state.shown.findLast((shown) => shown.id === id);
+    const fire = state.shown.findLast(({ id }) =>
+      standingIn(heldId) ? ownerOf(id) === ownerOf(heldId) : id === heldId
+    );
+    const id = deliveredId(heldId, fire?.shownAt ?? at, clock.zone());
     if (kind !== 'opened' && (fire?.details.lane === 'ringer' || setup().platform === 'android')) {
       return happen(withAnswer(state, id, kind, at));
     }
@@ -87,7 +90,8 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
     async schedule(id, at, style, title, details) {
       calls.push({ method: 'schedule', id });
       // A repeat has no start: it comes when the clock next matches it.
-      const fire = { id, at: nextStandingFire(id, clock.now())?.at ?? at, style, title, details };
+      const next = nextStandingFire(id, clock.now(), clock.zone());
+      const fire = { id, at: next?.at ?? at, style, title, details };
       const inLane = (other: PlannedFire) => other.details.lane === details.lane;
       const others = phone.get().held.filter((other) => other.id !== id || !inLane(other));
       const isFull = others.filter(inLane).length >= CAPS[setup().platform][details.lane];
@@ -113,6 +117,8 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
     },
 
     async report() {
+      // A phone answers in a later task, so the tap that caused a replan is painted first.
+      if (inBrowser) await new Promise((resolve) => setTimeout(resolve));
       phone.set(upToNow(setup().frozen));
       const { held, ringing, events } = phone.get();
       return {

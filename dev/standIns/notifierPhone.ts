@@ -95,13 +95,14 @@ function ringOut(state: PhoneState, now: Instant): PhoneState {
  * A standing fire, moved past `now`, and the fires that it has made. Apple does not say whether
  * one comes again when the clock is set back: here it does not.
  */
-function unrolled(held: PlannedFire, now: Instant): PlannedFire[] {
+function unrolled(held: PlannedFire, now: Instant, zone: string): PlannedFire[] {
+  const after = (instant: Instant) => nextStandingFire(held.id, instant, zone);
   const fires: PlannedFire[] = [];
-  let next = held.at <= now && nextStandingFire(held.id, held.at - 1);
-  for (; next && next.at <= now; next = nextStandingFire(held.id, next.at)) {
-    fires.push({ ...held, ...next });
-  }
-  return next ? [...fires, { ...held, at: next.at }] : [held];
+  let next = after(held.at - 1);
+  // The zone has changed, so it waits for the new clock to match it.
+  if (next && next.at !== held.at) next = after(now);
+  for (; next && next.at <= now; next = after(next.at)) fires.push({ ...held, ...next });
+  return next && next.at !== held.at ? [...fires, { ...held, at: next.at }] : [held];
 }
 
 /**
@@ -113,14 +114,14 @@ export function runUntil(
   setup: PhoneSetup,
   { now, zone, sleep }: { now: Instant; zone: string; sleep: boolean }
 ): PhoneState {
-  const held = start.held.flatMap((fire) => (sleep ? fire : unrolled(fire, now)));
+  const held = start.held.flatMap((fire) => (sleep ? fire : unrolled(fire, now, zone)));
   const due = held
     .filter(({ details }) => !sleep || details.lane === 'ringer')
     .map((fire) => ({ fire, at: systemTime(fire, setup, zone) }))
     .filter(({ at }) => at <= now)
     .sort((a, b) => a.at - b.at);
 
-  let state = held.length > start.held.length ? { ...start, held } : start;
+  let state = held.some((fire, i) => fire !== start.held[i]) ? { ...start, held } : start;
   for (const { fire, at } of due) {
     const shownAt = sleep ? now : at;
     const rings = fire.details.lane === 'ringer';

@@ -41,16 +41,12 @@ function contentOf({
   };
 }
 
-/** The library's daily and weekly triggers take no zone. iOS counts weekdays from Sunday as 1. */
-const repeatOf = ({ weekday, time, zone }: Standing): Notifications.CalendarTriggerInput => ({
-  type: Notifications.SchedulableTriggerInputTypes.CALENDAR,
-  ...(weekday !== null && { weekday: weekday + 1 }),
-  hour: hourOf(time),
-  minute: minuteOf(time),
-  second: 0,
-  timezone: zone,
-  repeats: true,
-});
+/** Each makes a repeating calendar trigger with no zone. iOS counts weekdays from Sunday as 1. */
+function repeatOf({ weekday, time }: Standing): Notifications.NotificationTriggerInput {
+  const { DAILY, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+  const at = { hour: hourOf(time), minute: minuteOf(time) };
+  return weekday === null ? { type: DAILY, ...at } : { type: WEEKLY, weekday: weekday + 1, ...at };
+}
 
 function triggerOf(
   { id, at, style, details }: PlannedFire,
@@ -88,11 +84,12 @@ export function notificationLane(clock: Clock, hasRinger: boolean, onChange: () 
   function receive({ actionIdentifier: action, notification }: Notifications.NotificationResponse) {
     const { identifier, content } = notification.request;
     if (!isFireId(identifier)) return;
-    // Only iOS has standing fires. It dates a delivery in seconds, and may round that down.
-    const id = deliveredId(identifier, notification.date * SECOND_MS + MINUTE_MS);
     const kind = action === 'snoozed' || action === 'dismissed' ? action : 'opened';
-    const key = `${kind} ${id}`;
+    // Not by the fire's id: travel can change that, or give two deliveries the same one.
+    const key = `${kind} ${identifier} ${notification.date}`;
     if (events.has(key)) return;
+    // Only iOS has standing fires, and it dates a delivery in seconds.
+    const id = deliveredId(identifier, notification.date * SECOND_MS, clock.zone());
     const at = clock.now();
     const until = at + v.parse(dataSchema, content.data).snoozeMin * MINUTE_MS;
     events.set(key, { key, kind, id, at, until });

@@ -65,11 +65,12 @@ export function createReconciler({ vault, clock, notifier, log }: ScheduleServic
     const now = clock.now();
     if (Math.abs(now - asked) > DELIVERY_MS / 2) return null;
 
-    const report = { ...listed, pending: withNextTimes(listed.pending, ledgers().get().sent, now) };
     const known = tracks()
       .get()
       .concat(testTrack(ledgers().get()) ?? []);
     const context = { now, zone: clock.zone(), trackOf: trackFinder(known) };
+    const pending = withNextTimes(listed.pending, ledgers().get().sent, context);
+    const report = { ...listed, pending };
     const { ledger, events } = settle(
       ledgers().get(),
       { ...report, events: [...report.events, ...ownEvents] },

@@ -47,7 +47,7 @@ function onPhone(os, { linked = true } = {}) {
   const { notifier, speaker } = launch();
   const send = (style, details, at = AT) =>
     notifier.schedule(ID, at, style, 'Ada', { ...DETAILS, ...details });
-  return { notifier, speaker, ringer, device, launch, requests, send };
+  return { notifier, speaker, ringer, clock, device, launch, requests, send };
 }
 
 describe('notifications', () => {
@@ -142,16 +142,17 @@ describe('notifications', () => {
     expect((await notifier.report()).events).toEqual([]);
   });
 
-  test('iOS repeats a standing fire in its zone, and each answer names its own day', async () => {
+  test('iOS repeats a standing fire with no zone, and each answer names its own day', async () => {
     const { notifier, requests } = onPhone('ios');
-    const ids = ['day', '0'].map((day) => `reminder/a@0@every ${day} 23:59 Africa/Lagos`);
+    const ids = ['day', '0'].map((day) => `reminder/a@0@every ${day} 23:59`);
     for (const id of ids) await notifier.schedule(id, AT, 'notification', 'Ada', DETAILS);
-    const time = { hour: 23, minute: 59, second: 0, timezone: 'Africa/Lagos' };
-    const daily = { type: 'calendar', repeats: true, ...time };
-    expect(requests().map(({ trigger }) => trigger)).toEqual([daily, { ...daily, weekday: 1 }]);
+    expect(requests().map(({ trigger }) => trigger)).toEqual([
+      { type: 'daily', hour: 23, minute: 59 },
+      { type: 'weekly', weekday: 1, hour: 23, minute: 59 },
+    ]);
 
     const [[listener]] = Notifications.addNotificationResponseReceivedListener.mock.calls;
-    for (const delivered of ['2027-03-25T22:58:59.9Z', '2027-03-26T23:04Z']) {
+    for (const delivered of ['2027-03-25T23:58:59.9Z', '2027-03-27T00:04Z']) {
       const notification = { request: requests()[0], date: Date.parse(delivered) / 1000 };
       listener({ actionIdentifier: 'snoozed', notification });
     }
@@ -161,6 +162,21 @@ describe('notifications', () => {
       'reminder/a@0@2027-03-25T23:59',
       'reminder/a@0@2027-03-26T23:59',
     ]);
+  });
+
+  test('an answer counts once across a journey, and a time lived twice can be answered twice', async () => {
+    const { notifier, requests, clock } = onPhone('ios');
+    await notifier.schedule('reminder/a@0@every day 07:00', AT, 'notification', 'Ada', DETAILS);
+    async function keysAfterSnoozing(delivered) {
+      const notification = { request: requests()[0], date: Date.parse(delivered) / 1000 };
+      const response = { actionIdentifier: 'snoozed', notification };
+      Notifications.getLastNotificationResponse.mockReturnValue(response);
+      return (await notifier.report()).events.map(({ key }) => key);
+    }
+    const inLondon = await keysAfterSnoozing('2027-03-27T07:00Z');
+    clock.zone = () => 'America/New_York';
+    expect(await keysAfterSnoozing('2027-03-27T07:00Z')).toEqual(inLondon);
+    expect(await keysAfterSnoozing('2027-03-27T11:00Z')).toHaveLength(2);
   });
 
   test('they show while the app is open', async () => {
