@@ -83,6 +83,7 @@ export function createDisk(backend: KeyValueStore, options: DiskOptions = {}) {
   async function sendPending() {
     const untied = () => [...pending.keys()].filter((key) => !tied.has(key));
     const copies = () => untied().filter((key) => key.startsWith(ASIDE_PREFIX));
+    await journal.reopen();
     // A copy must be safe before its unreadable original is replaced. Deletions then make room.
     while (untied().length > 0) await send(copies().length > 0 ? copies() : untied());
     await send([...tied], writeAsOne);
@@ -109,7 +110,11 @@ export function createDisk(backend: KeyValueStore, options: DiskOptions = {}) {
       for (const entry of old) pending.set(...entry);
       throw error;
     }
-    for (const entry of batch) mirror(...entry);
+    for (const [key, text] of batch) {
+      mirror(key, text);
+      // Taking back an edit that was made meanwhile must not take this back too.
+      if (pending.has(key)) pending.set(key, text);
+    }
     onStored();
   }
 

@@ -13,31 +13,46 @@ const copyOf = (key: string) => `${JOURNAL_PREFIX}old/${key}`;
  */
 export function createJournal(write: (batch: readonly Entry[]) => Promise<void>) {
   let rows: string[] = [];
-  const seal = () => write([[MARKER, undefined]]);
+  let marker = '';
+  let sealFailed = false;
+  const unmark = () => write([[MARKER, undefined]]);
 
   return {
-    /** The one write that makes the change final. */
-    seal,
     isStored: () => rows.length > 0,
 
     async begin(old: readonly Entry[]) {
       const keys = old.map(([key]) => key);
-      rows = keys.map(copyOf);
+      rows = [...new Set(rows.concat(keys.map(copyOf)))];
+      marker = keys.join('\n');
       await write(old.map(([key, text]) => [copyOf(key), text]));
-      await write([[MARKER, keys.join('\n')]]);
+      await write([[MARKER, marker]]);
+    },
+
+    /** The one write that makes the change final. */
+    async seal() {
+      sealFailed = true;
+      await unmark();
+      sealFailed = false;
+    },
+
+    /** On iOS a seal that failed would take effect with the next write, whatever that left undone. */
+    async reopen() {
+      if (sealFailed) await write([[MARKER, marker]]);
+      sealFailed = false;
     },
 
     /** For when storage is whole again, with the change either made or taken back. */
     async discard() {
       if (rows.length === 0) return;
-      await seal();
+      await unmark();
       await write(rows.map((row) => [row, undefined]));
       rows = [];
     },
 
     /** Takes the journal's rows out of what was loaded, and gives the entries to put back. */
     recover(texts: Map<string, string>): Entry[] {
-      const keys = texts.get(MARKER)?.split('\n') ?? [];
+      // A row that has shrunk may end in spaces.
+      const keys = texts.get(MARKER)?.trimEnd().split('\n') ?? [];
       const old = keys.map((key): Entry => [key, texts.get(copyOf(key))]);
       rows = [...texts.keys()].filter((key) => key.startsWith(JOURNAL_PREFIX));
       for (const row of rows) texts.delete(row);

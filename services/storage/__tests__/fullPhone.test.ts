@@ -78,6 +78,54 @@ describe('an iPhone that fills up stores all or none of', () => {
     survives(nothing, (app, [id]) => todoBook(app).remove([{ id }])));
 });
 
+describe('a restore on an iPhone that fills up', () => {
+  const titlesIn = (vault) => [
+    ...new Set(
+      vault
+        .open(todosRecord)
+        .get()
+        .map(({ title }) => title)
+    ),
+  ];
+  const titled = (title) => weekly(400).map((todo) => ({ ...todo, title }));
+  const [old, restored] = ['Old', 'Restored'].map(titled);
+
+  /** Gives the titles that it reopens with, for each number of writes after which it fills. */
+  async function titlesAfter(laterRoom, meanwhile) {
+    const results = new Set();
+    for (let writes = 64; writes < 80; writes++) {
+      const storage = iphoneStorage();
+      const [vault, reopened] = [createVault(storage), createVault(storage)];
+      await vault.load();
+      await vault.open(todosRecord).update(() => old);
+      storage.fillUp([...Array(writes).fill(true), false, ...laterRoom]);
+      const { multiSet } = storage;
+      jest.spyOn(storage, 'multiSet').mockImplementationOnce((pairs) => {
+        meanwhile?.(vault.open(todosRecord));
+        return multiSet(pairs);
+      });
+      await vault.commit([
+        { kind: todosRecord, change: () => restored },
+        { kind: feedbackDraftRecord, change: () => 'Hello' },
+      ]);
+      storage.restart();
+      await reopened.load();
+      results.add(titlesIn(reopened).join());
+    }
+    return [...results];
+  }
+
+  test('is whole when its last write fails, and taking it back fails too', async () => {
+    expect(await titlesAfter([true, true, true, true])).toEqual(['Old', 'Restored']);
+  });
+
+  test('is not partly taken back with an edit that was made during it', async () => {
+    const edit = (store) =>
+      store.update((all) => all.map((todo, i) => (i < 2 ? { ...todo, title: 'Edited' } : todo)));
+    expect(await titlesAfter([], edit)).toEqual(['Old', 'Restored']);
+  });
+});
+
 /** Android's database has a limit of its own, which only the app can bring it under. */
 function limitToPresentSize(storage) {
   const sizeOf = (texts) => [...texts.values()].join('').length;
