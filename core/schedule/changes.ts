@@ -4,17 +4,19 @@ import type { Instant } from '@/types/date.types';
 import { dueAt, ownerOf, type TrackFinder } from './fireIds';
 import { DELIVERY_MS } from './limits';
 import { isRefillNotice } from './refill';
-import type { PendingFire, PlannedFire } from './schedule.types';
+import type { PendingFire, PhoneReport, PlannedFire } from './schedule.types';
 import { standingIn } from './standing';
 import { Owners } from './tracks';
 
-/** Fires whose time has just come. They are in no plan, but the system is about to deliver them. */
+/** Fires whose time has just come, which the system is about to deliver or is ringing. */
 export function beingDelivered(
-  pending: readonly PendingFire[],
+  { pending, ringing }: PhoneReport,
   { now, zone, trackOf }: { now: Instant; zone: string; trackOf: TrackFinder }
 ) {
   return pending.filter(({ id, at }) => {
-    if (at > now + 2 * DAY_MS || standingIn(id)) return false;
+    if (standingIn(id))
+      return !!trackOf(id) && ringing.some((ring) => trackOf(ring.id) === trackOf(id));
+    if (at > now + 2 * DAY_MS) return false;
     const late = now - dueAt(id, zone);
     if (late < 0 || late >= DELIVERY_MS) return false;
     return isRefillNotice(id) || ownerOf(id) === Owners.missed || !!trackOf(id);
@@ -28,7 +30,11 @@ export function changesFor(
   spared: readonly PendingFire[]
 ) {
   const lanes = new Map(spared.map(({ id, lane }) => [id, lane]));
-  const wanted = fires.filter(({ id }) => !lanes.has(id));
+  // A standing alarm that is spared goes on making its owner's fires.
+  const served = new Set(spared.flatMap(({ id }) => (standingIn(id) ? ownerOf(id) : [])));
+  const wanted = fires.filter(
+    ({ id, details }) => !lanes.has(id) && !(details.wall && served.has(ownerOf(id)))
+  );
   for (const { id, details } of wanted) lanes.set(id, details.lane);
 
   const cancels = new Set<string>();

@@ -11,8 +11,10 @@ const missSchema = v.object({
 
 /** What the scheduler must remember between runs. */
 export const ledgerSchema = v.object({
-  /** Notifications handed to the system, and when each is due. It reports no deliveries. */
+  /** The notifications and standing alarms handed over, which go off unreported, and when. */
   sent: instantsById,
+  /** Where the phone was at the last run, if it holds any standing fire. */
+  lastZone: v.optional(v.string()),
   /** Those of `sent` that the system would not take without permission. */
   untaken: v.array(v.string()),
   /** Fires that have gone off, and when that was noticed. */

@@ -21,7 +21,7 @@ export interface PlanSetting extends Room {
   zone: string;
   depth: number;
   takesStanding: boolean;
-  /** The notifications that the system holds. */
+  /** The notifications and standing alarms that the system holds. */
   sent: Readonly<Record<string, Instant>>;
   /** Fires that have gone off, which travel or a clock change must not bring back. */
   spent: Readonly<Record<string, Instant>>;

@@ -4,7 +4,7 @@ import type { Instant } from '@/types/date.types';
 import { dueAt, ownerOf, siblingId, type TrackFinder } from './fireIds';
 import type { Ledger, Miss } from './ledger';
 import { DELIVERY_MS, RING_MS } from './limits';
-import type { FireEvent, PhoneReport } from './schedule.types';
+import type { FireEvent, Lane, PhoneReport } from './schedule.types';
 import { nextStandingFire, standingFires, standingIn } from './standing';
 
 /** Longer than any journey west, together with any correction of the clock. */
@@ -49,6 +49,7 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
   const missed = new Map(ledger.missed.map((entry) => [entry.id, entry]));
   const handled = new Set(ledger.handled);
   const events = report.events.filter(({ key }) => !handled.has(key) && handled.add(key));
+  const { lastZone = zone } = ledger;
   let { missedNoticeAt } = ledger;
 
   function spend(id: string) {
@@ -73,14 +74,13 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
     spend(id);
     ringing.delete(id);
     missed.delete(id);
-    for (const earlier of missed.values()) {
-      if (earlier.cause === 'unanswered' && ownerOf(earlier.id) === ownerOf(id)) {
-        missed.delete(earlier.id);
-      }
+    for (const other of missed.values()) {
+      const isOwn = other.cause === 'unanswered' && ownerOf(other.id) === ownerOf(id);
+      if (isOwn && dueAt(other.id, zone) <= dueAt(id, zone)) missed.delete(other.id);
     }
   }
 
-  const effects: Record<FireEvent['kind'], (event: FireEvent) => void> = {
+  const effects: Record<FireEvent['kind'], (event: Pick<FireEvent, 'id' | 'until'>) => void> = {
     dismissed: ({ id }) => answer(id),
     opened: ({ id }) => ringing.has(id) || answer(id),
     snoozed({ id, until }) {
@@ -103,9 +103,9 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
   const wasOff = (at: Instant) =>
     events.some((event) => event.kind === 'off' && event.at < at && at <= (event.until ?? 0));
 
-  function arrive(id: string, at: Instant, sentAs = id) {
+  function arrive(id: string, at: Instant, wasHeld = !ledger.untaken.includes(id)) {
     const isAlarm = !!trackOf(id)?.alarm;
-    const delivered = notificationsAllowed && !ledger.untaken.includes(sentAs);
+    const delivered = notificationsAllowed && wasHeld;
     // The app's own alarm screen needs no permission.
     const canShow = delivered || (isAlarm && now - at < RING_MS);
     if (!canShow || wasOff(at)) return missUntold(id);
@@ -114,16 +114,27 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
     if (isAlarm) ringing.set(id, Math.min(at, now));
   }
 
+  function comeRound(id: string, at: Instant, lane?: Lane) {
+    // A journey east may have skipped it, and then one back must still bring it.
+    const isSure = dueAt(id, lastZone) <= now || report.ringing.some((ring) => ring.id === id);
+    // AlarmKit keeps no trace of a repeat's ring, so it is missed until its answer is read.
+    if (lane === 'ringer') effects[isSure ? 'unanswered' : 'skipped']({ id });
+    else if (isSure) arrive(id, at, !!lane);
+  }
+
   for (const [id, at] of released(ledger, report, now)) {
     delete sent[id];
     arrive(id, at);
   }
 
   for (const [id, at] of Object.entries(sent)) {
-    const next = at <= now && nextStandingFire(id, now, zone);
+    const next = nextStandingFire(id, now, zone);
     if (!next) continue;
     sent[id] = next.at;
-    for (const fire of standingFires(id, at, now, zone)) arrive(fire.id, fire.at, id);
+    const lane = report.pending.find((fire) => fire.id === id)?.lane;
+    for (const fire of standingFires(id, at, lastZone, context)) {
+      if (!spent.has(fire.id)) comeRound(fire.id, fire.at, lane);
+    }
   }
 
   for (const [id, since] of ringing) {
@@ -147,6 +158,7 @@ export function settle(ledger: Ledger, report: PhoneReport, context: Context) {
   const settled: Ledger = {
     ...ledger,
     sent,
+    lastZone: ledger.lastZone && zone,
     missedNoticeAt: missedNoticeAt !== null && isRecent(missedNoticeAt) ? missedNoticeAt : null,
     spent: Object.fromEntries([...spent].filter(([, noticedAt]) => isRecent(noticedAt))),
     ringing: Object.fromEntries(ringing),

@@ -3,7 +3,7 @@ import { fromDayNumber, toDayNumber, weekdayOfDayNumber } from '@/core/dates/civ
 import { toInstant, toWall } from '@/core/dates/zones';
 import type { Instant, WallTime, Weekday } from '@/types/date.types';
 
-import { fireId, siblingId } from './fireIds';
+import { dueAt, fireId, siblingId } from './fireIds';
 import type { PendingFire, Track } from './schedule.types';
 
 /** A fire that the system repeats by itself, on the wall clock of wherever the phone is. */
@@ -50,13 +50,19 @@ export const nextStandingFire = (id: string, after: Instant, zone: string) =>
 export const deliveredId = (id: string, at: Instant, zone: string) =>
   fireBeside(id, at + MINUTE_MS, zone, -1)?.id ?? id;
 
+interface Present {
+  now: Instant;
+  zone: string;
+}
+
 const LOOK_BACK_MS = 30 * DAY_MS;
 
-/** Its recent fires from one instant to another, both included. */
-export function standingFires(id: string, from: Instant, to: Instant, zone: string) {
+/** The recent fires whose wall time has come, from the one due at `at` in `lastZone`. */
+export function standingFires(id: string, at: Instant, lastZone: string, { now, zone }: Present) {
   const fires = [];
-  let fire = nextStandingFire(id, Math.max(from - 1, to - LOOK_BACK_MS), zone);
-  for (; fire && fire.at <= to; fire = nextStandingFire(id, fire.at, zone)) fires.push(fire);
+  const first = dueAt(deliveredId(id, at, lastZone), zone);
+  let fire = nextStandingFire(id, Math.max(first - 1, now - LOOK_BACK_MS), zone);
+  for (; fire && fire.at <= now; fire = nextStandingFire(id, fire.at, zone)) fires.push(fire);
   return fires;
 }
 
@@ -64,7 +70,7 @@ export function standingFires(id: string, from: Instant, to: Instant, zone: stri
 export const withNextTimes = (
   pending: PendingFire[],
   sent: Record<string, Instant>,
-  { now, zone }: { now: Instant; zone: string }
+  { now, zone }: Present
 ) =>
   pending.map((fire) => {
     const next = nextStandingFire(fire.id, now, zone);

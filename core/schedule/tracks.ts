@@ -35,11 +35,10 @@ const endOfDayBefore = memoize(
   1000
 );
 
-/** Alarms have none, since AlarmKit's repeats cannot be bound to a zone. */
 function cycleOf(reminder: Reminder, from: number, almanac: Almanac): Cycle | null {
-  const { title, style, notices, startAt } = reminder;
+  const { title, notices, startAt } = reminder;
   const wordsChange = notices.length > 0 || ageOn(reminder, LAST_DATE) !== null;
-  if (style === 'alarm' || wordsChange) return null;
+  if (wordsChange) return null;
   const days = steadyDays(startAt.date, reminder, almanac, from);
   return days && { days, title, body: repeatInWords(startAt.date, reminder, almanac.market) };
 }

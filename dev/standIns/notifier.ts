@@ -1,8 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@/constants/Durations';
-import { ownerOf } from '@/core/schedule/fireIds';
 import { ANDROID_CAPACITY, IOS_CAPACITY } from '@/core/schedule/limits';
 import type { Answer, Lane, PlannedFire } from '@/core/schedule/schedule.types';
-import { deliveredId, nextStandingFire, standingIn } from '@/core/schedule/standing';
+import { deliveredId, nextStandingFire } from '@/core/schedule/standing';
 import type { Notifier } from '@/services/notifier/ports';
 import { createSignal } from '@/utils/cell';
 
@@ -14,6 +13,7 @@ import {
   withAnswer,
   withEvent,
   withoutRing,
+  type PhoneFire,
   type PhoneSetup,
   type PhoneState,
 } from './notifierPhone';
@@ -34,6 +34,9 @@ const CAPS: Record<PhoneSetup['platform'], Record<Lane, number>> = {
   ios: { notifications: 64, ringer: 45 },
   oldIos: { notifications: 64, ringer: 0 },
 };
+
+/** Matches a fire itself, or those that a standing one has made. */
+const madeBy = (heldId: string) => (fire: PhoneFire) => fire.id === heldId || fire.from === heldId;
 
 /** A `Notifier` that records its calls, keeps the platforms' caps, and fires by the dev clock. */
 function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
@@ -61,13 +64,11 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
   /** Answers a fire in the system's own alarm screen or notification. */
   function press(heldId: string, kind: Answer | 'opened') {
     const [state, at] = [phone.get(), clock.now()];
-    const fire = state.shown.findLast(({ id }) =>
-      standingIn(heldId) ? ownerOf(id) === ownerOf(heldId) : id === heldId
-    );
-    const id = deliveredId(heldId, fire?.shownAt ?? at, clock.zone());
+    const fire = state.shown.findLast(madeBy(heldId));
     if (kind !== 'opened' && (fire?.details.lane === 'ringer' || setup().platform === 'android')) {
-      return happen(withAnswer(state, id, kind, at));
+      return happen(withAnswer(state, fire?.id ?? heldId, kind, at));
     }
+    const id = deliveredId(heldId, fire?.shownAt ?? at, clock.zone());
     const until = at + (fire?.details.snoozeMin ?? 0) * MINUTE_MS;
     happen(withEvent(state, { kind, id, at, until }));
   }
@@ -102,7 +103,8 @@ function recordingNotifier({ clock, device, remember, inBrowser }: Rig) {
     async cancel(id) {
       calls.push({ method: 'cancel', id });
       const held = phone.get().held.filter((fire) => fire.id !== id);
-      phone.set(withoutRing({ ...phone.get(), held }, id, clock.now()));
+      const ring = phone.get().ringing.find(madeBy(id));
+      phone.set(withoutRing({ ...phone.get(), held }, ring?.id ?? id, clock.now()));
     },
 
     clearShown: async () => phone.set({ ...phone.get(), shown: [] }),

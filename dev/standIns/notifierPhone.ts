@@ -23,14 +23,19 @@ export interface PhoneSetup {
   frozen: boolean;
 }
 
+export interface PhoneFire extends PlannedFire {
+  /** The id of the standing fire that made it. */
+  from?: string;
+}
+
 /** What the pretend system keeps while the app is closed. */
 export interface PhoneState {
   held: PlannedFire[];
-  ringing: PlannedFire[];
+  ringing: PhoneFire[];
   ringingSince: Instant;
   events: FireEvent[];
   /** The latest fires to go off, oldest first. */
-  shown: (PlannedFire & { shownAt: Instant })[];
+  shown: (PhoneFire & { shownAt: Instant })[];
 }
 
 export const IDLE_PHONE: PhoneState = {
@@ -79,7 +84,8 @@ export function withAnswer(state: PhoneState, id: string, kind: Answer, at: Inst
   if (kind === 'dismissed') return withEvent(rest, { kind, id, at });
   const until = at + fire.details.snoozeMin * MINUTE_MS;
   const details = { ...fire.details, wall: null };
-  const held = [...rest.held, { ...fire, id: siblingId(id, until), at: until, details }];
+  const { style, title } = fire;
+  const held = [...rest.held, { id: siblingId(id, until), at: until, style, title, details }];
   return withEvent({ ...rest, held }, { kind, id, at, until });
 }
 
@@ -97,11 +103,12 @@ function ringOut(state: PhoneState, now: Instant): PhoneState {
  */
 function unrolled(held: PlannedFire, now: Instant, zone: string): PlannedFire[] {
   const after = (instant: Instant) => nextStandingFire(held.id, instant, zone);
-  const fires: PlannedFire[] = [];
+  const fires: PhoneFire[] = [];
   let next = after(held.at - 1);
   // The zone has changed, so it waits for the new clock to match it.
   if (next && next.at !== held.at) next = after(now);
-  for (; next && next.at <= now; next = after(next.at)) fires.push({ ...held, ...next });
+  for (; next && next.at <= now; next = after(next.at))
+    fires.push({ ...held, ...next, from: held.id });
   return next && next.at !== held.at ? [...fires, { ...held, at: next.at }] : [held];
 }
 

@@ -7,7 +7,7 @@ import { createSignal } from '@/utils/cell';
 
 import { notificationLane } from './notifications.device';
 import type { Grant, Notifier, NotifierServices, RingPermissions } from './ports';
-import { putInRinger, ringerConditions, ringerReport } from './ringer.device';
+import { idInRinger, putInRinger, ringerConditions, ringerReport } from './ringer.device';
 import { deviceSpeaker } from './speaker.device';
 
 const NONE_AVAILABLE = {
@@ -69,7 +69,7 @@ function deviceNotifier({ clock, device }: BaseServices): Notifier {
 
     async report() {
       const pending = await notifications.pending();
-      const alarms = ringer && (await ringerReport(ringer));
+      const alarms = ringer && (await ringerReport(ringer, clock));
       return {
         pending: pending.concat(alarms?.pending ?? []),
         ringing: alarms?.ringing ?? [],
@@ -81,7 +81,8 @@ function deviceNotifier({ clock, device }: BaseServices): Notifier {
       await Promise.all([ringer?.acknowledge(keys), notifications.acknowledge(keys)]);
     },
 
-    answer: async (id, answer) => ringer?.answer(id, answer === 'snoozed'),
+    answer: async (id, answer) =>
+      ringer?.answer(await idInRinger(ringer, id, clock), answer === 'snoozed'),
     keepWatch: async (instants) => ringer?.keepWatch?.(instants),
   };
 }

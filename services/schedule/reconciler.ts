@@ -9,7 +9,7 @@ import { DELIVERY_MS, RING_MS } from '@/core/schedule/limits';
 import { planFires } from '@/core/schedule/plan';
 import type { FireEvent, PendingFire } from '@/core/schedule/schedule.types';
 import { settle } from '@/core/schedule/settle';
-import { withNextTimes } from '@/core/schedule/standing';
+import { standingIn, withNextTimes } from '@/core/schedule/standing';
 import { followUpTracks, Owners, testTrack } from '@/core/schedule/tracks';
 import type { Services } from '@/services/services.types';
 import { warnAndThrow } from '@/services/system/log';
@@ -49,10 +49,12 @@ export function createReconciler({ vault, clock, notifier, log }: ScheduleServic
     return isSame ? Promise.resolve(!vault.unsaved.get()) : ledgers().update(() => next);
   }
 
-  function rememberSent(held: readonly PendingFire[], untaken: string[]) {
+  function rememberSent(held: readonly PendingFire[], untaken: string[], zone: string) {
     const sent: Ledger['sent'] = {};
-    for (const { id, at, lane } of held) if (lane === 'notifications') sent[id] = at;
-    return save({ untaken, sent });
+    for (const { id, at, lane } of held)
+      if (lane === 'notifications' || standingIn(id)) sent[id] = at;
+    const lastZone = held.some(({ id }) => standingIn(id)) ? zone : undefined;
+    return save({ untaken, sent, lastZone });
   }
 
   /** Takes in what has happened on the phone. Null if the report is too old to trust. */
@@ -99,7 +101,7 @@ export function createReconciler({ vault, clock, notifier, log }: ScheduleServic
     const { permissions, report, known, context, ledger, saved } = caughtUp;
     const { now, zone, trackOf } = context;
     const all = known.concat(followUpTracks(ledger, trackOf, zone));
-    const spared = beingDelivered(report.pending, context);
+    const spared = beingDelivered(report, context);
 
     const staleRings = report.ringing.filter(({ id }) => !trackOf(id));
     // An event is let go only once its effect is stored.
@@ -116,7 +118,7 @@ export function createReconciler({ vault, clock, notifier, log }: ScheduleServic
       pending: report.pending,
       permissions,
       planFor: (room) => planFires(all, { ...notifier.capacity, ...ledger, ...room, now, zone }),
-      remember: rememberSent,
+      remember: (held, untaken) => rememberSent(held, untaken, zone),
       isOutdated: () => wanted,
     });
     if (!outcome) return null;

@@ -89,7 +89,10 @@ export function ledgerStatus(ledger: Ledger, report: PhoneReport, context: Conte
   ];
   return {
     ringing: rings.flatMap(shown),
-    missed: ledger.missed.flatMap(shown).reverse(),
+    missed: ledger.missed
+      .filter(({ id }) => !rings.some((ring) => ring.id === id))
+      .flatMap(shown)
+      .reverse(),
     snoozes: new Map(ledger.snoozes.map((id) => [ownerOf(id), dueAt(id, context.zone)])),
   };
 }

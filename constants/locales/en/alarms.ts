@@ -64,7 +64,7 @@ export const alarms = {
     testSet: 'It rings in %{count} seconds. Put the phone on silent and lock it.',
     androidLimit: 'After a restart, alarms ring only once you have unlocked the phone.',
     iosLimit:
-      'After you travel, open Emume once so that alarms and daily or weekly reminders move to the new time zone. If you hide Emume or lock it with Face ID, its alarms will not ring.',
+      'After you travel, open Emume once so that every alarm moves to the new time zone. If you hide Emume or lock it with Face ID, its alarms will not ring.',
   },
   conditions: {
     notifications: {

@@ -248,6 +248,26 @@ describe('the ringer', () => {
     await expect(send('alarm', { lane: 'ringer' })).rejects.toThrow('maximumLimitReached');
   });
 
+  test('repeats a standing alarm, whose rings are named by where the phone then was', async () => {
+    const { notifier, ringer } = onPhone('ios');
+    const id = 'reminder/a@0@every day 11:58';
+    await notifier.schedule(id, AT, 'alarm', 'Ada', { ...DETAILS, lane: 'ringer', wall: null });
+    const alarm = JSON.parse(ringer.put.mock.calls[0][0]);
+    expect(alarm.weekly).toEqual({ weekdays: [0, 1, 2, 3, 4, 5, 6], hour: 11, minute: 58 });
+
+    const inTokyo = { at: Date.parse('2027-03-26T11:59+09:00'), minutesAhead: 540 };
+    const events = [{ key: 'k', kind: 'dismissed', id, ...inTokyo }];
+    ringer.report.mockResolvedValue(JSON.stringify({ waiting: [alarm], ringing: [alarm], events }));
+    const report = await notifier.report();
+    expect(report).toMatchObject({
+      pending: [{ id }],
+      ringing: [{ id: 'reminder/a@0@2027-03-27T11:58' }],
+      events: [{ id: 'reminder/a@0@2027-03-26T11:58' }],
+    });
+    await notifier.answer(report.ringing[0].id, 'snoozed');
+    expect(ringer.answer).toHaveBeenCalledWith(id, true);
+  });
+
   test('has no slots where it is not linked', async () => {
     const { notifier } = onPhone('android', { linked: false });
     expect([notifier.capacity.slots.ringer, notifier.maker]).toEqual([0, 'tecno']);

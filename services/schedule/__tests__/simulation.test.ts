@@ -21,7 +21,7 @@ const SEEDS = (process.env.SIMULATION_SEEDS ?? '1').split(',').map(Number);
 
 const ANY = { repeats: REPEATS, styles: STYLES };
 /** The reminders that an iPhone can repeat by itself. */
-const REGULAR = { repeats: ['daily', 'weekly'], styles: ['notification'] };
+const REGULAR = { repeats: ['daily', 'weekly'], styles: STYLES };
 
 async function simulate(platform, seed, { repeats, styles }) {
   const { int, pick, fraction } = seededRandom(seed);
@@ -167,13 +167,15 @@ describe('400 days with no launch and no Dismiss', () => {
     for (const style of STYLES) expect(fired).toContain(`2027-12-20T09:00 yearly ${style}`);
   });
 
-  test('an iPhone keeps daily and weekly notifications on time, long after its notes end', async () => {
-    const reminders = REGULAR.repeats.map((repeat) =>
-      aReminder(repeat, '2027-01-08 09:00', { repeat, savedAt: '' })
+  test('an iPhone keeps daily and weekly reminders on time, long after its notes end', async () => {
+    const reminders = REGULAR.repeats.flatMap((repeat) =>
+      STYLES.map((style) =>
+        aReminder(repeat + style, '2027-01-08 09:00', { repeat, style, savedAt: '' })
+      )
     );
     const options = { zone: 'Europe/London', settings: { morningNoteEnabled: true } };
     const { faults, tally } = await neglect('ios', reminders, options);
     expect(faults).toEqual([]);
-    expect(tally).toEqual({ onTime: 400 + 58, shifted: 0, reported: 0, forewarned: 0 });
+    expect(tally).toEqual({ onTime: 2 * (400 + 58), shifted: 0, reported: 0, forewarned: 0 });
   });
 });

@@ -35,7 +35,6 @@ test('a weekly reminder takes a slot for each weekday, and no later run touches 
 });
 
 test.each([
-  ['is an alarm', pills(undefined, { style: 'alarm' })],
   ['ends', pills(undefined, { until: '2030-01-01' })],
   ['gives notice', pills(undefined, { repeat: 'weekly', notices: [1] })],
   ['tells an age', pills(undefined, { kind: 'birthday', birthYear: 1990 })],
@@ -105,8 +104,8 @@ describe('a traveller who leaves Lagos at 09:00 on the 7th', () => {
     phone.clock.setZone(zone);
   }
 
-  test('gets 07:00 in New York without opening the app, and so twice that day', async () => {
-    const phone = await inLagos();
+  test.each(['notification', 'alarm'])('gets a 07:00 %s in New York, unopened', async (style) => {
+    const phone = await inLagos({ style });
     flyTo('America/New_York', phone);
     phone.waitUntil('2027-01-08T23:00');
     const times = ['07T06:00', '07T12:00', '08T12:00'];
@@ -133,4 +132,59 @@ test('each fire that passed while notifications were off is listed as missed', a
   phone.waitUntil('2027-01-09T12:00');
   await phone.restart();
   expect(phone.status().missed.map(({ when }) => when.date.slice(8))).toEqual(['09', '08', '07']);
+});
+
+describe('a daily alarm', () => {
+  const alarm = pills(undefined, { style: 'alarm' });
+  const missesOf = (phone) =>
+    phone.status().missed.map(({ when, cause }) => `${when.date.slice(8)} ${cause}`);
+
+  test('stays armed after Dismiss and Snooze, and only an ignored ring is missed', async () => {
+    const phone = await iphoneWith(alarm);
+    const [{ id }] = phone.held();
+    phone.waitUntil('2027-01-07T09:01');
+    phone.notifier.press(id, 'snoozed');
+    phone.waitUntil('2027-01-08T09:01');
+    phone.notifier.press(id, 'dismissed');
+    phone.waitUntil('2027-01-10T09:01');
+    await phone.restart();
+    expect(phone.status().ringing).toMatchObject([{ when: { date: '2027-01-10' } }]);
+    expect(missesOf(phone)).toEqual(['09 unanswered']);
+    await phone.answer('dismissed');
+    expect([missesOf(phone), phone.coming()]).toEqual([[], ['2027-01-11T09:00 Pills']]);
+  });
+
+  test.each([
+    ['rings on while a date is skipped', { skipped: ['2027-01-08'] }, 1, '09T09:00'],
+    ['stops ringing when it is retimed', { timingEditedAt: 1 }, 0, '08T09:00'],
+  ])('%s', async (_, fields, rings, next) => {
+    const phone = await iphoneWith(alarm);
+    phone.waitUntil('2027-01-07T09:01');
+    await phone.edit('Pills', fields);
+    expect(phone.notifier.phone.get().ringing).toHaveLength(rings);
+    expect(phone.coming().filter((line) => line.endsWith('Pills'))).toHaveLength(1);
+    phone.waitUntil('2027-01-07T09:06');
+    await phone.open();
+    expect(phone.coming()[0]).toBe(`2027-01-${next} Pills`);
+  });
+
+  test('is listed as missed if a border skips its time, and rings on crossing back', async () => {
+    const phone = await iphoneWith(alarm);
+    phone.waitUntil('2027-01-07T08:30');
+    phone.clock.setZone('Africa/Lagos');
+    await phone.open();
+    expect(missesOf(phone)).toEqual(['07 undelivered']);
+    phone.clock.setZone('UTC');
+    await phone.open();
+    expect(phone.coming()).toEqual(['2027-01-07T09:00 Pills']);
+  });
+
+  test('that the system has lost is reported, and set again', async () => {
+    const phone = await iphoneWith(alarm);
+    phone.notifier.phone.set({ ...phone.notifier.phone.get(), held: [] });
+    phone.waitUntil('2027-01-07T12:00');
+    await phone.restart();
+    expect(missesOf(phone)).toEqual(['07 undelivered']);
+    expect(phone.coming()).toContain('2027-01-08T09:00 Pills');
+  });
 });

@@ -47,9 +47,9 @@ export function createWitness(phone) {
   const wallAt = (instant) => wallOf({ now: () => instant, zone: () => zone });
   const stemOf = (reminder) => `reminder/${reminder.id}@${reminder.timingEditedAt}@`;
 
-  function receive({ id, title, shownAt, details }, reminders) {
+  function receive({ id, title, shownAt, from }, reminders) {
     const [shownWall, due, first] = [wallAt(shownAt), id.split('@').pop(), got.get(id)];
-    const isRepeat = !details.wall && due.includes('T');
+    const isRepeat = !!from;
     // Where a clock change skips the time, it comes within the hour.
     const keptTime = shownWall === due || (wallAt(shownAt - HOUR_MS) < due && due < shownWall);
     const isRelived = (isRepeat || first?.isRepeat) && keptTime && journeys > first?.journeysKnown;
