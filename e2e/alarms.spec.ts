@@ -23,6 +23,8 @@ test('an alarm covers an open dialog and an unsaved form, and loses neither', as
   await app.button('Close').click();
   await waitUntil(page, '2027-01-07T09:00Z');
   await expect(page.getByTestId('alarm-screen')).toContainText('Call Mama');
+  // In a browser, a modal takes the keyboard a moment after it is drawn.
+  await expect(page.getByTestId('alarm-screen').locator(':focus')).toBeAttached();
   await page.keyboard.press('Escape');
   await app.button('Dismiss').click();
   await app.button('Keep editing').click();
