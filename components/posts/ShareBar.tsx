@@ -31,8 +31,8 @@ export function ShareBar({ post: { occasion, design, content } }: { post: Post }
         setExposure({ scene: composePost(content), onDrawn, onGiveUp })
       );
       return await imaging.capture(view, PostPixels[content.size]);
-    } catch {
-      throw new Refusal(t('posts.editor.problems.render'));
+    } catch (cause) {
+      throw new Refusal(t('posts.editor.problems.render'), { cause });
     }
   }
 

@@ -1,4 +1,5 @@
 import type { BaseServices } from '@/services/base.types';
+import { warnAndThrow } from '@/services/system/log';
 import { allOf } from '@/utils/cell';
 import { memoize } from '@/utils/memoize';
 
@@ -6,16 +7,18 @@ import { entitlementRecord } from './billing.records';
 import type { BillingServices, Holdings } from './ports';
 import type { Tier } from './tiers';
 
-type Needs = Pick<BaseServices, 'vault' | 'clock'> & BillingServices;
+type Needs = Pick<BaseServices, 'vault' | 'clock' | 'log'> & BillingServices;
 
 /** Asks the store and keeps its answer. Without an answer nothing changes, and nothing rejects. */
-export const entitlementKeeper = memoize(({ billing, vault, clock }: Needs) => {
+export const entitlementKeeper = memoize(({ billing, vault, clock, log }: Needs) => {
   let asked = 0;
   let kept = 0;
+  const orNull = <Answer>(answer: Promise<Answer>) =>
+    answer.catch(warnAndThrow(log, 'billing', 'The store did not answer')).catch(() => null);
 
   async function keep(answer: Promise<Holdings>): Promise<Holdings | null> {
     const turn = ++asked;
-    const holdings = await answer.catch(() => null);
+    const holdings = await orNull(answer);
     // A slow answer from before a purchase must not undo a quick one from after it.
     if (holdings && turn > kept) {
       kept = turn;
@@ -37,7 +40,7 @@ export const entitlementKeeper = memoize(({ billing, vault, clock }: Needs) => {
     check,
 
     async buy(id: Tier['id']) {
-      const outcome = await billing.purchase(id).catch(() => 'failed' as const);
+      const outcome = (await orNull(billing.purchase(id))) ?? 'failed';
       if (outcome !== 'purchased' && outcome !== 'pending') return outcome;
       const holdings = await check();
       if (holdings?.owned.includes(id)) return 'purchased';
@@ -45,7 +48,7 @@ export const entitlementKeeper = memoize(({ billing, vault, clock }: Needs) => {
     },
 
     async restore() {
-      const holdings = await billing.restore().catch(() => null);
+      const holdings = await orNull(billing.restore());
       if (!holdings) return 'restoreFailed';
       // It takes its turn only now: coming back from the sign-in sheet starts a check meanwhile.
       await keep(Promise.resolve(holdings));

@@ -39,7 +39,8 @@ export const holidayLoader = memoize((services: BaseServices & HolidayServices):
       const reply = await callApi(services.api, (api, stop) => api.holidays(country, year, stop));
       const list = packYear(readReply(country, year, reply));
       return list.length <= LIST_LIMIT ? list : null;
-    } catch {
+    } catch (error) {
+      services.log('info', 'holidays', `${country} ${year} was not fetched`, error);
       return null;
     }
   }

@@ -38,7 +38,10 @@ export function startWidgets(services: Needs): () => void {
     if (shown === feed.get()) return;
     shown = feed.get();
     // A failure is tried again on the next resume.
-    services.homeScreen.show(shown).catch(() => (shown = undefined));
+    services.homeScreen.show(shown).catch((error: unknown) => {
+      shown = undefined;
+      services.log('warn', 'widgets', 'They were not redrawn', error);
+    });
   }
 
   // After the frame that shows the change, and once for several changes.
