@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { playKeyOf } from './config/billing';
 import { BLOCKED_PERMISSIONS } from './config/privacy';
+import { ROUTER_OPTIONS } from './config/router';
 import { variantOf } from './config/variants';
 import { APP_GROUP_USE, widgetPlugins } from './config/widgets';
 import { version } from './package.json';
@@ -50,7 +51,7 @@ export default function appConfig(): ExpoConfig {
     },
     extra: { apiUrl, supportEmail, playKey: playKeyOf(process.env) },
     plugins: [
-      ['expo-router', { sitemap: false }],
+      ['expo-router', ROUTER_OPTIONS],
       // The app is in English, which Android would otherwise mirror on a phone set to Arabic.
       ['expo-localization', { supportsRTL: false }],
       '@react-native-community/datetimepicker',

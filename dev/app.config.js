@@ -1,3 +1,5 @@
+require('tsx/cjs');
+
 module.exports = {
   name: 'Emume',
   slug: 'emume-dev',
@@ -5,5 +7,6 @@ module.exports = {
   version: require('../package.json').version,
   userInterfaceStyle: 'automatic',
   platforms: ['web'],
+  plugins: [['expo-router', require('../config/router').ROUTER_OPTIONS]],
   web: { output: 'single', favicon: '../assets/images/icon.png' },
 };
