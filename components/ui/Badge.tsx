@@ -13,26 +13,29 @@ interface Props {
 }
 
 export function Badge({ label, tint = 'neutral', icon }: Props) {
+  const wash = useWashStyles()[tint];
+  const text = (
+    <AppText variant="badge" ink={tint} style={icon ? styles.label : [styles.badge, wash]}>
+      {label}
+    </AppText>
+  );
+  if (!icon) return text;
   return (
-    <View style={[styles.badge, useWashStyles()[tint]]}>
-      {icon && <Icon name={icon} size="xs" ink={tint} />}
-      <AppText variant="badge" ink={tint} style={styles.label}>
-        {label}
-      </AppText>
+    <View style={[styles.badge, styles.withIcon, wash]}>
+      <Icon name={icon} size="xs" ink={tint} />
+      {text}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
     alignSelf: 'flex-start',
-    gap: Space.xs,
     maxWidth: '100%',
     paddingHorizontal: Space.sm,
     paddingVertical: Space.xxs,
     borderRadius: Radius.badge,
   },
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: Space.xs },
   label: { flexShrink: 1 },
 });

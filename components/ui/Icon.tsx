@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import { IconSize, Radius } from '@/constants/theme/Metrics';
 import type { TintName } from '@/constants/theme/Palettes';
@@ -8,7 +8,7 @@ import { mapValues } from '@/utils/mapValues';
 
 import type { Ink } from './AppText';
 import { Glyph } from './Glyph';
-import type { IconName } from './MaterialGlyph';
+import { MaterialGlyph, type IconName } from './MaterialGlyph';
 
 export type { IconName };
 
@@ -28,25 +28,35 @@ export const useWashStyles = themedStyles(({ tints }) =>
   mapValues(tints, ({ wash }) => ({ backgroundColor: wash }))
 );
 
-const TILE_ICON = { small: 'md', medium: 'lg', large: 'xl' } as const;
+const TILES = {
+  small: { side: 34, icon: 'md', radius: Radius.tile },
+  medium: { side: 42, icon: 'lg', radius: Radius.tile },
+  large: { side: 76, icon: 'xl', radius: Radius.sheet },
+} as const;
 
 interface TileProps {
   name: IconName;
   tint?: TintName;
-  size?: keyof typeof TILE_ICON;
+  size?: keyof typeof TILES;
 }
 
-export function IconTile({ name, tint = 'neutral', size = 'medium' }: TileProps) {
-  return (
-    <View style={[styles.tile, styles[size], useWashStyles()[tint]]}>
-      <Icon name={name} size={TILE_ICON[size]} ink={tint} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: Radius.tile },
-  small: { width: 34, height: 34 },
-  medium: { width: 42, height: 42 },
-  large: { width: 76, height: 76, borderRadius: Radius.sheet },
+/** Most rows have one, so the glyph is its own tile and needs no view around it. */
+export const IconTile = memo(function IconTile({
+  name,
+  tint = 'neutral',
+  size = 'medium',
+}: TileProps) {
+  const style = [tiles[size], useWashStyles()[tint]];
+  return <MaterialGlyph name={name} size={TILES[size].icon} ink={tint} style={style} />;
 });
+
+const tiles = StyleSheet.create(
+  mapValues(TILES, ({ side, icon, radius }): TextStyle => ({
+    width: side,
+    paddingVertical: (side - IconSize[icon]) / 2,
+    borderRadius: radius,
+    textAlign: 'center',
+    includeFontPadding: false,
+    flexShrink: 0,
+  }))
+);

@@ -1,5 +1,5 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { IconSize } from '@/constants/theme/Metrics';
 import { mapValues } from '@/utils/mapValues';
@@ -15,10 +15,10 @@ export interface GlyphProps {
 }
 
 /** One `Text`. The font is in before any screen, so the library's check for it would be waste. */
-export function MaterialGlyph({ name, size, ink }: GlyphProps) {
-  const style = [sizes[size], useInkStyles()[ink]];
+export function MaterialGlyph({ name, size, ink, style }: GlyphProps & Pick<TextProps, 'style'>) {
+  const look = [sizes[size], useInkStyles()[ink], style];
   return (
-    <Text aria-hidden selectable={false} allowFontScaling={false} style={style}>
+    <Text aria-hidden selectable={false} allowFontScaling={false} style={look}>
       {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
     </Text>
   );
