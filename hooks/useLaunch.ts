@@ -3,12 +3,17 @@ import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBol
 import { Montserrat_700Bold } from '@expo-google-fonts/montserrat/700Bold';
 import { Montserrat_800ExtraBold } from '@expo-google-fonts/montserrat/800ExtraBold';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { startUpkeep } from '@/services/startup';
+import { worked } from '@/utils/attempts';
+import { allOf } from '@/utils/cell';
+
+import { POST_FONTS } from './usePostFonts';
+import { whenIdle } from './useWhenIdle';
 
 const FONTS = {
   Montserrat_400Regular,
@@ -36,7 +41,7 @@ export function useLaunch(): boolean {
   useEffect(() => {
     if (!ready) return;
     hideSplash();
-    return startUpkeep(services);
+    return allOf([startUpkeep(services), whenIdle(() => void worked(loadAsync(POST_FONTS)))]);
   }, [ready, services]);
 
   if (typeof storage === 'object') throw storage.error;

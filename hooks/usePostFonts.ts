@@ -1,10 +1,10 @@
 import { YoungSerif_400Regular } from '@expo-google-fonts/young-serif/400Regular';
 import { useFonts } from 'expo-font';
 
-const FONTS = { YoungSerif_400Regular };
+export const POST_FONTS = { YoungSerif_400Regular };
 
-/** True once the font that only posts use is in. It loads here, and not at start-up. */
+/** True once the font that only posts use is in. Start-up does not wait for it. */
 export function usePostFonts(): boolean {
-  const [loaded, error] = useFonts(FONTS);
+  const [loaded, error] = useFonts(POST_FONTS);
   return loaded || error !== null;
 }
