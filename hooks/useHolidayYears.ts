@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useSyncExternalStore } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { yearsIn } from '@/core/days-off/years';
@@ -9,6 +9,7 @@ import type { DateRange } from '@/types/date.types';
 import { allOf } from '@/utils/cell';
 
 import { useSetting } from './useSetting';
+import { useWatched } from './useStored';
 import { useWhileInFront } from './useWhileInFront';
 
 /** A year that the user only steps past is not fetched. */
@@ -67,9 +68,12 @@ export function useHolidayYears(
       allOf([cache, online, loader.pending].map((source) => source.subscribe(listener))),
     [cache, online, loader]
   );
-  const state = useSyncExternalStore(subscribe, () => {
-    const states = wanted.map((pair) => stateOf(cacheId(...pair)));
-    return STATES.find((worst) => states.includes(worst)) ?? 'ready';
+  const state = useWatched({
+    subscribe,
+    get() {
+      const states = wanted.map((pair) => stateOf(cacheId(...pair)));
+      return STATES.find((worst) => states.includes(worst)) ?? 'ready';
+    },
   });
   return { state, retry: ask };
 }

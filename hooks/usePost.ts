@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { contentOf } from '@/core/posts/content';
@@ -14,13 +14,13 @@ import { t } from '@/utils/i18n';
 import { useHolidays } from './useHolidays';
 import { usePostAuthor } from './usePostAuthor';
 import { useViewer } from './useSetting';
-import { useStored } from './useStored';
+import { useStored, useWatched } from './useStored';
 import { useUndoToast } from './useUndoToast';
 
 /** Edits to other drafts cause no render. */
 function useDraft(source: PostSource) {
   const store = useServices().vault.open(postDraftsRecord);
-  return useSyncExternalStore(store.subscribe, () => draftFor(store.get(), source));
+  return useWatched({ subscribe: store.subscribe, get: () => draftFor(store.get(), source) });
 }
 
 /** Null if the source names no day that we know. */

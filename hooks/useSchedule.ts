@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { Owners } from '@/core/schedule/tracks';
@@ -6,12 +6,14 @@ import { schedulerOf } from '@/services/schedule/scheduler';
 import type { ScheduleStatus } from '@/services/schedule/status';
 import type { Instant } from '@/types/date.types';
 
+import { useWatched } from './useStored';
+
 export const useScheduler = () => schedulerOf(useServices());
 
 /** One part of the schedule's status. `pick` must not build a new object. */
 export function useScheduleStatus<Part>(pick: (status: ScheduleStatus) => Part): Part {
   const { status } = useScheduler();
-  return useSyncExternalStore(status.subscribe, () => pick(status.get()));
+  return useWatched({ subscribe: status.subscribe, get: () => pick(status.get()) });
 }
 
 /** Gives the instant at which a snoozed reminder rings again. It changes only when a snooze does. */

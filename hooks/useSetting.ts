@@ -1,4 +1,4 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { settingsRecord, type Settings } from '@/services/settings/settings.records';
@@ -9,7 +9,7 @@ import { useWatched } from './useStored';
 /** One setting and its setter. Changes to other settings cause no render. */
 export function useSetting<Key extends keyof Settings>(key: Key) {
   const store = useServices().vault.open(settingsRecord);
-  const value = useSyncExternalStore(store.subscribe, () => store.get()[key]);
+  const value = useWatched({ subscribe: store.subscribe, get: () => store.get()[key] });
   const set = useCallback(
     (next: Settings[Key]) => void store.update((settings) => ({ ...settings, [key]: next })),
     [store, key]
