@@ -113,7 +113,7 @@ test('to-dos are added, ticked and brought back', async ({ app, page, keys }) =>
 test('a day is found, and a reminder set for it', async ({ app, page, keys }) => {
   await app.open('/calendar');
   await keys.type(page.getByRole('searchbox'), 'international coffee day');
-  await expect(page.getByTestId('observance').first()).toContainText('International Coffee Day');
+  await expect(app.part('observance').first()).toContainText('International Coffee Day');
   await keys.press(app.button(/^International Coffee Day/));
   await keys.press(app.button('Remind me'));
   await keys.press(app.button('Save'));

@@ -3,10 +3,12 @@ import { use } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Size } from '@/constants/theme/Metrics';
+
 /** How much of a screen's foot is covered: by iOS's floating tab bar, or by the home bar. */
 export function useBottomClearance(): number {
-  const tabBar = use(BottomTabBarHeightContext);
+  const isInTab = use(BottomTabBarHeightContext) !== undefined;
   const { bottom } = useSafeAreaInsets();
-  if (tabBar === undefined) return bottom;
-  return Platform.OS === 'ios' ? tabBar : 0;
+  if (!isInTab) return bottom;
+  return Platform.OS === 'ios' ? Size.tabBar + bottom : 0;
 }

@@ -7,7 +7,7 @@ import { Appearance, Platform, useColorScheme } from 'react-native';
 
 import { Palettes } from '@/constants/theme/Palettes';
 import { PaletteContext } from '@/context/PaletteContext';
-import { useBrowserKeys } from '@/hooks/useBrowserKeys';
+import { useBrowserInput } from '@/hooks/useBrowserInput';
 import { useSetting } from '@/hooks/useSetting';
 
 /** Gives the chosen theme to the screens, the navigators and the system's own bars and dialogs. */
@@ -15,7 +15,7 @@ export function AppTheme({ children }: { children: ReactNode }) {
   const [theme] = useSetting('theme');
   const system = useColorScheme() === 'dark' ? 'dark' : 'light';
   const palette = Palettes[theme === 'system' ? system : theme];
-  useBrowserKeys(palette.text);
+  useBrowserInput(palette.text);
 
   useEffect(() => {
     if (Platform.OS !== 'web')

@@ -1,11 +1,13 @@
+import { withSight } from '@/components/ui/Sight';
+
 import { AfterFirstRun } from './AfterFirstRun';
 import { PlainStack } from './PlainStack';
 
 export function RootStack() {
   return (
     <PlainStack
-      screenLayout={({ route, children }) => (
-        <AfterFirstRun routeName={route.name}>{children}</AfterFirstRun>
+      screenLayout={(screen) => (
+        <AfterFirstRun routeName={screen.route.name}>{withSight(screen)}</AfterFirstRun>
       )}
     />
   );

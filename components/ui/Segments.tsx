@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Radius, Size, Space } from '@/constants/theme/Metrics';
 import { themedStyles } from '@/hooks/themedStyles';
@@ -6,6 +6,7 @@ import { themedStyles } from '@/hooks/themedStyles';
 import { AppText } from './AppText';
 import type { Option } from './Chip';
 import { PINNED_TEXT_SCALE } from './largeText';
+import { TAB_ROLE } from './speech';
 import { Tappable } from './Tappable';
 
 interface Props<Value> {
@@ -14,9 +15,6 @@ interface Props<Value> {
   value: Value;
   onChange(value: Value): void;
 }
-
-// iOS has no trait for a tab, so VoiceOver would read one as plain text.
-const SEGMENT_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The capsule switch between a screen's views. */
 export function Segments<Value extends string>({ label, options, value, onChange }: Props<Value>) {
@@ -28,7 +26,7 @@ export function Segments<Value extends string>({ label, options, value, onChange
         return (
           <Tappable
             key={option.value}
-            role={SEGMENT_ROLE}
+            role={TAB_ROLE}
             aria-selected={on}
             onPress={() => onChange(option.value)}
             style={styles.target}

@@ -32,7 +32,12 @@ export function Tappable({ role = 'button', style, ...rest }: TappableProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: Size.target, minWidth: Size.target, justifyContent: 'center' },
+  target: {
+    minHeight: Size.target,
+    minWidth: Size.target,
+    justifyContent: 'center',
+    userSelect: 'none',
+  },
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -27,6 +27,7 @@ export const Size = {
   target: 44,
   button: 50,
   input: 56,
+  tabBar: 58,
   dialogWidth: 420,
   /** Content stops growing here on tablets. */
   contentWidth: 640,

@@ -7,7 +7,12 @@ export { expect };
 
 export const following = (...codes) => codes.map((code) => ({ code, region: null }));
 
+/** keyboard.spec.ts and drawnAhead.spec.ts show that no key reaches these. */
+const COVERED = '[aria-hidden=true]:has(main)';
+
 function driver(page) {
+  const main = page.getByRole('main');
+  const inFront = (found) => found.filter({ visible: true });
   return {
     /**
      * Opens the app as a Nigerian user who is past first run, on 2027-01-07 at 09:00 in Lagos.
@@ -40,14 +45,15 @@ function driver(page) {
     },
 
     button: (name) => page.getByRole('button', { name, exact: typeof name === 'string' }),
-    /** Screens stay mounted behind the one in front, so these look only at that one. */
-    text: (text) => page.getByRole('main').getByText(text, { exact: typeof text === 'string' }),
-    part: (testId) => page.getByRole('main').getByTestId(testId),
+    /** Other screens and months stay mounted out of sight, so these pass over them. */
+    text: (text) => inFront(main.getByText(text, { exact: typeof text === 'string' })),
+    part: (testId) => inFront(main.getByTestId(testId)),
     tab: (name) => page.getByRole('tab', { name, exact: true }).click(),
 
     async expectAccessible(message) {
       // The app has no frames, so axe needs no second page to join their results in.
       const { violations } = await new AxeBuilder({ page })
+        .exclude(COVERED)
         .options({ resultTypes: ['violations'] })
         .setLegacyMode()
         .analyze();

@@ -54,5 +54,6 @@ export const common = {
     holidays: 'Holidays',
     reminders: 'Reminders',
     more: 'More',
+    spoken: '%{title}, tab, %{place} of %{total}',
   },
 };
