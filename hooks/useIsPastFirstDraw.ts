@@ -1,12 +1,14 @@
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
+
+import { useWhileInFront } from './useWhileInFront';
 
 /**
- * False in a component's first render and true just after, so that what is below the fold need not
- * hold up what is in sight. `atOnce` skips the wait.
+ * False until just after a component has first been seen, so that what is below the fold need not
+ * hold up what is in sight.
  */
-export function useIsPastFirstDraw(atOnce = false): boolean {
+export function useIsPastFirstDraw(): boolean {
   // Not useDeferredValue, which skips its first value inside a render that is itself deferred.
-  const [isPast, setIsPast] = useState(atOnce);
-  useEffect(() => startTransition(() => setIsPast(true)), []);
+  const [isPast, setIsPast] = useState(false);
+  useWhileInFront(useCallback(() => void startTransition(() => setIsPast(true)), []));
   return isPast;
 }

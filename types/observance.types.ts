@@ -154,8 +154,6 @@ export interface Catalogue {
 
 /** What tools need beyond the screens' `Catalogue`. */
 export interface WholeCatalogue extends Catalogue {
-  /** Reads the search index now, so that the first keystroke need not. */
-  prepareSearch(): void;
   /** This decodes every row, so the app does not call it. */
   all(): Observance[];
   /** In order, the occurrences that begin in the range. */

@@ -1,15 +1,15 @@
-import { useCallback, useDeferredValue, useLayoutEffect, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { SearchField } from '@/components/ui/SearchField';
+import { Stage } from '@/components/ui/Stage';
 import type { CalendarView } from '@/core/dates/views';
-import { catalogue } from '@/data/observances/catalogue';
 import type { CivilDate, DateRange } from '@/types/date.types';
 import { t } from '@/utils/i18n';
 
 import { InterestsButton } from './InterestsButton';
-import { SearchResults } from './SearchResults';
+import { SearchRehearsal, SearchResults } from './SearchResults';
 
 interface Props extends DateRange {
   view: CalendarView;
@@ -24,9 +24,11 @@ interface Props extends DateRange {
 /** The search field and its results. It holds the query, so that a key redraws nothing else. */
 export function CalendarSearch({ onSelect, onSearching, notice, children, ...period }: Props) {
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query.trim());
+  const sought = query.trim();
   const searching = sought !== '';
   useLayoutEffect(() => onSearching(searching), [onSearching, searching]);
+  const [rehearsing, setRehearsing] = useState(false);
+  const rehearse = useCallback(() => startTransition(() => setRehearsing(true)), []);
   const jump = useCallback(
     (found: CivilDate) => {
       Keyboard.dismiss();
@@ -43,14 +45,15 @@ export function CalendarSearch({ onSelect, onSearching, notice, children, ...per
             label={t('calendar.search.label')}
             value={query}
             onChange={setQuery}
-            // The index is read while the keyboard rises.
-            onFocus={catalogue.prepareSearch}
+            onFocus={rehearse}
           />
         </Column>
         <InterestsButton />
       </Row>
       {notice}
-      {searching ? <SearchResults query={sought} {...period} onJump={jump} /> : children}
+      {rehearsing && <SearchRehearsal />}
+      {searching && <SearchResults query={sought} {...period} onJump={jump} />}
+      <Stage shown={!searching}>{children}</Stage>
     </>
   );
 }

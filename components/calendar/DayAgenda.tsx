@@ -2,7 +2,7 @@ import { FeastRow } from '@/components/holidays/FeastRow';
 import { HolidaySection } from '@/components/holidays/HolidaySection';
 import { DayObservances } from '@/components/observances/DayObservances';
 import { PostButton } from '@/components/posts/PostButton';
-import { apartFrom } from '@/core/days-off/feasts';
+import { apartFrom, byFeast } from '@/core/days-off/feasts';
 import { useDayListing } from '@/hooks/useDayListing';
 import { useHolidays } from '@/hooks/useHolidays';
 import type { CivilDate } from '@/types/date.types';
@@ -24,7 +24,7 @@ export function DayAgenda({ date, underHero }: { date: CivilDate; underHero?: bo
   return (
     <>
       {leads && section}
-      <DayObservances date={date} />
+      <DayObservances date={date} rowsAbove={leads ? byFeast(holidays).length : 0} />
       {!leads && section}
     </>
   );

@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { InterestsSheet } from '@/components/settings/InterestsSheet';
 import { RoundButton } from '@/components/ui/Button';
 import { t } from '@/utils/i18n';
 
 /** It holds its own state, so that opening the sheet does not redraw the calendar. */
-export function InterestsButton() {
+export const InterestsButton = memo(function InterestsButton() {
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -17,4 +17,4 @@ export function InterestsButton() {
       {open && <InterestsSheet onClose={() => setOpen(false)} />}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Dimensions, View } from 'react-native';
 
 import { Flag } from '@/components/countries/Flag';
 import { AppText } from '@/components/ui/AppText';
@@ -17,6 +17,15 @@ import { KindDot } from './KindDot';
 
 /** Seven cells must fit across, so their text grows only this far. The spoken label has it all. */
 export const GRID_TEXT_SCALE = 1.3;
+
+const LINE = TextStyles.button.lineHeight;
+const ROOM = 6;
+const RING = 2;
+
+/** A marked number is as wide as it is tall. It is its own circle, which spares each cell a view. */
+const circle = () => ({
+  width: 2 * ROOM + LINE * Math.min(Dimensions.get('window').fontScale, GRID_TEXT_SCALE),
+});
 
 interface Props {
   day: DayGlance;
@@ -50,15 +59,17 @@ export const MonthCell = memo(function MonthCell({
       onPress={() => onSelect(day.date)}
       style={styles.cell}
     >
-      <View style={[styles.circle, isToday && styles.today, selected && styles.selected]}>
-        <AppText
-          variant={outside ? 'body' : 'button'}
-          ink={selected ? 'onFill' : outside ? 'muted' : 'text'}
-          maxFontSizeMultiplier={GRID_TEXT_SCALE}
-        >
-          {dayOf(day.date)}
-        </AppText>
-      </View>
+      <AppText
+        variant={outside ? 'body' : 'button'}
+        ink={selected ? 'onFill' : outside ? 'muted' : 'text'}
+        maxFontSizeMultiplier={GRID_TEXT_SCALE}
+        style={[
+          styles.number,
+          (selected || isToday) && [selected ? styles.selected : styles.today, circle()],
+        ]}
+      >
+        {dayOf(day.date)}
+      </AppText>
       {day.market && (
         <AppText variant="tiny" ink="muted" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
           {day.market}
@@ -78,15 +89,18 @@ export const MonthCell = memo(function MonthCell({
 
 const useStyles = themedStyles((palette) => ({
   cell: { flex: 1, minWidth: 0, alignItems: 'center' },
-  circle: {
-    width: 34,
-    height: 34,
-    alignItems: 'center',
-    justifyContent: 'center',
+  number: {
+    lineHeight: LINE,
+    paddingVertical: ROOM,
     borderRadius: Radius.full,
+    textAlign: 'center',
   },
-  today: { borderWidth: 1.5, borderColor: palette.tints.accent.solid },
-  selected: { borderWidth: 0, backgroundColor: palette.fill, boxShadow: palette.glow },
+  today: {
+    paddingVertical: ROOM - RING,
+    borderWidth: RING,
+    borderColor: palette.tints.accent.solid,
+  },
+  selected: { backgroundColor: palette.fill, boxShadow: palette.glow },
   dots: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,130 +1,66 @@
 import { memo, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Flag } from '@/components/countries/Flag';
 import { DayReminders } from '@/components/reminders/DayReminders';
-import { AppText } from '@/components/ui/AppText';
-import { BelowFold } from '@/components/ui/BelowFold';
-import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
-import { Space } from '@/constants/theme/Metrics';
+import { Column } from '@/components/ui/Layout';
+import { Stage } from '@/components/ui/Stage';
 import { isCovered, monthOf } from '@/core/dates/civil';
-import { weekdayName } from '@/core/dates/format';
-import { weekdaysFrom, weeksOfMonth } from '@/core/dates/ranges';
-import { useDayGlance } from '@/hooks/useDayGlance';
-import { useListedAhead } from '@/hooks/useListedAhead';
-import { useViewer, useWeekStart } from '@/hooks/useSetting';
+import { weeksOfMonth } from '@/core/dates/ranges';
+import { stepView } from '@/core/dates/views';
+import { useHolidays } from '@/hooks/useHolidays';
+import { useWeekStart } from '@/hooks/useSetting';
+import { useWhenIdle } from '@/hooks/useWhenIdle';
 import type { CivilDate } from '@/types/date.types';
-import { KINDS } from '@/types/observance.types';
-import { t } from '@/utils/i18n';
 
 import type { SelectionProps } from './calendar.types';
 import { DayAgenda } from './DayAgenda';
 import { DayLink } from './DayLink';
-import { KindDot } from './KindDot';
-import { GRID_TEXT_SCALE, MonthCell } from './MonthCell';
+import { MonthGrid, WeekdayInitials } from './MonthGrid';
+import { MonthLegend } from './MonthLegend';
 
-const WeekdayInitials = memo(function WeekdayInitials() {
-  const weekStart = useWeekStart();
-  return (
-    <View aria-hidden style={styles.week}>
-      {weekdaysFrom(weekStart).map((weekday) => (
-        <AppText
-          key={weekday}
-          variant="section"
-          ink={weekday === 0 ? 'accent' : 'muted'}
-          center
-          maxFontSizeMultiplier={GRID_TEXT_SCALE}
-          style={styles.slot}
-        >
-          {weekdayName(weekday, 'weekdayInitial')}
-        </AppText>
-      ))}
-    </View>
-  );
-});
-
-const Legend = memo(function Legend({ ownDays }: { ownDays: boolean }) {
-  const { home } = useViewer();
-  return (
-    <Row aria-hidden wrap style={styles.legend}>
-      {KINDS.map((kind) => (
-        <Row key={kind} gap="xs">
-          <KindDot kind={kind} />
-          <AppText variant="tiny" ink="muted">
-            {t(`observances.kinds.${kind}`)}
-          </AppText>
-        </Row>
-      ))}
-      <Row gap="xs">
-        {home && <Flag code={home} variant="tiny" />}
-        <AppText variant="tiny" ink="muted">
-          {t('holidays.types.public')}
-        </AppText>
-      </Row>
-      {ownDays && (
-        <Row gap="xs">
-          <Icon name="weekend" size="xs" ink="accent" />
-          <AppText variant="tiny" ink="muted">
-            {t('holidays.reasons.ownDayOff')}
-          </AppText>
-        </Row>
-      )}
-    </Row>
-  );
-});
+/** A month keeps its page as the user turns, so only the one two turns back is drawn afresh. */
+const PAGES = [0, 1, 2];
+const pageOf = (date: CivilDate) => monthOf(date) % PAGES.length;
 
 const DayLists = memo(function DayLists({ date }: { date: CivilDate }) {
   return (
-    <BelowFold>
-      <Column gap="lg" testID={`lists-of-${date}`}>
-        <DayReminders date={date} />
-        <DayAgenda date={date} />
-      </Column>
-    </BelowFold>
+    <Column gap="lg" testID={`lists-of-${date}`}>
+      <DayReminders date={date} />
+      <DayAgenda date={date} />
+    </Column>
   );
 });
 
-export const MonthView = memo(function MonthView({ date, today, onSelect }: SelectionProps) {
-  const weekStart = useWeekStart();
-  const weeks = weeksOfMonth(date, weekStart);
-  const glanceAt = useDayGlance({ from: weeks[0]?.[0] ?? date, to: weeks.at(-1)?.[6] ?? date });
+/** A month, with the ones before and after it drawn ahead, over the selected date's lists. */
+export const MonthView = memo(function MonthView({
+  date,
+  shown,
+  ...selection
+}: SelectionProps & { shown: boolean }) {
+  const settled = useWhenIdle(date);
+  const ahead = settled ? [0, 1, -1].map((count) => stepView('month', settled, count)) : [];
+  const { mine } = useHolidays();
+  const ownDays = weeksOfMonth(date, useWeekStart())
+    .flat()
+    .some((day) => isCovered(day) && mine.on(day).reason === 'ownDayOff');
   // The grid answers a tap first, and the list beneath follows.
-  const listed = useDeferredValue(date);
-  useListedAhead(listed);
+  const listed = useDeferredValue(shown && date, false);
   return (
     <>
-      <View testID="month-grid">
+      <View>
         <WeekdayInitials />
-        {weeks.map((week, row) => (
-          <View key={row} style={styles.week}>
-            {week.map((day, column) =>
-              isCovered(day) ? (
-                <MonthCell
-                  key={column}
-                  day={glanceAt(day)}
-                  selected={day === date}
-                  isToday={day === today}
-                  outside={monthOf(day) !== monthOf(date)}
-                  onSelect={onSelect}
-                />
-              ) : (
-                <View key={column} style={styles.slot} />
-              )
-            )}
-          </View>
-        ))}
-        <Legend ownDays={weeks.flat().some((day) => isCovered(day) && glanceAt(day).isOwnDayOff)} />
+        {PAGES.map((page) => {
+          const held = [date, ...ahead].find((other) => pageOf(other) === page);
+          return (
+            <Stage key={page} shown={held === date}>
+              {held && <MonthGrid date={held} {...selection} />}
+            </Stage>
+          );
+        })}
+        <MonthLegend ownDays={ownDays} />
       </View>
       <DayLink date={date} />
-      <DayLists date={listed} />
+      {listed && <DayLists date={listed} />}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  // Into the gutter, so that cells are 44 wide on a 320-point screen.
-  week: { flexDirection: 'row', marginHorizontal: -Space.row, marginBottom: Space.xxs },
-  slot: { flex: 1 },
-  legend: { justifyContent: 'center', marginTop: Space.sm },
 });

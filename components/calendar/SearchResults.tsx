@@ -12,16 +12,25 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Links } from '@/constants/Links';
+import { clampToCovered } from '@/core/dates/civil';
+import { monthRange } from '@/core/dates/ranges';
 import type { CalendarView } from '@/core/dates/views';
-import { useIsPastFirstDraw } from '@/hooks/useIsPastFirstDraw';
 import { useDateLine } from '@/hooks/useMarketLabel';
 import { useMatches, type Match } from '@/hooks/useMatches';
+import { useToday } from '@/hooks/useToday';
+import { useWhenIdle } from '@/hooks/useWhenIdle';
 import type { CivilDate, DateRange } from '@/types/date.types';
 import { t } from '@/utils/i18n';
 
 // About a screenful is drawn for each keystroke, and more on request.
 const FIRST_PAGE = 6;
 const NEXT_PAGE = 30;
+
+/** A search that nobody sees, made while the keyboard rises, so that the first key reads no data. */
+export const SearchRehearsal = memo(function SearchRehearsal() {
+  useMatches('a', monthRange(clampToCovered(useToday())), FIRST_PAGE);
+  return null;
+});
 
 interface Props extends DateRange {
   query: string;
@@ -34,7 +43,7 @@ export const SearchResults = memo(function SearchResults({ query, view, from, to
   const [widened, setWidened] = useState({ query, limit: FIRST_PAGE });
   const limit = widened.query === query ? widened.limit : FIRST_PAGE;
   const { inRange, elsewhere, more } = useMatches(query, { from, to }, limit);
-  const room = useIsPastFirstDraw() ? Infinity : FIRST_PAGE;
+  const room = useWhenIdle(query) === query ? Infinity : FIRST_PAGE;
   const testID = `results-for-${query}`;
 
   if (inRange.length + elsewhere.length === 0) {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -7,8 +7,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-
-import { Space } from '@/constants/theme/Metrics';
 
 const TURN_AT = 50;
 const SLOP = 16;
@@ -23,16 +21,23 @@ export function SwipeArea({
   children: ReactNode;
 }) {
   const shift = useSharedValue(0);
-  const drag = Gesture.Pan()
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP, SLOP])
-    .onUpdate(({ translationX }) => shift.set(translationX / 2))
-    .onEnd(({ translationX }, completed) => {
-      const pages = completed && Math.abs(translationX) >= TURN_AT ? -Math.sign(translationX) : 0;
-      if (pages === 0) return shift.set(withTiming(0, SETTLE));
-      scheduleOnRN(onSwipe, pages);
-      shift.set(withSequence(withTiming(pages * TURN_AT, { duration: 0 }), withTiming(0, SETTLE)));
-    });
+  const drag = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX([-SLOP, SLOP])
+        .failOffsetY([-SLOP, SLOP])
+        .onUpdate(({ translationX }) => shift.set(translationX / 2))
+        .onEnd(({ translationX }, completed) => {
+          const pages =
+            completed && Math.abs(translationX) >= TURN_AT ? -Math.sign(translationX) : 0;
+          if (pages === 0) return shift.set(withTiming(0, SETTLE));
+          scheduleOnRN(onSwipe, pages);
+          shift.set(
+            withSequence(withTiming(pages * TURN_AT, { duration: 0 }), withTiming(0, SETTLE))
+          );
+        }),
+    [onSwipe, shift]
+  );
   const moving = useAnimatedStyle(() => ({
     opacity: 1 - Math.min(0.7, Math.abs(shift.get()) / (2 * TURN_AT)),
     transform: [{ translateX: shift.get() }],
@@ -40,7 +45,7 @@ export function SwipeArea({
 
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
-      <Animated.View testID="calendar-page" style={[{ gap: Space.lg }, moving]}>
+      <Animated.View testID="calendar-page" style={moving}>
         {children}
       </Animated.View>
     </GestureDetector>

@@ -9,9 +9,9 @@ import { formatDate } from '@/core/dates/format';
 import { includes, monthsOf } from '@/core/dates/ranges';
 import { heatOf } from '@/core/days-off/heat';
 import { useHolidays } from '@/hooks/useHolidays';
-import { useIsPastFirstDraw } from '@/hooks/useIsPastFirstDraw';
 import { useMarketLabel } from '@/hooks/useMarketLabel';
 import { useWeekStart } from '@/hooks/useSetting';
+import { useWhenIdle } from '@/hooks/useWhenIdle';
 import type { DateRange } from '@/types/date.types';
 import { spoken, t } from '@/utils/i18n';
 
@@ -22,14 +22,19 @@ import { YearList } from './YearList';
 
 const MONTHS_IN_SIGHT = 6;
 
-export const YearView = memo(function YearView({ date, today, onSelect }: SelectionProps) {
+export const YearView = memo(function YearView({
+  date,
+  today,
+  onSelect,
+  shown,
+}: SelectionProps & { shown: boolean }) {
   const weekStart = useWeekStart();
   const marketLabel = useMarketLabel();
   const book = useHolidays();
   const [asList, setAsList] = useState(false);
   const year = yearOf(date);
   const heat = useMemo(() => heatOf(book, year), [book, year]);
-  const months = monthsOf(year).slice(0, useIsPastFirstDraw() ? undefined : MONTHS_IN_SIGHT);
+  const months = monthsOf(year).slice(0, useWhenIdle(shown) ? undefined : MONTHS_IN_SIGHT);
 
   function describe(month: DateRange) {
     const count = [...heat.keys()].filter((day) => includes(month, day)).length;

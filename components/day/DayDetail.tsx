@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { HolidaySection } from '@/components/holidays/HolidaySection';
@@ -9,7 +10,7 @@ import { RoundButton } from '@/components/ui/Button';
 import { Screen, Sections } from '@/components/ui/Screen';
 import { addDays, FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
 import { formatDate, relativeDay } from '@/core/dates/format';
-import { apartFrom } from '@/core/days-off/feasts';
+import { apartFrom, byFeast } from '@/core/days-off/feasts';
 import { useDayListing } from '@/hooks/useDayListing';
 import { useHolidays } from '@/hooks/useHolidays';
 import { useFollowedYears } from '@/hooks/useHolidayYears';
@@ -23,6 +24,7 @@ import { HolidayEntry } from './HolidayEntry';
 import { ObservanceEntry } from './ObservanceEntry';
 
 const INTERESTS_SHOWN = 6;
+const OPEN_ENTRY_ROWS = 2;
 
 interface Props {
   date: CivilDate;
@@ -30,9 +32,12 @@ interface Props {
   focus?: string;
 }
 
-export function DayDetail({ date, focus }: Props) {
+const YearNotice = ({ date }: Props) => (
+  <MissingHolidays {...useFollowedYears({ from: date, to: date })} />
+);
+
+export const DayDetail = memo(function DayDetail({ date, focus }: Props) {
   const listing = useDayListing()(date);
-  const fetching = useFollowedYears({ from: date, to: date });
   const holidays = useHolidays().on(date);
   const apart = apartFrom(holidays, listing);
   const foldedFocus = apart.some(({ key }) => key === focus) ? undefined : focus;
@@ -64,7 +69,7 @@ export function DayDetail({ date, focus }: Props) {
         </>
       }
     >
-      <Sections key={`${date}/${focus}`}>
+      <Sections key={date}>
         <DateHero date={date} />
         <DayReminders date={date} canAdd />
         <HolidaySection
@@ -79,9 +84,12 @@ export function DayDetail({ date, focus }: Props) {
             holidays.some(({ key }) => key === observance.id)
           }
           listing={listing}
-          renderRow={(occurrence) => <ObservanceEntry occurrence={occurrence} focus={focus} />}
+          rowsAbove={byFeast(apart).length + (focus === foldedFocus ? 0 : OPEN_ENTRY_ROWS)}
+          renderRow={(occurrence) => (
+            <ObservanceEntry occurrence={occurrence} focused={occurrence.observance.id === focus} />
+          )}
         />
-        <MissingHolidays {...fetching} />
+        <YearNotice date={date} />
         <FoldedObservances
           title={t('observances.detail.running')}
           icon="date-range"
@@ -97,4 +105,4 @@ export function DayDetail({ date, focus }: Props) {
       </Sections>
     </Screen>
   );
-}
+});

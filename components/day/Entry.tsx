@@ -17,7 +17,7 @@ interface Props {
 
 /** A row of Day detail that opens to facts and actions. */
 export function Entry({ testID, focused, renderRow, children }: Props) {
-  const [open, setOpen] = useState(focused);
+  const [open = focused, setOpen] = useState<boolean>();
   const entry = useRef<View>(null);
   const reveal = useReveal();
   useEffect(() => {

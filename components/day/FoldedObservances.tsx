@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { RowGroup } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { useIsPastFirstDraw } from '@/hooks/useIsPastFirstDraw';
 import type { Occurrence } from '@/types/observance.types';
 import { t } from '@/utils/i18n';
 
@@ -17,8 +18,10 @@ interface Props {
 
 /** A list that stays closed unless it holds the observance that the user came for. */
 export function FoldedObservances({ title, icon, occurrences, focus }: Props) {
-  const [open, setOpen] = useState(occurrences.some(({ observance }) => observance.id === focus));
-  if (occurrences.length === 0) return null;
+  const holdsFocus = occurrences.some(({ observance }) => observance.id === focus);
+  const [open = holdsFocus, setOpen] = useState<boolean>();
+  const isDrawn = useIsPastFirstDraw() || holdsFocus;
+  if (occurrences.length === 0 || !isDrawn) return null;
   return (
     <RowGroup>
       <ListRow
@@ -31,7 +34,11 @@ export function FoldedObservances({ title, icon, occurrences, focus }: Props) {
       />
       {open &&
         occurrences.map((occurrence) => (
-          <ObservanceEntry key={occurrence.observance.id} occurrence={occurrence} focus={focus} />
+          <ObservanceEntry
+            key={occurrence.observance.id}
+            occurrence={occurrence}
+            focused={occurrence.observance.id === focus}
+          />
         ))}
     </RowGroup>
   );

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { HolidayNote } from '@/components/holidays/HolidayNote';
 import { ObservanceRow } from '@/components/observances/ObservanceRow';
 import { PostButton } from '@/components/posts/PostButton';
@@ -12,12 +14,18 @@ import { StarButton } from './StarButton';
 import { WorkButton } from './WorkButton';
 
 /** An observance on Day detail, with the holidays that are kept for it. */
-export function ObservanceEntry({ occurrence, focus }: { occurrence: Occurrence; focus?: string }) {
+export const ObservanceEntry = memo(function ObservanceEntry({
+  occurrence,
+  focused,
+}: {
+  occurrence: Occurrence;
+  focused: boolean;
+}) {
   const { observance, date } = occurrence;
   return (
     <Entry
       testID={`entry-${observance.id}`}
-      focused={observance.id === focus}
+      focused={focused}
       renderRow={(row) => (
         <ObservanceRow occurrence={occurrence} {...row}>
           <HolidayNote occurrence={occurrence} />
@@ -34,4 +42,4 @@ export function ObservanceEntry({ occurrence, focus }: { occurrence: Occurrence;
       </Row>
     </Entry>
   );
-}
+});

@@ -21,7 +21,7 @@ const ROWS_SHOWN = 3;
 const SPANS_NAMED = 3;
 
 /** The short list of a day's observances, for Today and the calendar. */
-export function DayObservances({ date }: { date: CivilDate }) {
+export function DayObservances({ date, rowsAbove }: { date: CivilDate; rowsAbove: number }) {
   const listing = useDayListing()(date);
   const holidays = useHolidays().on(date);
   if (!isCovered(date)) {
@@ -44,6 +44,7 @@ export function DayObservances({ date }: { date: CivilDate }) {
       <ObservanceGroups
         key={date}
         listing={listing}
+        rowsAbove={rowsAbove}
         isShown={({ observance }, rank) =>
           rank < ROWS_SHOWN || holidays.some(({ key }) => key === observance.id)
         }

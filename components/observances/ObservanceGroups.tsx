@@ -15,7 +15,7 @@ import {
 import { t } from '@/utils/i18n';
 import { toggled } from '@/utils/lists';
 
-/** Under a date, or under the row that the user came for, a phone has room for no more. */
+/** Under a date, or from the row that the user came for, a phone has room for no more. */
 const ROWS_IN_SIGHT = 5;
 
 interface Props {
@@ -24,6 +24,8 @@ interface Props {
   isShown(occurrence: Occurrence, rank: number, group: DayGroup): boolean;
   /** The id of an observance whose group starts open. */
   focus?: string;
+  /** How many rows of other lists stand above, and so take the room of these. */
+  rowsAbove: number;
   renderRow(occurrence: Occurrence): ReactNode;
 }
 
@@ -35,10 +37,17 @@ const KeptRow = memo(function KeptRow({
 });
 
 /** A day's observances: the world, home, followed countries, then interests. */
-export function ObservanceGroups({ listing: { groups }, isShown, focus, renderRow }: Props) {
+export function ObservanceGroups({
+  listing: { groups },
+  isShown,
+  focus,
+  rowsAbove,
+  renderRow,
+}: Props) {
   const country = countryName(useViewer().home ?? '');
   const isFocus = ({ observance }: Occurrence) => observance.id === focus;
-  const [opened, setOpened] = useState(DAY_GROUPS.filter((group) => groups[group].some(isFocus)));
+  const withFocus = DAY_GROUPS.filter((group) => groups[group].some(isFocus));
+  const [opened = withFocus, setOpened] = useState<DayGroup[]>();
   const sections = DAY_GROUPS.map((group) => {
     const [all, open] = [groups[group], opened.includes(group)];
     const first = all.filter((occurrence, rank) => isShown(occurrence, rank, group));
@@ -47,9 +56,9 @@ export function ObservanceGroups({ listing: { groups }, isShown, focus, renderRo
   const inOrder = sections.flatMap(({ rows }) => rows);
   const focusAt = inOrder.findIndex(isFocus);
   // A focus further down the screen can be scrolled to only once all of these have their place.
-  const belowFold = useIsPastFirstDraw(!!focus && focusAt < 0)
-    ? []
-    : inOrder.slice(focusAt + 1 + ROWS_IN_SIGHT);
+  const isWhole = useIsPastFirstDraw() || (!!focus && focusAt < 0);
+  const inSight = focusAt < 0 ? Math.max(1, ROWS_IN_SIGHT - rowsAbove) : focusAt + ROWS_IN_SIGHT;
+  const belowFold = isWhole ? [] : inOrder.slice(inSight);
 
   return sections.map(({ group, open, rows, folds }) => {
     const drawn = rows.filter((row) => !belowFold.includes(row));

@@ -11,6 +11,7 @@ import { hasLargeText } from '@/components/ui/largeText';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
+import { useDayAhead } from '@/hooks/useDayAhead';
 import { useHolidays } from '@/hooks/useHolidays';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/utils/i18n';
@@ -18,6 +19,7 @@ import { t } from '@/utils/i18n';
 export function TodayScreen() {
   const today = useToday();
   const { mine } = useHolidays();
+  useDayAhead(today);
   const ideas = {
     look: 'outline',
     icon: 'campaign',

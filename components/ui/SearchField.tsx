@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Radius, Size, Space } from '@/constants/theme/Metrics';
@@ -18,7 +18,7 @@ interface Props {
   onFocus?(): void;
 }
 
-export function SearchField(props: Props) {
+export const SearchField = memo(function SearchField(props: Props) {
   const input = useRef<TextInput>(null);
   return (
     <View style={styles.frame}>
@@ -50,7 +50,7 @@ export function SearchField(props: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },

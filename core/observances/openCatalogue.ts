@@ -19,7 +19,6 @@ export function openCatalogue(compiled: CompiledCatalogue): WholeCatalogue {
   return {
     ...openDays(pages),
     search: openSearch(pages, index),
-    prepareSearch: () => void index(),
     get: (id) => pages.find(id)?.observance ?? null,
     notes(id) {
       const entry = pages.find(id);
