@@ -3,6 +3,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { AlarmHost } from '@/components/alarms/AlarmHost';
 import { AppTheme } from '@/components/shell/AppTheme';
+import { GestureAnchor } from '@/components/shell/GestureAnchor';
 import { RootStack } from '@/components/shell/RootStack';
 import { TapShield } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -19,6 +20,7 @@ export default function RootLayout() {
           <ToastHost>
             <RootStack />
             <TapShield />
+            <GestureAnchor />
             <AlarmHost />
           </ToastHost>
         </AppTheme>
