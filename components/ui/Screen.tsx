@@ -1,5 +1,5 @@
-import { createContext, use, useCallback, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { createContext, use, useCallback, useRef, useState, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View, type PointProp } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Size, Space } from '@/constants/theme/Metrics';
@@ -53,15 +53,20 @@ const REVEAL_HEADROOM = 180;
 export function Sections({ children }: { children: ReactNode }) {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
+  const [offset, setOffset] = useState<PointProp>();
   const reveal = useCallback((view: View) => {
     if (!content.current) return;
-    view.measureLayout(content.current, (_, y) =>
-      scroller.current?.scrollTo({ y: Math.max(0, y - REVEAL_HEADROOM), animated: false })
-    );
+    view.measureLayout(content.current, (_, top) => {
+      const place = { x: 0, y: Math.max(0, top - REVEAL_HEADROOM) };
+      // Android runs `scrollTo` before it mounts new rows, and would stop at the end of the old ones.
+      if (Platform.OS === 'android') setOffset(place);
+      else scroller.current?.scrollTo({ ...place, animated: false });
+    });
   }, []);
   return (
     <ScrollView
       ref={scroller}
+      contentOffset={offset}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       automaticallyAdjustKeyboardInsets
