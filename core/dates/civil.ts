@@ -4,6 +4,7 @@ import { addMonths as addMonthsTo } from 'date-fns/addMonths';
 import { DAY_MS } from '@/constants/Durations';
 import { FIRST_YEAR, LAST_YEAR } from '@/constants/Years';
 import type { CivilDate, Weekday } from '@/types/date.types';
+import { memoize } from '@/utils/memoize';
 import { mod, pad2 } from '@/utils/numbers';
 
 /** The parts must name a real date; `parseCivil` is for input that might not. Months start at 1. */
@@ -25,7 +26,12 @@ export const dayNumberOf = (year: number, month: number, day: number) =>
 export const toDayNumber = (date: CivilDate) =>
   dayNumberOf(yearOf(date), monthOf(date), dayOf(date));
 
-export const fromDayNumber = (days: number) => fromUtc(new Date(days * DAY_MS));
+const DATES_KEPT = 4000;
+
+export const fromDayNumber = memoize(
+  (days: number) => fromUtc(new Date(days * DAY_MS)),
+  DATES_KEPT
+);
 
 /** A date that date-fns reads in UTC, so that the device's zone cannot shift or skip it. */
 export const toUtc = (date: CivilDate): Date => new UTCDateMini(toDayNumber(date) * DAY_MS);

@@ -2,7 +2,6 @@ import { dayNumberOf, fromDayNumber, toDayNumber, yearOf } from '@/core/dates/ci
 import type { RuleDate } from '@/core/feasts/rule.types';
 import type { CivilDate } from '@/types/date.types';
 import type { Occurrence, Vantage } from '@/types/observance.types';
-import { memoize } from '@/utils/memoize';
 
 import { EVERYWHERE, isShownIn, SIGHTING_DAYS } from './codes';
 import type { Pages } from './pages';
@@ -29,9 +28,6 @@ export const occurrenceOf = ({ observance }: Entry, { dates }: Placing): Occurre
 
 const COMMON_YEAR = 365;
 
-/** Many rows share each date. */
-const dateOf = memoize(fromDayNumber, 1000);
-
 interface Move {
   days: number;
   basis: 'announced' | 'user';
@@ -52,7 +48,7 @@ function moveOf({ observance, moves }: Entry, ruleDate: CivilDate, vantage: Vant
 /** How far the day that closes a span, on or beside its last day, has moved. */
 function closingMove(pages: Pages, closer: Entry, end: number, vantage: Vantage): number {
   const [closing] = pages.datesOf(closer.page, end - 1, end + 1);
-  return closing ? (moveOf(closer, dateOf(closing.start), vantage)?.days ?? 0) : 0;
+  return closing ? (moveOf(closer, fromDayNumber(closing.start), vantage)?.days ?? 0) : 0;
 }
 
 /**
@@ -67,9 +63,9 @@ function endMove(pages: Pages, entry: Entry, date: RuleDate, days: number, vanta
 }
 
 function placing(byRule: RuleDate, start: number, end: number, move: Move | null): Placing {
-  const date = dateOf(start);
-  const endDate = end === start ? date : dateOf(end);
-  const ruleDate = byRule.start === start ? date : dateOf(byRule.start);
+  const date = fromDayNumber(start);
+  const endDate = end === start ? date : fromDayNumber(end);
+  const ruleDate = byRule.start === start ? date : fromDayNumber(byRule.start);
   const basis = move?.basis ?? (byRule.estimated ? 'estimate' : 'rule');
   return { start, end, dates: { date, endDate, ruleDate, basis } };
 }
@@ -77,7 +73,7 @@ function placing(byRule: RuleDate, start: number, end: number, move: Move | null
 export const unmoved = (byRule: RuleDate) => placing(byRule, byRule.start, byRule.end, null);
 
 export function place(pages: Pages, entry: Entry, byRule: RuleDate, vantage: Vantage): Placing {
-  const move = moveOf(entry, dateOf(byRule.start), vantage);
+  const move = moveOf(entry, fromDayNumber(byRule.start), vantage);
   const days = move?.days ?? 0;
   const start = byRule.start + days;
   const end = Math.max(start, byRule.end + endMove(pages, entry, byRule, days, vantage));

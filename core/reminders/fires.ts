@@ -1,7 +1,6 @@
 import { fromDayNumber, toDayNumber, yearOf } from '@/core/dates/civil';
 import { seriesOf, type Almanac } from '@/core/repeats/series';
 import type { CivilDate, WallMoment } from '@/types/date.types';
-import { memoize } from '@/utils/memoize';
 
 import type { Reminder } from './reminder';
 
@@ -15,9 +14,6 @@ export interface Fire {
   age: number | null;
 }
 
-/** Many reminders share each date. */
-const dateOf = memoize(fromDayNumber, 4000);
-
 /** The age that a birthday brings, where the year of birth is known. */
 export function ageOn({ kind, birthYear }: Reminder, date: CivilDate): number | null {
   const age = kind === 'birthday' && birthYear !== null ? yearOf(date) - birthYear : 0;
@@ -30,7 +26,7 @@ const firstDayLeft = ({ startAt }: Reminder, after: WallMoment) =>
 /** The date that a reminder next falls on, notices aside. */
 export function nextOccurrence(reminder: Reminder, after: WallMoment, almanac: Almanac) {
   const day = seriesOf(reminder.startAt.date, reminder, almanac)(firstDayLeft(reminder, after));
-  return day === Infinity ? null : dateOf(day);
+  return day === Infinity ? null : fromDayNumber(day);
 }
 
 /**
@@ -61,8 +57,13 @@ export function nextFires(
       }
     }
     if (day > last) break;
-    const date = dateOf(day + daysBefore);
-    fires.push({ at: { date: dateOf(day), time }, date, daysBefore, age: ageOn(reminder, date) });
+    const date = fromDayNumber(day + daysBefore);
+    fires.push({
+      at: { date: fromDayNumber(day), time },
+      date,
+      daysBefore,
+      age: ageOn(reminder, date),
+    });
     from = day + 1;
   }
   return fires;

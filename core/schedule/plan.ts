@@ -45,8 +45,6 @@ export interface Plan {
 
 const byTime = (a: Cursor, b: Cursor) => a.day - b.day || compareText(a.track.time, b.track.time);
 
-const dateOf = memoize(fromDayNumber, 1000);
-
 /** Gives the first day on which a time of day is later than `since`. */
 function firstOpenDay(since: Instant, zone: string): (time: WallTime) => number {
   const wall = toWall(since, zone);
@@ -57,7 +55,7 @@ function firstOpenDay(since: Instant, zone: string): (time: WallTime) => number 
   // Around a clock change, wall times are not in the order of their instants.
   return memoize((time: WallTime) => {
     let day = today - 1;
-    while (toInstant({ date: dateOf(day), time }, zone) <= since) day++;
+    while (toInstant({ date: fromDayNumber(day), time }, zone) <= since) day++;
     return day;
   }, Infinity);
 }
@@ -88,7 +86,7 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
   function advanceStanding(cursor: Cursor, round: NonNullable<Cursor['round']>): boolean {
     const { track, day } = cursor;
     const id = standingIdOn(track, round, day);
-    const at = toInstant({ date: dateOf(day), time: track.time }, zone);
+    const at = toInstant({ date: fromDayNumber(day), time: track.time }, zone);
     if (!slots.take(track, { ...round, id, at, wall: null, standsIn: zone })) return false;
     const next = track.firstDayFrom(day + 1);
     cursor.day = next < round.endDay ? next : Infinity;
@@ -100,7 +98,7 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
   function advance(cursor: Cursor): boolean {
     const { track, day } = cursor;
     if (!slots.mayFit(track)) return false;
-    const wall = { date: dateOf(day), time: track.time };
+    const wall = { date: fromDayNumber(day), time: track.time };
     const id = fireId(track, wall);
     const cycle = cursor.taken === 0 && !(id in spent) && cycleAt?.(track, day);
     if (cycle) cursor.round = { ...cycle, endDay: day + cycle.days };
@@ -152,7 +150,9 @@ export function planFires(tracks: readonly Track[], setting: PlanSetting): Plan 
     if (!gap || byTime(cursor, gap) < 0) gap = cursor;
   }
 
-  const notices = gap ? refillNotices({ date: dateOf(gap.day), time: gap.track.time }, zone) : [];
+  const notices = gap
+    ? refillNotices({ date: fromDayNumber(gap.day), time: gap.track.time }, zone)
+    : [];
   const notice = notices.find(({ id, at }) => at > now && !(id in spent));
   if (notice) slots.takeKeptSlot(notice);
 
