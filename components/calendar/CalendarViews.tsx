@@ -1,7 +1,6 @@
 import { memo } from 'react';
 
 import { DateHero } from '@/components/day/DateHero';
-import { DayReminders } from '@/components/reminders/DayReminders';
 import { Column } from '@/components/ui/Layout';
 import { Stage } from '@/components/ui/Stage';
 import { viewRange, type CalendarView } from '@/core/dates/views';
@@ -9,7 +8,7 @@ import { useWeekStart } from '@/hooks/useSetting';
 import { useWhenIdle } from '@/hooks/useWhenIdle';
 
 import type { SelectionProps } from './calendar.types';
-import { DayAgenda } from './DayAgenda';
+import { DayLists } from './DayLists';
 import { MonthView } from './MonthView';
 import { WeekView } from './WeekView';
 import { YearView } from './YearView';
@@ -29,8 +28,7 @@ export const CalendarViews = memo(function CalendarViews({
       {view === 'day' && (
         <Column gap="lg">
           <DateHero date={date} />
-          <DayReminders date={date} />
-          <DayAgenda date={date} underHero />
+          <DayLists date={date} underHero />
         </Column>
       )}
       {view === 'week' && (

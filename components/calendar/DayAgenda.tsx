@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { FeastRow } from '@/components/holidays/FeastRow';
 import { HolidaySection } from '@/components/holidays/HolidaySection';
 import { DayObservances } from '@/components/observances/DayObservances';
@@ -7,8 +9,14 @@ import { useDayListing } from '@/hooks/useDayListing';
 import { useHolidays } from '@/hooks/useHolidays';
 import type { CivilDate } from '@/types/date.types';
 
+interface Props {
+  date: CivilDate;
+  underHero?: boolean;
+  rowsAbove: number;
+}
+
 /** A day's holidays and observances. Under a hero, which has it, home's day off is left out. */
-export function DayAgenda({ date, underHero }: { date: CivilDate; underHero?: boolean }) {
+export const DayAgenda = memo(function DayAgenda({ date, underHero, rowsAbove }: Props) {
   const book = useHolidays();
   const inHero = underHero && book.countries[0]?.code;
   const apart = apartFrom(book.on(date), useDayListing()(date));
@@ -24,8 +32,8 @@ export function DayAgenda({ date, underHero }: { date: CivilDate; underHero?: bo
   return (
     <>
       {leads && section}
-      <DayObservances date={date} rowsAbove={leads ? byFeast(holidays).length : 0} />
+      <DayObservances date={date} rowsAbove={rowsAbove + (leads ? byFeast(holidays).length : 0)} />
       {!leads && section}
     </>
   );
-}
+});

@@ -1,8 +1,6 @@
 import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
-import { DayReminders } from '@/components/reminders/DayReminders';
-import { Column } from '@/components/ui/Layout';
 import { Stage } from '@/components/ui/Stage';
 import { isCovered, monthOf } from '@/core/dates/civil';
 import { weeksOfMonth } from '@/core/dates/ranges';
@@ -13,23 +11,14 @@ import { useWhenIdle } from '@/hooks/useWhenIdle';
 import type { CivilDate } from '@/types/date.types';
 
 import type { SelectionProps } from './calendar.types';
-import { DayAgenda } from './DayAgenda';
 import { DayLink } from './DayLink';
+import { DayLists } from './DayLists';
 import { MonthGrid, WeekdayInitials } from './MonthGrid';
 import { MonthLegend } from './MonthLegend';
 
 /** A month keeps its page as the user turns, so only the one two turns back is drawn afresh. */
 const PAGES = [0, 1, 2];
 const pageOf = (date: CivilDate) => monthOf(date) % PAGES.length;
-
-const DayLists = memo(function DayLists({ date }: { date: CivilDate }) {
-  return (
-    <Column gap="lg" testID={`lists-of-${date}`}>
-      <DayReminders date={date} />
-      <DayAgenda date={date} />
-    </Column>
-  );
-});
 
 /** A month, with the ones before and after it drawn ahead, over the selected date's lists. */
 export const MonthView = memo(function MonthView({

@@ -12,6 +12,7 @@ import { addDays, FIRST_DATE, LAST_DATE } from '@/core/dates/civil';
 import { formatDate, relativeDay } from '@/core/dates/format';
 import { apartFrom, byFeast } from '@/core/days-off/feasts';
 import { useDayListing } from '@/hooks/useDayListing';
+import { useDueOn } from '@/hooks/useDueOn';
 import { useHolidays } from '@/hooks/useHolidays';
 import { useFollowedYears } from '@/hooks/useHolidayYears';
 import { useToday } from '@/hooks/useToday';
@@ -38,6 +39,7 @@ const YearNotice = ({ date }: Props) => (
 
 export const DayDetail = memo(function DayDetail({ date, focus }: Props) {
   const listing = useDayListing()(date);
+  const items = useDueOn(date);
   const holidays = useHolidays().on(date);
   const apart = apartFrom(holidays, listing);
   const foldedFocus = apart.some(({ key }) => key === focus) ? undefined : focus;
@@ -71,7 +73,7 @@ export const DayDetail = memo(function DayDetail({ date, focus }: Props) {
     >
       <Sections key={date}>
         <DateHero date={date} />
-        <DayReminders date={date} canAdd />
+        <DayReminders date={date} items={items} canAdd />
         <HolidaySection
           holidays={apart}
           renderRow={(feast) => <HolidayEntry feast={feast} focus={focus} />}
@@ -84,7 +86,9 @@ export const DayDetail = memo(function DayDetail({ date, focus }: Props) {
             holidays.some(({ key }) => key === observance.id)
           }
           listing={listing}
-          rowsAbove={byFeast(apart).length + (focus === foldedFocus ? 0 : OPEN_ENTRY_ROWS)}
+          rowsAbove={
+            items.length + byFeast(apart).length + (focus === foldedFocus ? 0 : OPEN_ENTRY_ROWS)
+          }
           renderRow={(occurrence) => (
             <ObservanceEntry occurrence={occurrence} focused={occurrence.observance.id === focus} />
           )}

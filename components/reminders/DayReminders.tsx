@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { TodoRow } from '@/components/todos/TodoRow';
 import { RowGroup } from '@/components/ui/Card';
@@ -7,9 +7,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Links } from '@/constants/Links';
-import { soonestFirst } from '@/core/todos/sections';
-import { useRemindersOn } from '@/hooks/useReminders';
-import { useListedTodos } from '@/hooks/useTodos';
+import type { Reminder } from '@/core/reminders/reminder';
+import type { Todo } from '@/core/todos/todo';
 import type { CivilDate } from '@/types/date.types';
 import { t } from '@/utils/i18n';
 
@@ -20,21 +19,14 @@ const SHOWN_ON_REQUEST = 30;
 
 interface Props {
   date: CivilDate;
+  items: readonly (Reminder | Todo)[];
   /** Ends with "Add a reminder". Without it, a date that has nothing shows nothing. */
   canAdd?: boolean;
 }
 
-/** A date's reminders, and then its to-dos. */
-export function DayReminders({ date, canAdd }: Props) {
-  const reminders = useRemindersOn(date);
-  const todos = useListedTodos();
-  const due = useMemo(
-    () => todos.filter(({ dueAt }) => dueAt?.date === date).sort(soonestFirst),
-    [todos, date]
-  );
+export function DayReminders({ date, items, canAdd }: Props) {
   const [widened, setWidened] = useState({ date, shown: SHOWN_AT_FIRST });
   const shown = widened.date === date ? widened.shown : SHOWN_AT_FIRST;
-  const items = [...reminders, ...due];
   if (items.length === 0 && !canAdd) return null;
 
   return (

@@ -42,7 +42,7 @@ export function TodayScreen() {
         </Tappable>
         <DueTodayLine />
       </Column>
-      <DayAgenda date={today} underHero />
+      <DayAgenda date={today} underHero rowsAbove={1} />
       <BelowFold>
         <PostIdeasCard />
       </BelowFold>
