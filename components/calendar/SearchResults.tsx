@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 
 import { FeastRow } from '@/components/holidays/FeastRow';
 import { HolidayNote } from '@/components/holidays/HolidayNote';
@@ -15,6 +15,7 @@ import { Links } from '@/constants/Links';
 import { clampToCovered } from '@/core/dates/civil';
 import { monthRange } from '@/core/dates/ranges';
 import type { CalendarView } from '@/core/dates/views';
+import { useChoiceFor } from '@/hooks/useChoiceFor';
 import { useDateLine } from '@/hooks/useMarketLabel';
 import { useMatches, type Match } from '@/hooks/useMatches';
 import { useToday } from '@/hooks/useToday';
@@ -40,8 +41,7 @@ interface Props extends DateRange {
 
 export const SearchResults = memo(function SearchResults({ query, view, from, to, onJump }: Props) {
   const dateLine = useDateLine();
-  const [widened, setWidened] = useState({ query, limit: FIRST_PAGE });
-  const limit = widened.query === query ? widened.limit : FIRST_PAGE;
+  const [limit, setLimit] = useChoiceFor<number>(query, FIRST_PAGE);
   const { inRange, elsewhere, more } = useMatches(query, { from, to }, limit);
   const room = useWhenIdle(query) === query ? Infinity : FIRST_PAGE;
   const testID = `results-for-${query}`;
@@ -110,7 +110,7 @@ export const SearchResults = memo(function SearchResults({ query, view, from, to
         <Button
           look="outline"
           label={t('calendar.search.more')}
-          onPress={() => setWidened({ query, limit: limit + NEXT_PAGE })}
+          onPress={() => setLimit(limit + NEXT_PAGE)}
         />
       )}
     </Column>

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
@@ -6,6 +6,7 @@ import { Column } from '@/components/ui/Layout';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { useReveal } from '@/components/ui/Screen';
 import { Space } from '@/constants/theme/Metrics';
+import { useChoiceFor } from '@/hooks/useChoiceFor';
 
 interface Props {
   testID: string;
@@ -17,7 +18,7 @@ interface Props {
 
 /** A row of Day detail that opens to facts and actions. */
 export function Entry({ testID, focused, renderRow, children }: Props) {
-  const [open = focused, setOpen] = useState<boolean>();
+  const [open, setOpen] = useChoiceFor(focused, focused);
   const entry = useRef<View>(null);
   const reveal = useReveal();
   useEffect(() => {

@@ -1,8 +1,7 @@
-import { useState } from 'react';
-
 import { RowGroup } from '@/components/ui/Card';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { useChoiceFor } from '@/hooks/useChoiceFor';
 import { useIsPastFirstDraw } from '@/hooks/useIsPastFirstDraw';
 import type { Occurrence } from '@/types/observance.types';
 import { t } from '@/utils/i18n';
@@ -19,7 +18,7 @@ interface Props {
 /** A list that stays closed unless it holds the observance that the user came for. */
 export function FoldedObservances({ title, icon, occurrences, focus }: Props) {
   const holdsFocus = occurrences.some(({ observance }) => observance.id === focus);
-  const [open = holdsFocus, setOpen] = useState<boolean>();
+  const [open, setOpen] = useChoiceFor(focus, holdsFocus);
   const isDrawn = useIsPastFirstDraw() || holdsFocus;
   if (occurrences.length === 0 || !isDrawn) return null;
   return (

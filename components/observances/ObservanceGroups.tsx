@@ -1,9 +1,10 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { countryName } from '@/data/countries/names';
+import { useChoiceFor } from '@/hooks/useChoiceFor';
 import { useIsPastFirstDraw } from '@/hooks/useIsPastFirstDraw';
 import { useViewer } from '@/hooks/useSetting';
 import {
@@ -47,7 +48,7 @@ export function ObservanceGroups({
   const country = countryName(useViewer().home ?? '');
   const isFocus = ({ observance }: Occurrence) => observance.id === focus;
   const withFocus = DAY_GROUPS.filter((group) => groups[group].some(isFocus));
-  const [opened = withFocus, setOpened] = useState<DayGroup[]>();
+  const [opened, setOpened] = useChoiceFor<DayGroup[]>(focus, withFocus);
   const sections = DAY_GROUPS.map((group) => {
     const [all, open] = [groups[group], opened.includes(group)];
     const first = all.filter((occurrence, rank) => isShown(occurrence, rank, group));

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 
 import { TodoRow } from '@/components/todos/TodoRow';
 import { RowGroup } from '@/components/ui/Card';
@@ -9,6 +8,7 @@ import { Section } from '@/components/ui/Section';
 import { Links } from '@/constants/Links';
 import type { Reminder } from '@/core/reminders/reminder';
 import type { Todo } from '@/core/todos/todo';
+import { useChoiceFor } from '@/hooks/useChoiceFor';
 import type { CivilDate } from '@/types/date.types';
 import { t } from '@/utils/i18n';
 
@@ -25,8 +25,7 @@ interface Props {
 }
 
 export function DayReminders({ date, items, canAdd }: Props) {
-  const [widened, setWidened] = useState({ date, shown: SHOWN_AT_FIRST });
-  const shown = widened.date === date ? widened.shown : SHOWN_AT_FIRST;
+  const [shown, setShown] = useChoiceFor<number>(date, SHOWN_AT_FIRST);
   if (items.length === 0 && !canAdd) return null;
 
   return (
@@ -45,7 +44,7 @@ export function DayReminders({ date, items, canAdd }: Props) {
           <ListRow
             title={t('reminders.day.more')}
             mark={<Icon name="expand-more" />}
-            onPress={() => setWidened({ date, shown: shown + SHOWN_ON_REQUEST })}
+            onPress={() => setShown(shown + SHOWN_ON_REQUEST)}
           />
         )}
         {canAdd && (
